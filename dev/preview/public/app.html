@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Ortak</title>
+    <link rel="icon" href="/logo.svg" />
+    <link rel="stylesheet" href="/fonts.css" />
+    <link rel="stylesheet" href="/app.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <div class="status-bar" aria-hidden="true"></div>
+    <div class="home-indicator" aria-hidden="true"></div>
+    <script src="/settings.js"></script>
+    <script src="/dev/preview/index.bundle?platform=web&dev=false&minify=false&lazy=false"></script>
+  </body>
+</html>
