@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { VerifiedName } from './VerifiedMark';
+
+function BackButton({ onPress }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="arrow-left"
+      label={t('common.back')}
+      onPress={onPress ?? (() => navigation.goBack())}
+    />
+  );
+}
+
+/**
+ * The white header of a screen. It covers the top safe area.
+ *
+ * @param {object} props
+ * @param {string} [props.title]
+ * @param {string} [props.subtitle]
+ * @param {boolean} [props.large] The header of a tab: a large title and no back button.
+ * @param {boolean} [props.showBack] Default: true unless `large`.
+ * @param {boolean} [props.verified] Shows the verified mark after the title.
+ * @param {import('react').ReactNode} [props.leading] Before the title: an Avatar or the Logo.
+ * @param {import('react').ReactNode} [props.actions] IconButtons at the end of the row.
+ * @param {() => void} [props.onBack] Default: `navigation.goBack`.
+ * @param {() => void} [props.onTitlePress]
+ * @param {import('react').ReactNode} [props.children] Beneath the row: search, segments.
+ */
+export function ScreenHeader({
+  title,
+  subtitle,
+  large = false,
+  showBack = !large,
+  verified,
+  leading,
+  actions,
+  onBack,
+  onTitlePress,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const TitleContainer = onTitlePress ? Touchable : View;
+  return (
+    <Stack style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+      <Row gap="md" style={styles.row}>
+        {showBack && <BackButton onPress={onBack} />}
+        <TitleContainer style={styles.title} onPress={onTitlePress}>
+          {leading}
+          <Stack gap="none" grow>
+            {Boolean(title) && (
+              <VerifiedName
+                role="heading"
+                variant={large ? 'title' : 'heading'}
+                name={title}
+                verified={verified}
+              />
+            )}
+            {Boolean(subtitle) && (
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </Stack>
+        </TitleContainer>
+        {actions && <Row>{actions}</Row>}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+/** A back button and `actions` that float over a cover image. Render it after the content. */
+export function FloatingHeader({ actions, onBack }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Row justify="space-between" style={[styles.floating, { top: insets.top + spacing.sm }]}>
+      <BackButton onPress={onBack} />
+      <Row>{actions}</Row>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: {
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  row: { minHeight: 40 },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  floating: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,10 @@
+export { ActionBar } from './ActionBar';
+export { Button } from './Button';
+export { Icon } from './Icon';
+export { IconButton } from './IconButton';
+export { Screen, ScreenContent } from './Screen';
+export { FloatingHeader, ScreenHeader } from './ScreenHeader';
+export { Row, Stack } from './Stack';
+export { Text } from './Text';
+export { getHitSlop, Touchable } from './Touchable';
+export { VerifiedMark, VerifiedName } from './VerifiedMark';
