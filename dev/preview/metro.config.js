@@ -6,7 +6,7 @@ const serveStatic = require('serve-static');
 const phoneConfig = require('../../metro.config');
 const { PROJECT_DIRECTORY, developmentSettings } = require('../settings');
 
-const { host, apiPort, previewPort } = developmentSettings;
+const { apiUrl, previewPort } = developmentSettings;
 const ICON_FONT_DIRECTORY = 'node_modules/@react-native-vector-icons/material-design-icons/fonts';
 
 function resolveRequest(context, moduleName, platform) {
@@ -16,7 +16,7 @@ function resolveRequest(context, moduleName, platform) {
 
 function sendSettingsScript(_request, response) {
   response.setHeader('Content-Type', 'text/javascript');
-  response.end(`window.previewSettings = { apiUrl: 'http://${host}:${apiPort}' };`);
+  response.end(`window.previewSettings = ${JSON.stringify({ apiUrl })};`);
 }
 
 function enhanceMiddleware(metroMiddleware) {
