@@ -14,6 +14,15 @@
     <div class="status-bar" aria-hidden="true"></div>
     <div class="home-indicator" aria-hidden="true"></div>
     <script src="/settings.js"></script>
-    <script src="/dev/preview/index.bundle?platform=web&dev=false&minify=false&lazy=false"></script>
+    <script>
+      async function showBundleError(script) {
+        const response = await fetch(script.src);
+        document.getElementById('root').innerText = (await response.json()).message;
+      }
+    </script>
+    <script
+      src="/dev/preview/index.bundle?platform=web&dev=false&minify=false&lazy=false"
+      onerror="showBundleError(this)"
+    ></script>
   </body>
 </html>
