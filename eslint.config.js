@@ -57,7 +57,7 @@ module.exports = [
     },
   },
   {
-    files: ['*.config.js', 'dev/**', 'e2e/**'],
+    files: ['*.config.js', 'dev/**', 'e2e/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
     rules: { 'no-console': 'off' },
   },

@@ -1,0 +1,63 @@
+import { api } from './baseApi';
+import { getItems } from './paging';
+
+// A tag's type is the singular snake_case name that the server uses in `records:changed`.
+
+export function createListTag(type) {
+  return { type, id: 'LIST' };
+}
+
+/** Returns the tags that refetch one record and every list of its type. */
+export function createChangeTags(type, id) {
+  return [{ type, id }, createListTag(type)];
+}
+
+/** `providesTags` for one record, whose id is the query argument `argumentName`. */
+export function provideRecord(type, argumentName) {
+  return (_record, _error, argument) => [{ type, id: argument[argumentName] }];
+}
+
+/** `providesTags` for a list: the list and each of its records. */
+export function provideList(type, getId = record => record.id) {
+  return data => [createListTag(type), ...getItems(data).map(item => ({ type, id: getId(item) }))];
+}
+
+/** `invalidatesTags` that refetches nothing after a failure, except after a conflict. */
+export function invalidateOnChange(getTags) {
+  return (result, error, argument) =>
+    error && error.status !== 409 ? [] : getTags(argument, result);
+}
+
+/** `invalidatesTags` for an edit: the record, and only those lists that hold it. */
+export function invalidateRecord(type, argumentName) {
+  return invalidateOnChange(argument => [{ type, id: argument[argumentName] }]);
+}
+
+/** `invalidatesTags` for a change that can move a record into or out of a list. */
+export function invalidateRecordAndLists(type, argumentName) {
+  return invalidateOnChange(argument => createChangeTags(type, argument[argumentName]));
+}
+
+/** `invalidatesTags` for a new record. */
+export function invalidateLists(...types) {
+  return invalidateOnChange(() => types.map(createListTag));
+}
+
+/**
+ * A thunk that assigns `changes` to a record in every cached query that provides it, so that a
+ * small change costs no request however many pages are loaded. It returns an undo function.
+ */
+export function patchRecord(type, id, changes) {
+  return (dispatch, getState) => {
+    const applyChanges = data => {
+      const records = [data, ...getItems(data)].filter(record => record?.id === id);
+      records.forEach(record => Object.assign(record, changes));
+    };
+    const patches = api.util
+      .selectInvalidatedBy(getState(), [{ type, id }])
+      .map(({ endpointName, originalArgs }) =>
+        dispatch(api.util.updateQueryData(endpointName, originalArgs, applyChanges)),
+      );
+    return () => patches.forEach(patch => patch.undo());
+  };
+}

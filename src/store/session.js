@@ -1,0 +1,76 @@
+import { api } from '../api/baseApi';
+import { selectDataOwnerId, selectUserId, sessionExpired, signedIn, signedOut } from './authSlice';
+
+const SIGN_OUT_TIMEOUT_MS = 5000;
+
+/** Dispatches `action`, which is `signedOut` or `sessionExpired`, and drops what it invalidates. */
+function clearAccountData(action) {
+  return async (dispatch, _getState, { platform }) => {
+    dispatch(action);
+    dispatch(api.util.resetApiState());
+    // An expired session keeps its files, because its outbox refers to them.
+    await Promise.allSettled([
+      platform.notifications.cancelAll(),
+      signedOut.match(action) && platform.files.clear(),
+    ]);
+  };
+}
+
+function endSession(action) {
+  return (dispatch, _getState, { socket, tokenManager }) => {
+    socket.close();
+    return Promise.all([tokenManager.clear(), dispatch(clearAccountData(action))]);
+  };
+}
+
+function enterAccount(userId) {
+  return async (dispatch, getState) => {
+    const dataOwnerId = selectDataOwnerId(getState());
+    if (dataOwnerId !== null && dataOwnerId !== userId) {
+      await dispatch(clearAccountData(signedOut()));
+    }
+    dispatch(signedIn(userId));
+  };
+}
+
+/** Signs in from the keychain at start-up. The keychain, not the stored state, decides. */
+export function restoreSession() {
+  return async (dispatch, getState, { tokenManager }) => {
+    await tokenManager.load().catch(error => console.warn('Cannot read the stored tokens', error));
+    const userId = tokenManager.getUserId();
+    if (userId) {
+      await dispatch(enterAccount(userId));
+    } else if (selectUserId(getState())) {
+      await dispatch(clearAccountData(sessionExpired()));
+    }
+  };
+}
+
+/** Signs in with the reply of `POST /auth/verify`. */
+export function startSession({ accessToken, refreshToken, user }) {
+  return async (dispatch, _getState, { tokenManager }) => {
+    await tokenManager.save({ accessToken, refreshToken });
+    await dispatch(enterAccount(user.id));
+    dispatch(api.util.upsertQueryEntries([{ endpointName: 'getAccount', value: user }]));
+  };
+}
+
+/** Ends a session that the server refuses. The outbox waits for the same member. */
+export function expireSession() {
+  return endSession(sessionExpired());
+}
+
+/** Removes the account from this device without telling the server, as after its deletion. */
+export function forgetAccount() {
+  return endSession(signedOut());
+}
+
+/** Signs out, also when the server cannot be reached: its tokens then lapse unused. */
+export function signOut() {
+  return async (dispatch, _getState, { sendRequest, socket }) => {
+    socket.close();
+    const request = { method: 'POST', url: '/auth/sign-out', timeout: SIGN_OUT_TIMEOUT_MS };
+    await Promise.allSettled([sendRequest(request)]);
+    await dispatch(forgetAccount());
+  };
+}

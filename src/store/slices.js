@@ -1,0 +1,20 @@
+import { offlineCacheSlice } from '../api/offlineCache';
+import { authSlice, sessionExpired, signedOut } from './authSlice';
+import { outboxSlice } from './outboxSlice';
+import { settingsSlice } from './settingsSlice';
+
+/**
+ * @typedef {object} SliceRegistration
+ * @property {import('@reduxjs/toolkit').Slice} slice
+ * @property {{version: number, migrations?: object, throttle?: number}} [persist] Stores the slice
+ *   on the device. When its shape changes, raise `version` and add `migrations[version]`.
+ * @property {Function[]} [keptOn] The ends of a session that do not reset the slice.
+ */
+
+/** @type {SliceRegistration[]} */
+export const SLICES = [
+  { slice: authSlice, persist: { version: 1 }, keptOn: [sessionExpired] },
+  { slice: offlineCacheSlice, persist: { version: 1, throttle: 250 } },
+  { slice: outboxSlice, persist: { version: 1 }, keptOn: [sessionExpired] },
+  { slice: settingsSlice, persist: { version: 1 }, keptOn: [sessionExpired, signedOut] },
+];
