@@ -1,0 +1,14 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    console.error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+    process.exit(1);
+  }
+  return executablePath;
+}
