@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '../theme';
 import { IconButton } from './IconButton';
+import { OfflineBanner } from './Notice';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,7 +24,7 @@ function BackButton({ onPress }) {
 }
 
 /**
- * The white header of a screen. It covers the top safe area.
+ * The white header of a screen. It covers the top safe area and shows the offline banner.
  *
  * @param {object} props
  * @param {string} [props.title]
@@ -35,6 +36,7 @@ function BackButton({ onPress }) {
  * @param {import('react').ReactNode} [props.actions] IconButtons at the end of the row.
  * @param {() => void} [props.onBack] Default: `navigation.goBack`.
  * @param {() => void} [props.onTitlePress]
+ * @param {string} [props.offlineMessage] Replaces the text of the offline banner.
  * @param {import('react').ReactNode} [props.children] Beneath the row: search, segments.
  */
 export function ScreenHeader({
@@ -47,37 +49,41 @@ export function ScreenHeader({
   actions,
   onBack,
   onTitlePress,
+  offlineMessage,
   children,
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const TitleContainer = onTitlePress ? Touchable : View;
   return (
-    <Stack style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      <Row gap="md" style={styles.row}>
-        {showBack && <BackButton onPress={onBack} />}
-        <TitleContainer style={styles.title} onPress={onTitlePress}>
-          {leading}
-          <Stack gap="none" grow>
-            {Boolean(title) && (
-              <VerifiedName
-                role="heading"
-                variant={large ? 'title' : 'heading'}
-                name={title}
-                verified={verified}
-              />
-            )}
-            {Boolean(subtitle) && (
-              <Text variant="caption" color="textMuted" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            )}
-          </Stack>
-        </TitleContainer>
-        {actions && <Row>{actions}</Row>}
-      </Row>
-      {children}
-    </Stack>
+    <View>
+      <Stack style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+        <Row gap="md" style={styles.row}>
+          {showBack && <BackButton onPress={onBack} />}
+          <TitleContainer style={styles.title} onPress={onTitlePress}>
+            {leading}
+            <Stack gap="none" grow>
+              {Boolean(title) && (
+                <VerifiedName
+                  role="heading"
+                  variant={large ? 'title' : 'heading'}
+                  name={title}
+                  verified={verified}
+                />
+              )}
+              {Boolean(subtitle) && (
+                <Text variant="caption" color="textMuted" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              )}
+            </Stack>
+          </TitleContainer>
+          {actions && <Row>{actions}</Row>}
+        </Row>
+        {children}
+      </Stack>
+      <OfflineBanner message={offlineMessage} />
+    </View>
   );
 }
 

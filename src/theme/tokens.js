@@ -22,6 +22,15 @@ export const typography = {
   label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   secondary: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  // Without a line height, which misaligns the text of a single-line TextInput on iOS.
+  input: {
+    fontFamily: fonts.regular,
+    fontSize: 15,
+    padding: 0,
+    minWidth: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   tabLabel: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 14 },
 };
 

@@ -1,0 +1,161 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, useTheme } from '../theme';
+import { Button } from './Button';
+import { Divider } from './Card';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { Stack } from './Stack';
+import { EmptyState } from './states/EmptyState';
+import { isUnavailable, LoadStateView } from './states/QueryView';
+import { useRefreshControl } from './useRefreshControl';
+
+const CARD_GAP = spacing.md;
+
+/** New items arrive at the top, where a maintained position would keep them out of view. */
+const POSITION_NOT_MAINTAINED = { disabled: true };
+
+function getItemId(item) {
+  return item.id;
+}
+
+function RowSeparator() {
+  return <Divider inset />;
+}
+
+/** Splits the margins and gaps between the columns so that all cards have the same width. */
+function getCardPadding(index, columnCount) {
+  const cellPadding = (2 * spacing.screen + (columnCount - 1) * CARD_GAP) / columnCount;
+  const paddingLeft = spacing.screen + (index % columnCount) * (CARD_GAP - cellPadding);
+  return { paddingLeft, paddingRight: cellPadding - paddingLeft, paddingTop: CARD_GAP };
+}
+
+function PagingFooter({ query }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.primary}
+        style={styles.footer}
+      />
+    );
+  }
+  if (query.isFetchNextPageError) {
+    return (
+      <View style={styles.footer}>
+        <Button
+          label={t('common.states.loadMore')}
+          icon="refresh"
+          variant="outline"
+          size="small"
+          onPress={() => query.fetchNextPage()}
+        />
+      </View>
+    );
+  }
+  return null;
+}
+
+/**
+ * A virtualised list of an RTK infinite query whose pages are `{items, nextCursor}`, with its
+ * skeleton, empty and error states, pull to refresh and paging.
+ *
+ * @param {object} props Also takes the props of FlashList.
+ * @param {object} props.query The result of an infinite query hook.
+ * @param {(info: {item: any, index: number}) => import('react').ReactElement} props.renderItem
+ * @param {object} props.empty The props of the EmptyState.
+ * @param {'cards'|'rows'} [props.layout] Cards get margins and gaps; rows get dividers.
+ * @param {number} [props.columnCount] For the `cards` layout.
+ * @param {import('react').ReactNode} [props.cover] Scrolls above the list, from edge to edge.
+ * @param {import('react').ReactNode} [props.header] Scrolls above the list, inside the margins.
+ * @param {'cards'|'rows'|'grid'|'posts'|import('react').ReactElement} [props.skeleton]
+ * @param {string} [props.errorTitle]
+ * @param {(items: any[]) => any[]} [props.selectItems] Filters or merges the loaded items.
+ * @param {boolean} [props.keepPreviousItems] Shows the last results while a new search loads.
+ * @param {boolean} [props.hasFloatingButton]
+ * @param {() => Promise<unknown>} [props.onRefresh] Default: `query.refetch`.
+ */
+export function PagedList({
+  query,
+  renderItem,
+  empty,
+  layout = 'cards',
+  columnCount = 1,
+  cover,
+  header,
+  skeleton = columnCount > 1 ? 'grid' : layout,
+  errorTitle,
+  selectItems,
+  keepPreviousItems = false,
+  hasFloatingButton = false,
+  onRefresh = query.isUninitialized ? undefined : query.refetch,
+  ...listProps
+}) {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const data = keepPreviousItems && query.isFetching ? query.data : query.currentData;
+  const pages = isUnavailable(query) ? undefined : data?.pages;
+  const items = useMemo(() => {
+    const loadedItems = pages?.flatMap(page => page.items) ?? [];
+    return selectItems ? selectItems(loadedItems) : loadedItems;
+  }, [pages, selectItems]);
+
+  const { fetchNextPage } = query;
+  const canFetchNextPage = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+
+  // A page can be empty and still have a successor, and an empty list never reaches its end.
+  useEffect(() => {
+    if (items.length === 0 && canFetchNextPage) {
+      fetchNextPage();
+    }
+  }, [items, canFetchNextPage, fetchNextPage]);
+
+  const renderCard = info => (
+    <View style={[styles.cell, getCardPadding(info.index, columnCount)]}>{renderItem(info)}</View>
+  );
+  const paddingBottom =
+    spacing.lg + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : insets.bottom);
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={layout === 'cards' ? renderCard : renderItem}
+      keyExtractor={getItemId}
+      numColumns={columnCount}
+      ItemSeparatorComponent={layout === 'rows' ? RowSeparator : undefined}
+      ListHeaderComponent={
+        <>
+          {cover}
+          {header && <Stack style={styles.header}>{header}</Stack>}
+        </>
+      }
+      ListEmptyComponent={
+        pages && !query.hasNextPage ? (
+          <EmptyState {...empty} />
+        ) : (
+          <LoadStateView query={query} skeleton={skeleton} errorTitle={errorTitle} />
+        )
+      }
+      ListFooterComponent={items.length > 0 ? <PagingFooter query={query} /> : null}
+      onEndReached={() => canFetchNextPage && fetchNextPage()}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={POSITION_NOT_MAINTAINED}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom }}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+  cell: { flexGrow: 1 },
+  footer: { alignSelf: 'center', marginTop: spacing.lg },
+});

@@ -1,0 +1,70 @@
+import { AccessibilityInfo, View } from 'react-native';
+import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getErrorMessage } from '../../i18n';
+import { createThemedStyles, radii, shadows, spacing } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const TOAST_TONES = {
+  success: { icon: 'check-circle', duration: 2500 },
+  info: { icon: 'information', duration: 3500 },
+  error: { icon: 'alert-circle', duration: 5000 },
+};
+
+/**
+ * Shows a short message at the top of the screen.
+ *
+ * @param {string} message
+ * @param {keyof typeof TOAST_TONES} [tone]
+ */
+export function showToast(message, tone = 'success') {
+  showMessage({ message, tone, duration: TOAST_TONES[tone].duration });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Shows the translation of an API or platform error. Usable as `.catch(showErrorToast)`. */
+export function showErrorToast(error) {
+  showToast(getErrorMessage(error), 'error');
+}
+
+function Toast({ message: { message, tone } }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.frame, { marginTop: insets.top + spacing.sm }]}>
+      <Touchable role="alert" onPress={() => hideMessage()} style={styles.toast}>
+        <Icon name={TOAST_TONES[tone].icon} color={tone} />
+        <Text weight="medium" style={styles.message}>
+          {message}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+/** Renders the current toast. OverlayProvider includes one. */
+export function ToastHost() {
+  return <FlashMessage position="top" animated={!useReducedMotion()} MessageComponent={Toast} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { alignItems: 'center', marginHorizontal: spacing.screen, pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,28 @@
+import { Component } from 'react';
+
+import { i18n } from '../../i18n';
+import { Screen } from '../Screen';
+import { ErrorState } from './EmptyState';
+
+/** Replaces `children` with an error screen when they throw during rendering. A retry remounts. */
+export class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) {
+      return this.props.children;
+    }
+    return (
+      <Screen>
+        <ErrorState
+          title={i18n.t('common.states.crashed')}
+          onRetry={() => this.setState({ hasError: false })}
+        />
+      </Screen>
+    );
+  }
+}

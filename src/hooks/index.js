@@ -1,0 +1,4 @@
+export { useClientId } from './useClientId';
+export { useDebouncedValue } from './useDebouncedValue';
+export { getFormatters, useFormatters } from './useFormatters';
+export { useIsOnline } from './useIsOnline';

@@ -1,0 +1,4 @@
+export { createClientId } from './clientId';
+export { addDays, getDaysUntil, toDate, toIsoDate } from './dates';
+export { calculateTotal, compareDecimals, countDecimals, parseDecimal } from './decimals';
+export { containsText, formatHsCode, getInitials, joinParts, parseHsCode } from './text';
