@@ -1,0 +1,18 @@
+"""The demo data. Each domain's seeder calls the service functions, as the app's requests would."""
+
+from flask import current_app
+
+from dev.seed.context import SeedContext
+from dev.seed.members import seed_members
+from ortak.database import transaction
+
+SEEDERS = [seed_members]
+
+
+def seed_demo_data() -> None:
+    # Tasks run inline, so the data is complete before the worker starts.
+    current_app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
+    context = SeedContext()
+    for seed_domain in SEEDERS:
+        with transaction():
+            seed_domain(context)

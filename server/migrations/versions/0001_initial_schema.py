@@ -1,0 +1,246 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "auth_codes",
+        sa.Column("recipient_hash", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("code_hash", sa.String(length=64, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("last_used_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("recipient_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_auth_codes_last_used_at"), "auth_codes", ["last_used_at"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("id", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("uploader_id", sa.BigInteger(), nullable=True),
+        sa.Column("purpose", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("is_public", sa.Boolean(), nullable=False),
+        sa.Column("file_name", sa.String(length=255), nullable=False),
+        sa.Column("mime_type", sa.String(length=100), nullable=False),
+        sa.Column("size", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_seconds", sa.Double(), nullable=True),
+        sa.Column("thumbnail_mime_type", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("reference_count", sa.Integer(), nullable=False),
+        sa.Column("delete_after", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.CheckConstraint("reference_count >= 0", name=op.f("ck_media_reference_count")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_media_delete_after"), "media", ["delete_after"], unique=False)
+    op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("logo_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("cover_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("country", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("city", sa.String(length=120), nullable=False),
+        sa.Column("tax_number", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("verification", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("verified_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("active_product_count", sa.Integer(), nullable=False),
+        sa.Column("awarded_deal_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("hidden_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["cover_id"], ["media.id"], name=op.f("fk_companies_cover_id")),
+        sa.ForeignKeyConstraint(["logo_id"], ["media.id"], name=op.f("fk_companies_logo_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_companies_tax_number"), "companies", ["tax_number"], unique=False)
+    op.create_table(
+        "company_export_countries",
+        sa.Column("company_id", sa.BigInteger(), nullable=False),
+        sa.Column("country", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_company_export_countries_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "country"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "company_sectors",
+        sa.Column("company_id", sa.BigInteger(), nullable=False),
+        sa.Column("sector", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_company_sectors_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "sector"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_company_sectors_sector_company_id"), "company_sectors", ["sector", "company_id"], unique=False
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("company_id", sa.BigInteger(), nullable=False),
+        sa.Column("client_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("title", sa.String(length=120), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("sector", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("hs_code", sa.String(length=12), nullable=True),
+        sa.Column("moq", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("unit", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("price_min", sa.Numeric(precision=16, scale=4), nullable=True),
+        sa.Column("price_max", sa.Numeric(precision=16, scale=4), nullable=True),
+        sa.Column("currency", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("status", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("cover_photo_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.CheckConstraint("moq > 0", name=op.f("ck_products_moq")),
+        sa.CheckConstraint("price_min <= price_max", name=op.f("ck_products_price_range")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_products_company_id")),
+        sa.ForeignKeyConstraint(["cover_photo_id"], ["media.id"], name=op.f("fk_products_cover_photo_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("company_id", "client_id", name=op.f("uq_products_company_id_client_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_products_company_id_status_id"), "products", ["company_id", "status", "id"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("phone", sa.String(length=16, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("name", sa.String(length=120), nullable=True),
+        sa.Column("title", sa.String(length=120), nullable=False),
+        sa.Column("photo_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("country", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("city", sa.String(length=120), nullable=True),
+        sa.Column("lat", sa.Numeric(precision=4, scale=2), nullable=True),
+        sa.Column("lng", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("language", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("base_currency", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("muted_categories", sa.JSON(), nullable=False),
+        sa.Column("is_moderator", sa.Boolean(), nullable=False),
+        sa.Column("company_id", sa.BigInteger(), nullable=True),
+        sa.Column("company_role", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("company_joined_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("company_name", sa.String(length=120), nullable=True),
+        sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.Column("expert_type", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("suspended_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("deletion_requested_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.CheckConstraint("(company_id IS NULL) = (company_role IS NULL)", name=op.f("ck_users_company_role")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_users_company_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["media.id"], name=op.f("fk_users_photo_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_users_company_id_company_role"), "users", ["company_id", "company_role"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.BigInteger(), nullable=False),
+        sa.Column("blocked_id", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_members")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_blocks_blocked_id_blocker_id"), "blocks", ["blocked_id", "blocker_id"], unique=False)
+    op.create_index(op.f("ix_blocks_blocker_id_created_at"), "blocks", ["blocker_id", "created_at"], unique=False)
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("used_token_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("push_token", sa.String(length=512, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("refreshed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_device_sessions_refreshed_at"), "device_sessions", ["refreshed_at"], unique=False)
+    op.create_index(op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("actor_id", sa.BigInteger(), nullable=True),
+        sa.Column("kind", sa.String(length=64), nullable=False),
+        sa.Column("parameters", sa.JSON(), nullable=False),
+        sa.Column("link", sa.String(length=200), nullable=False),
+        sa.Column("read_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False)
+    op.create_index(op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False)
+    op.create_index(op.f("ix_notifications_user_id_read_at"), "notifications", ["user_id", "read_at"], unique=False)
+    op.create_table(
+        "product_export_countries",
+        sa.Column("product_id", sa.BigInteger(), nullable=False),
+        sa.Column("country", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(["product_id"], ["products.id"], name=op.f("fk_product_export_countries_product_id")),
+        sa.PrimaryKeyConstraint("product_id", "country"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "product_photos",
+        sa.Column("product_id", sa.BigInteger(), nullable=False),
+        sa.Column("position", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("media_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_product_photos_media_id")),
+        sa.ForeignKeyConstraint(["product_id"], ["products.id"], name=op.f("fk_product_photos_product_id")),
+        sa.PrimaryKeyConstraint("product_id", "position"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "user_sectors",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("sector", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sectors_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "sector"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("user_sectors")
+    op.drop_table("product_photos")
+    op.drop_table("product_export_countries")
+    op.drop_table("notifications")
+    op.drop_table("device_sessions")
+    op.drop_table("blocks")
+    op.drop_table("users")
+    op.drop_table("products")
+    op.drop_table("company_sectors")
+    op.drop_table("company_export_countries")
+    op.drop_table("companies")
+    op.drop_table("media")
+    op.drop_table("auth_codes")

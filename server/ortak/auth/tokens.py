@@ -1,0 +1,60 @@
+"""Access and refresh tokens. Both name their device session, which every request checks."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Any
+
+from flask import Flask
+from flask_jwt_extended import JWTManager, create_access_token, create_refresh_token
+from jwt import Key
+from sqlalchemy import bindparam, select
+
+from ortak.auth.models import DeviceSession
+from ortak.database import db
+from ortak.errors import UnauthorizedError
+from ortak.users.current import set_current_user
+from ortak.users.models import User
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+REFRESH_TOKEN_LIFETIME = timedelta(days=30)
+
+SELECT_SESSION_USER = select(User).join(DeviceSession).where(DeviceSession.id == bindparam("session_id"))
+
+
+@dataclass(frozen=True)
+class TokenPair:
+    access_token: str
+    refresh_token: str
+
+
+def init_tokens(app: Flask) -> None:
+    app.config.update(JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME, JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME)
+    manager = JWTManager(app)
+    key = Key.load(app.config["SECRET_KEY"], "HS256")
+    manager.encode_key_loader(lambda _identity: key)
+    manager.decode_key_loader(lambda _header, _claims: key)
+    manager.user_lookup_loader(lambda _header, claims: authenticate_session(claims["session_id"]))
+    manager.expired_token_loader(lambda _header, _claims: _refuse_token("token_expired", "The token has expired."))
+    manager.invalid_token_loader(lambda _reason: _refuse_token("unauthorized", "The token is invalid."))
+    manager.unauthorized_loader(lambda _reason: _refuse_token("unauthorized", "A bearer token is required."))
+
+
+def issue_tokens(session: DeviceSession) -> TokenPair:
+    identity = str(session.user_id)
+    return TokenPair(
+        create_access_token(identity, additional_claims={"session_id": session.id}),
+        create_refresh_token(identity, additional_claims={"session_id": session.id, "parent": session.used_token_id}),
+    )
+
+
+def authenticate_session(session_id: int) -> User:
+    """Make the session's member the current user, or raise if the session was revoked."""
+    user = db.session.scalar(SELECT_SESSION_USER, {"session_id": session_id})
+    if user is None or user.suspended_at is not None or user.is_deleted:
+        raise UnauthorizedError("session_revoked", f"Device session {session_id} was revoked.")
+    set_current_user(user)
+    return user
+
+
+def _refuse_token(code: str, message: str) -> tuple[dict[str, Any], int]:
+    return UnauthorizedError(code, message).to_dict(), UnauthorizedError.status

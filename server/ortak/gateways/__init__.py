@@ -1,0 +1,26 @@
+"""Outside services. The entry point hands `create_app` the real ones or their fakes."""
+
+from dataclasses import dataclass
+from typing import cast
+
+from flask import current_app
+
+from ortak.config import Config
+from ortak.gateways.push import PushGateway, SocketPushGateway
+from ortak.gateways.sms import HttpSmsSender, SmsSender
+
+
+@dataclass(frozen=True)
+class Gateways:
+    sms_sender: SmsSender
+    push_gateway: PushGateway
+
+
+def create_gateways(config: Config) -> Gateways:
+    return Gateways(
+        sms_sender=HttpSmsSender(config.sms_gateway_url, config.sms_gateway_token), push_gateway=SocketPushGateway()
+    )
+
+
+def get_gateways() -> Gateways:
+    return cast(Gateways, current_app.extensions["gateways"])

@@ -1,0 +1,83 @@
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlalchemy import func, insert, select, update
+
+from ortak.clock import get_utc_now
+from ortak.database import db
+from ortak.notifications.kinds import NotificationKind, kind_by_name
+from ortak.notifications.models import Notification
+from ortak.notifications.tasks import send_pushes
+from ortak.pagination import Page, paginate
+from ortak.realtime import emit_records_changed
+from ortak.tasks import enqueue_task
+from ortak.users.models import User
+
+MAX_UNREAD_COUNT = 100
+
+
+@dataclass(frozen=True)
+class RenderedNotification:
+    id: int
+    kind: str
+    category: str
+    title: str
+    body: str
+    link: str
+    read_at: datetime | None
+    created_at: datetime
+
+
+def notify_users(
+    user_ids: Iterable[int], kind: NotificationKind, *, path: str, actor_id: int | None, **parameters: str
+) -> None:
+    """Store a notification for each of `user_ids` and push it after the commit.
+
+    `path` is the screen that it opens, such as `offers/12`. `actor_id` is the member whom it is about.
+    """
+    recipient_ids = sorted(set(user_ids))
+    if not recipient_ids:
+        return
+    link = f"ortak://{path}"
+    values = {"actor_id": actor_id, "kind": kind.name, "parameters": parameters, "link": link}
+    db.session.execute(insert(Notification), [{"user_id": user_id, **values} for user_id in recipient_ids])
+    emit_records_changed(recipient_ids, ("notification", None))
+    enqueue_task(send_pushes, recipient_ids, kind.name, link, parameters, argsrepr=kind.name)
+
+
+def list_notifications(user: User, *, cursor: str | None, limit: int) -> Page[RenderedNotification]:
+    statement = select(Notification).where(Notification.user_id == user.id)
+    page = paginate(statement, Notification.id, cursor=cursor, limit=limit)
+    return Page([_render_notification(notification, user.language) for notification in page.items], page.next_cursor)
+
+
+def count_unread_notifications(user: User) -> int:
+    """Return the unread count, capped at MAX_UNREAD_COUNT so that its cost is bounded."""
+    unread = select(Notification.id).where(Notification.user_id == user.id, Notification.read_at.is_(None))
+    return db.session.execute(select(func.count()).select_from(unread.limit(MAX_UNREAD_COUNT).subquery())).scalar_one()
+
+
+def mark_notifications_read(user: User, *, notification_id: int | None = None, link: str | None = None) -> None:
+    statement = update(Notification).where(Notification.user_id == user.id, Notification.read_at.is_(None))
+    if notification_id is not None:
+        statement = statement.where(Notification.id == notification_id)
+    if link is not None:
+        statement = statement.where(Notification.link == link)
+    db.session.execute(statement.values(read_at=get_utc_now()))
+    emit_records_changed([user.id], ("notification", None))
+
+
+def _render_notification(notification: Notification, language: str) -> RenderedNotification:
+    kind = kind_by_name[notification.kind]
+    title, body = kind.render(language, notification.parameters)
+    return RenderedNotification(
+        id=notification.id,
+        kind=kind.name,
+        category=kind.category,
+        title=title,
+        body=body,
+        link=notification.link,
+        read_at=notification.read_at,
+        created_at=notification.created_at,
+    )

@@ -1,0 +1,65 @@
+"""A block is between two members and acts in both directions."""
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists, or_, select
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import load_only
+
+from ortak.database import db, get_record
+from ortak.errors import ForbiddenError, InvalidInputError
+from ortak.pagination import Page, paginate
+from ortak.realtime import emit_records_changed
+from ortak.users.models import MEMBER_SUMMARY_COLUMNS, Block, User
+from ortak.users.signals import member_blocked
+
+UserIdExpression = int | SQLColumnExpression[int]
+
+
+def build_block_condition(first_id: UserIdExpression, second_id: UserIdExpression) -> ColumnElement[bool]:
+    """Return the SQL condition that either member has blocked the other. Every feature decides by it."""
+    return or_(
+        exists().where(Block.blocker_id == first_id, Block.blocked_id == second_id).correlate_except(Block),
+        exists().where(Block.blocker_id == second_id, Block.blocked_id == first_id).correlate_except(Block),
+    )
+
+
+def is_blocked(first_id: int, second_id: int) -> bool:
+    return bool(db.session.scalar(select(build_block_condition(first_id, second_id))))
+
+
+def check_not_blocked(first_id: int, second_id: int) -> None:
+    if is_blocked(first_id, second_id):
+        raise ForbiddenError("blocked", f"There is a block between members {first_id} and {second_id}.")
+
+
+def has_blocked(blocker_id: int, blocked_id: int) -> bool:
+    """Return whether `blocker_id` is the one who can lift the block."""
+    return db.session.get(Block, (blocker_id, blocked_id)) is not None
+
+
+def block_member(user: User, blocked_id: int) -> None:
+    if blocked_id == user.id:
+        raise InvalidInputError("cannot_block_self", "A member cannot block their own account.")
+    get_record(User, blocked_id)
+    statement = insert(Block).values(blocker_id=user.id, blocked_id=blocked_id)
+    db.session.execute(statement.on_duplicate_key_update(blocked_id=blocked_id))
+    member_blocked.send(user, blocked_id=blocked_id)
+    _emit_block_changed(user.id, blocked_id)
+
+
+def unblock_member(user: User, blocked_id: int) -> None:
+    db.session.execute(delete(Block).where(Block.blocker_id == user.id, Block.blocked_id == blocked_id))
+    _emit_block_changed(user.id, blocked_id)
+
+
+def list_blocked_members(user: User, *, cursor: str | None, limit: int) -> Page[User]:
+    statement = (
+        select(User)
+        .join(Block, Block.blocked_id == User.id)
+        .where(Block.blocker_id == user.id, User.deletion_requested_at.is_(None))
+        .options(load_only(*MEMBER_SUMMARY_COLUMNS))
+    )
+    return paginate(statement, Block.created_at, Block.blocked_id, cursor=cursor, limit=limit)
+
+
+def _emit_block_changed(blocker_id: int, blocked_id: int) -> None:
+    emit_records_changed([blocker_id], ("block", blocked_id), ("user", blocked_id))
