@@ -88,7 +88,7 @@
  */
 
 /**
- * Images are JPEG or PNG, at most 1600 px on the long side. The caller checks size and duration.
+ * Images are never HEIC, and at most 1600 px on the long side. The caller checks size and duration.
  * @typedef {object} Pickers
  * @property {(options?: {limit?: number}) => Promise<LocalFile[] | null>} pickImages `limit` is 1
  *   by default.
@@ -177,7 +177,8 @@
  * @property {() => void} stopRingtone
  * @property {(options: {video: boolean, title: string, body: string}) => Promise<void>} start Call it
  *   after `getUserMedia`. It routes the audio (to the speaker for video) and keeps the call running
- *   in the background, under a notification with `title` and `body`.
+ *   in the background, under a notification. `title` is a fixed text such as "Call in progress",
+ *   which also names the Android channel, and `body` names the other member.
  * @property {() => void} startRingback Call it after `start`.
  * @property {() => void} stopRingback
  * @property {(isOn: boolean) => void} setSpeaker

@@ -1,13 +1,12 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { MAX_VIDEO_DURATION_MS } from '../../../src/platform/constants';
+import { MAX_RECORDING_DURATION_MS } from '../../../src/platform/constants';
+import { useMountedCallback } from '../../../src/platform/views/useMountedCallback';
 import { RtcView } from './MediaViews';
 import { openMediaStream, stopTracks } from './permissions';
 import { startRecording } from './recording';
 
-// MediaRecorder delivers its last frames after the stop request.
-const RECORDING_STOP_MARGIN_MS = 500;
 const SCANNER_INPUT_STYLE = { margin: '96px 24px 0', padding: 12, borderRadius: 8, fontSize: 14 };
 
 /** Takes the code's text from a field, because desktop browsers have no QR decoder. */
@@ -27,27 +26,27 @@ export function QrScanner({ isActive = true, onScan, style, testID }) {
 
 export function VideoRecorder({ isRecording, facingMode, onRecorded, onError, ...frame }) {
   const [stream, setStream] = useState(null);
-  const reportError = useEffectEvent(error => onError?.(error));
-  const reportRecording = useEffectEvent(onRecorded);
+  const reportError = useMountedCallback(onError);
+  const reportRecording = useMountedCallback(onRecorded);
 
   useEffect(() => {
     const opening = openMediaStream({ audio: true, video: { facingMode } });
-    opening.then(setStream, error => reportError(error));
+    opening.then(setStream, reportError);
     return () => void opening.then(stopTracks, () => {});
-  }, [facingMode]);
+  }, [facingMode, reportError]);
 
   useEffect(() => {
     if (!isRecording || !stream) {
       return undefined;
     }
     const recording = startRecording(stream, { mimeType: 'video/mp4', name: 'video.mp4' });
-    recording.file.then(file => reportRecording(file));
-    const timer = setTimeout(recording.stop, MAX_VIDEO_DURATION_MS - RECORDING_STOP_MARGIN_MS);
+    recording.file.then(reportRecording);
+    const timer = setTimeout(recording.stop, MAX_RECORDING_DURATION_MS);
     return () => {
       clearTimeout(timer);
       recording.stop();
     };
-  }, [isRecording, stream]);
+  }, [isRecording, stream, reportRecording]);
 
   return <RtcView stream={stream} {...frame} />;
 }
