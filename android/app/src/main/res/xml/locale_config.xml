@@ -1,0 +1,6 @@
+<locale-config xmlns:android="http://schemas.android.com/apk/res/android">
+    <locale android:name="en" />
+    <locale android:name="az" />
+    <locale android:name="ru" />
+    <locale android:name="tr" />
+</locale-config>
