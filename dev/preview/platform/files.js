@@ -1,3 +1,5 @@
+import { nanoid } from '@reduxjs/toolkit';
+
 import { PlatformError, withPlatformErrors } from '../../../src/platform/PlatformError';
 import { showNotice } from './banners';
 
@@ -35,7 +37,7 @@ export const files = withPlatformErrors({
     return new File([await readBlob(file.uri)], name, { type: file.mimeType });
   },
   async persist(file) {
-    const uri = PERSISTED_URI_PREFIX + crypto.randomUUID();
+    const uri = PERSISTED_URI_PREFIX + nanoid();
     const cache = await caches.open(CACHE_NAME);
     await cache.put(uri, new Response(await readBlob(file.uri)));
     return { ...file, uri };

@@ -1,3 +1,5 @@
+import { nanoid } from '@reduxjs/toolkit';
+
 import { hideAllBanners, hideBanner, showBanner } from './banners';
 
 const DEVICE_TOKEN_KEY = 'ortak.deviceToken';
@@ -6,7 +8,7 @@ const pressListeners = new Set();
 
 export const notifications = {
   async getDeviceToken() {
-    const token = localStorage.getItem(DEVICE_TOKEN_KEY) ?? crypto.randomUUID();
+    const token = localStorage.getItem(DEVICE_TOKEN_KEY) ?? nanoid(32);
     localStorage.setItem(DEVICE_TOKEN_KEY, token);
     return token;
   },
