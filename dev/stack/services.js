@@ -1,12 +1,12 @@
 const { spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const { PassThrough } = require('node:stream');
 const { concurrently } = require('concurrently');
 
 const { PROJECT_DIRECTORY, SERVER_DIRECTORY } = require('../settings');
 
 const PYTHON = '.venv/bin/python';
-const KILL_TIMEOUT_MS = 5000;
 
 function createEnvironment(settings) {
   return {
@@ -45,6 +45,7 @@ function listServices({ apiPort, dataDirectory, host }) {
   return [
     createServerService('api', [
       'gunicorn --config gunicorn.conf.py --reload --graceful-timeout 1',
+      '--no-control-socket --log-level warning',
       `--bind ${host}:${apiPort} dev.wsgi:app`,
     ]),
     createServerService('worker', [
@@ -57,14 +58,25 @@ function listServices({ apiPort, dataDirectory, host }) {
   ];
 }
 
+/** Returns a stream to the terminal that leaves out what the services print as a signal stops them. */
+function createOutputStream() {
+  const stream = new PassThrough();
+  stream.pipe(process.stdout);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => stream.unpipe().resume());
+  }
+  return stream;
+}
+
 /** Runs `services` until one of them ends or a signal arrives, then stops them all. */
 function runServices(settings, services) {
   const env = createEnvironment(settings);
   const { result } = concurrently(
-    services.map(service => ({ ...service, env })),
+    // With `exec`, a service counts as ended when its program has, not when its shell has.
+    services.map(service => ({ ...service, command: `exec ${service.command}`, env })),
     {
       killOthersOn: ['success', 'failure'],
-      killTimeout: KILL_TIMEOUT_MS,
+      outputStream: createOutputStream(),
       padPrefix: true,
       prefix: 'name',
       prefixColors: ['auto'],

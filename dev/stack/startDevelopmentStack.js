@@ -7,7 +7,7 @@ const { listServices, prepareDatabase, runServices } = require('./services');
 
 const metroService = {
   name: 'metro',
-  command: `npx react-native start --no-interactive --host ${settings.host} --port ${settings.metroPort}`,
+  command: `node_modules/.bin/react-native start --no-interactive --host ${settings.host} --port ${settings.metroPort}`,
   cwd: PROJECT_DIRECTORY,
 };
 
