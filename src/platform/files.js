@@ -1,3 +1,4 @@
+import FastImage from '@d11/react-native-fast-image';
 import { nanoid } from '@reduxjs/toolkit';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
@@ -74,6 +75,10 @@ export const files = withPlatformErrors({
   },
 
   async clear() {
-    await Promise.all([getPersistedDirectory(), getCacheDirectory()].map(removePath));
+    await Promise.all([
+      removePath(getPersistedDirectory()),
+      removePath(getCacheDirectory()),
+      FastImage.clearDiskCache(),
+    ]);
   },
 });

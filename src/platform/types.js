@@ -103,7 +103,7 @@
  * @property {(file: LocalFile) => Promise<LocalFile>} persist Returns a copy that survives restarts.
  * @property {(file: LocalFile) => Promise<void>} remove Deletes a persisted file, if it exists.
  * @property {(source: {url: string, name: string, headers?: object}) => Promise<LocalFile>} download
- * @property {() => Promise<void>} clear Deletes all persisted and downloaded files.
+ * @property {() => Promise<void>} clear Deletes persisted and downloaded files and cached images.
  */
 
 /**

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import FastImage from '@d11/react-native-fast-image';
 import Share from 'react-native-share';
 
 import { files } from '../files';
@@ -9,6 +10,7 @@ import { sharing } from '../sharing';
 import { fetchResponse, writeTemporaryFile } from './support/blobUtilMock';
 
 jest.mock('react-native-blob-util', () => require('./support/blobUtilMock'));
+jest.mock('@d11/react-native-fast-image', () => ({ clearDiskCache: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const NAME = 'şirkət sənədi #1.pdf';
@@ -89,6 +91,12 @@ describe('persist and remove', () => {
     const storedFiles = [await files.persist(createPickedFile()), await files.download(SOURCE)];
     await files.clear();
     expect(storedFiles.map(isStored)).toEqual([false, false]);
+  });
+
+  test('clear empties the image cache', async () => {
+    FastImage.clearDiskCache.mockClear();
+    await files.clear();
+    expect(FastImage.clearDiskCache).toHaveBeenCalled();
   });
 });
 
