@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getItems } from '../api/paging';
 import { spacing, useTheme } from '../theme';
 import { Button } from './Button';
 import { Divider } from './Card';
@@ -66,7 +67,7 @@ function PagingFooter({ query }) {
  * skeleton, empty and error states, pull to refresh and paging.
  *
  * @param {object} props Also takes the props of FlashList.
- * @param {object} props.query The result of an infinite query hook.
+ * @param {object} props.query The result of an infinite query, or of a query that returns `{items}`.
  * @param {(info: {item: any, index: number}) => import('react').ReactElement} props.renderItem
  * @param {object} props.empty The props of the EmptyState.
  * @param {'cards'|'rows'} [props.layout] Cards get margins and gaps; rows get dividers.
@@ -78,7 +79,7 @@ function PagingFooter({ query }) {
  * @param {(items: any[]) => any[]} [props.selectItems] Filters or merges the loaded items.
  * @param {boolean} [props.keepPreviousItems] Shows the last results while a new search loads.
  * @param {boolean} [props.hasFloatingButton]
- * @param {() => Promise<unknown>} [props.onRefresh] Default: `query.refetch`.
+ * @param {() => Promise<unknown>} [props.onRefresh] Default: loads the first page again.
  */
 export function PagedList({
   query,
@@ -93,17 +94,19 @@ export function PagedList({
   selectItems,
   keepPreviousItems = false,
   hasFloatingButton = false,
-  onRefresh = query.isUninitialized ? undefined : query.refetch,
+  onRefresh = query.isUninitialized
+    ? undefined
+    : () => query.refetch({ refetchCachedPages: false }),
   ...listProps
 }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const data = keepPreviousItems && query.isFetching ? query.data : query.currentData;
-  const pages = isUnavailable(query) ? undefined : data?.pages;
-  const items = useMemo(() => {
-    const loadedItems = pages?.flatMap(page => page.items) ?? [];
-    return selectItems ? selectItems(loadedItems) : loadedItems;
-  }, [pages, selectItems]);
+  const shownData = isUnavailable(query) ? undefined : data;
+  const items = useMemo(
+    () => (selectItems ? selectItems(getItems(shownData)) : getItems(shownData)),
+    [shownData, selectItems],
+  );
 
   const { fetchNextPage } = query;
   const canFetchNextPage = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
@@ -135,13 +138,13 @@ export function PagedList({
         </>
       }
       ListEmptyComponent={
-        pages && !query.hasNextPage ? (
+        shownData && !canFetchNextPage && !query.isFetchingNextPage ? (
           <EmptyState {...empty} />
         ) : (
           <LoadStateView query={query} skeleton={skeleton} errorTitle={errorTitle} />
         )
       }
-      ListFooterComponent={items.length > 0 ? <PagingFooter query={query} /> : null}
+      ListFooterComponent={<PagingFooter query={query} />}
       onEndReached={() => canFetchNextPage && fetchNextPage()}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

@@ -25,6 +25,31 @@ export { Row, Stack } from './Stack';
 export { Text } from './Text';
 export { getHitSlop, Touchable } from './Touchable';
 export { VerifiedMark, VerifiedName } from './VerifiedMark';
+export { Input, PickerButton } from './forms/controls';
+export { DateField, DateSheet } from './forms/DateField';
+export { DecimalField, DecimalReadings } from './forms/DecimalField';
+export { Field, useFormField } from './forms/Field';
+export { Form, useFormSubmit } from './forms/Form';
+export { FieldRow, FormScreen, FormSection } from './forms/FormScreen';
+export {
+  CountryField,
+  CurrencyField,
+  IncotermField,
+  LanguageField,
+  SectorField,
+  SectorsField,
+  UnitField,
+  useReferenceOptions,
+} from './forms/referenceFields';
+export { SelectField } from './forms/SelectField';
+export { SwitchField, SwitchRow } from './forms/SwitchField';
+export { TextField } from './forms/TextField';
+export { useDiscardConfirmation } from './forms/useDiscardConfirmation';
+export { FileIcon, FileRow } from './media/FileRow';
+export { Gallery } from './media/Gallery';
+export { useImageViewer } from './media/ImageViewer';
+export { useOpenFile, usePdfViewer } from './media/useOpenFile';
+export { ViewerModal } from './media/ViewerModal';
 export { OptionSheet } from './overlays/OptionSheet';
 export { OverlayProvider, useOverlay, useSheetResult } from './overlays/OverlayProvider';
 export { Sheet } from './overlays/Sheet';
@@ -35,3 +60,10 @@ export { EmptyState, ErrorState, UnavailableState } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';
 export { isUnavailable, QueryView } from './states/QueryView';
 export { Skeleton, SkeletonBlock, SkeletonGroup } from './states/Skeleton';
+export { DocumentsField } from './uploads/DocumentsField';
+export { ImageField } from './uploads/ImageField';
+export { PhotosField } from './uploads/PhotosField';
+export { ProgressBar, UploadList } from './uploads/UploadList';
+export { useFilePicker, usePlatformErrorHandler } from './uploads/useFilePicker';
+export { useUploadField } from './uploads/useUploadField';
+export { useUploads } from './uploads/useUploads';

@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormField } from '../forms/Field';
+import { useFormHost } from '../forms/Form';
+import { useUploads } from './useUploads';
+
+/**
+ * Joins a form field to its uploads. The field is invalid while one is running or has failed.
+ * Returns the results of `useFormField` and `useUploads`.
+ *
+ * @param {import('../forms/Field').FieldProps} fieldProps
+ * @param {{purpose: string, multiple: boolean}} options With `multiple` the value is an array of
+ *   media records; without, one record or null.
+ */
+export function useUploadField(fieldProps, { purpose, multiple }) {
+  const { t } = useTranslation();
+  const { name } = fieldProps;
+  const { getValues, setValue, clearErrors } = useFormContext();
+  const { trackUpload } = useFormHost();
+
+  const uploader = useUploads(purpose, media =>
+    setValue(name, multiple ? [...(getValues(name) ?? []), media] : media, { shouldDirty: true }),
+  );
+  const isUploading = uploader.uploads.some(upload => !upload.error);
+  const hasFailed = uploader.uploads.some(upload => upload.error);
+
+  const formField = useFormField(fieldProps, {
+    emptyMessage: t('common.uploads.required'),
+    checkValue() {
+      if (hasFailed) {
+        return t('common.uploads.resolveFailed');
+      }
+      return isUploading ? t('common.uploads.inProgress') : undefined;
+    },
+  });
+
+  useEffect(() => (isUploading ? trackUpload() : undefined), [isUploading, trackUpload]);
+  useEffect(() => clearErrors(name), [isUploading, hasFailed, clearErrors, name]);
+
+  return { ...formField, ...uploader };
+}
