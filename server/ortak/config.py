@@ -25,6 +25,9 @@ class Config:
     sms_gateway_url: str = ""
     sms_gateway_token: str = ""
 
+    translator_url: str = ""
+    translator_api_key: str = ""
+
     mail_server: str = ""
     mail_port: int = 587
     mail_use_tls: bool = True

@@ -54,7 +54,7 @@ def init_celery(app: Flask, broker_url: str) -> None:
     celery.conf.update(
         broker_url=broker_url,
         beat_schedule=beat_schedule,
-        task_queues=[Queue("default"), Queue("realtime")],
+        task_queues=[Queue(name, routing_key=name) for name in ("default", "realtime")],
         task_routes=task_routes,
         task_default_queue="default",
         task_ignore_result=True,

@@ -46,6 +46,16 @@ def upgrade() -> None:
     op.create_index(op.f("ix_media_delete_after"), "media", ["delete_after"], unique=False)
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
+        "translations",
+        sa.Column("source_type", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("source_id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("language", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("texts", sa.JSON(), nullable=False),
+        sa.PrimaryKeyConstraint("source_type", "source_id", "language"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "companies",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("name", sa.String(length=120), nullable=False),
@@ -242,5 +252,6 @@ def downgrade() -> None:
     op.drop_table("company_sectors")
     op.drop_table("company_export_countries")
     op.drop_table("companies")
+    op.drop_table("translations")
     op.drop_table("media")
     op.drop_table("auth_codes")

@@ -8,17 +8,21 @@ from flask import current_app
 from ortak.config import Config
 from ortak.gateways.push import PushGateway, SocketPushGateway
 from ortak.gateways.sms import HttpSmsSender, SmsSender
+from ortak.gateways.translator import LibreTranslator, Translator
 
 
 @dataclass(frozen=True)
 class Gateways:
     sms_sender: SmsSender
     push_gateway: PushGateway
+    translator: Translator
 
 
 def create_gateways(config: Config) -> Gateways:
     return Gateways(
-        sms_sender=HttpSmsSender(config.sms_gateway_url, config.sms_gateway_token), push_gateway=SocketPushGateway()
+        sms_sender=HttpSmsSender(config.sms_gateway_url, config.sms_gateway_token),
+        push_gateway=SocketPushGateway(),
+        translator=LibreTranslator(config.translator_url, config.translator_api_key),
     )
 
 
