@@ -100,6 +100,16 @@ def upgrade() -> None:
         op.f("ix_company_sectors_sector_company_id"), "company_sectors", ["sector", "company_id"], unique=False
     )
     op.create_table(
+        "new_suppliers",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("company_id", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_new_suppliers_company_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "products",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("company_id", sa.BigInteger(), nullable=False),
@@ -126,6 +136,24 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_products_company_id_status_id"), "products", ["company_id", "status", "id"], unique=False)
+    op.create_table(
+        "supplier_listings",
+        sa.Column("company_id", sa.BigInteger(), nullable=False),
+        sa.Column("sector", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("country", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("priority", sa.SmallInteger(), nullable=False),
+        sa.Column("last_matched_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_supplier_listings_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "sector", "country"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        "ix_supplier_listings_order",
+        "supplier_listings",
+        ["sector", "country", "priority", "last_matched_at"],
+        unique=False,
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.BigInteger(), nullable=False),
@@ -230,6 +258,61 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
+        "requests",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("client_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("company_id", sa.BigInteger(), nullable=False),
+        sa.Column("owner_id", sa.BigInteger(), nullable=False),
+        sa.Column("status", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("stage", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("title", sa.String(length=120), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("source_lang", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("sector", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("quantity", sa.Numeric(precision=15, scale=3), nullable=True),
+        sa.Column("unit", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("target_price", sa.Numeric(precision=16, scale=4), nullable=True),
+        sa.Column("currency", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("delivery_country", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("deadline", sa.Date(), nullable=True),
+        sa.Column("preferred_company_id", sa.BigInteger(), nullable=True),
+        sa.Column("match_count", sa.Integer(), nullable=False),
+        sa.Column("offer_count", sa.Integer(), nullable=False),
+        sa.Column("undecided_offer_count", sa.Integer(), nullable=False),
+        sa.Column("sent_offer_count", sa.Integer(), nullable=False),
+        sa.Column("lowest_price", sa.Numeric(precision=16, scale=4), nullable=True),
+        sa.Column("lowest_price_currency", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("published_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reminded_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.CheckConstraint("status = 'draft' OR expires_at IS NOT NULL", name=op.f("ck_requests_published_deadline")),
+        sa.CheckConstraint("quantity > 0", name=op.f("ck_requests_quantity")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_requests_company_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_requests_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["preferred_company_id"], ["companies.id"], name=op.f("fk_requests_preferred_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("company_id", "client_id", name=op.f("uq_requests_company_id_client_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_requests_company_id_stage_updated_at"), "requests", ["company_id", "stage", "updated_at"], unique=False
+    )
+    op.create_index(op.f("ix_requests_stage_expires_at"), "requests", ["stage", "expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_requests_stage_sector_match_count"), "requests", ["stage", "sector", "match_count"], unique=False
+    )
+    op.create_index(
+        op.f("ix_requests_status_reminded_at_expires_at"),
+        "requests",
+        ["status", "reminded_at", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
         "user_sectors",
         sa.Column("user_id", sa.BigInteger(), nullable=False),
         sa.Column("sector", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
@@ -238,17 +321,129 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("request_id", sa.BigInteger(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("buyer_company_id", sa.BigInteger(), nullable=False),
+        sa.Column("supplier_company_id", sa.BigInteger(), nullable=False),
+        sa.Column("supplier_contact_id", sa.BigInteger(), nullable=False),
+        sa.Column("status", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("stage", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("revision_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("decided_by_id", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(["buyer_company_id"], ["companies.id"], name=op.f("fk_offers_buyer_company_id")),
+        sa.ForeignKeyConstraint(["decided_by_id"], ["users.id"], name=op.f("fk_offers_decided_by_id")),
+        sa.ForeignKeyConstraint(["request_id"], ["requests.id"], name=op.f("fk_offers_request_id")),
+        sa.ForeignKeyConstraint(["supplier_company_id"], ["companies.id"], name=op.f("fk_offers_supplier_company_id")),
+        sa.ForeignKeyConstraint(["supplier_contact_id"], ["users.id"], name=op.f("fk_offers_supplier_contact_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("request_id", "position", name=op.f("uq_offers_request_id_position")),
+        sa.UniqueConstraint("request_id", "supplier_company_id", name=op.f("uq_offers_request_id_supplier_company_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_offers_buyer_company_id_supplier_company_id"),
+        "offers",
+        ["buyer_company_id", "supplier_company_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_offers_supplier_company_id_stage_updated_at"),
+        "offers",
+        ["supplier_company_id", "stage", "updated_at"],
+        unique=False,
+    )
+    op.create_table(
+        "request_attachments",
+        sa.Column("request_id", sa.BigInteger(), nullable=False),
+        sa.Column("position", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("media_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_request_attachments_media_id")),
+        sa.ForeignKeyConstraint(["request_id"], ["requests.id"], name=op.f("fk_request_attachments_request_id")),
+        sa.PrimaryKeyConstraint("request_id", "position"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "request_matches",
+        sa.Column("request_id", sa.BigInteger(), nullable=False),
+        sa.Column("company_id", sa.BigInteger(), nullable=False),
+        sa.Column("stage", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("is_new", sa.Boolean(), nullable=False),
+        sa.Column("matched_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_request_matches_company_id")),
+        sa.ForeignKeyConstraint(["request_id"], ["requests.id"], name=op.f("fk_request_matches_request_id")),
+        sa.PrimaryKeyConstraint("request_id", "company_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_request_matches_company_id_is_new_matched_at"),
+        "request_matches",
+        ["company_id", "is_new", "matched_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_request_matches_company_id_stage_matched_at"),
+        "request_matches",
+        ["company_id", "stage", "matched_at"],
+        unique=False,
+    )
+    op.create_table(
+        "revisions",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("offer_id", sa.BigInteger(), nullable=False),
+        sa.Column("n", sa.Integer(), nullable=False),
+        sa.Column("client_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("author_id", sa.BigInteger(), nullable=False),
+        sa.Column("side", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=16, scale=4), nullable=False),
+        sa.Column("currency", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("lead_time_days", sa.Integer(), nullable=False),
+        sa.Column("incoterm", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("incoterm_location", sa.String(length=120), nullable=False),
+        sa.Column("payment_terms", sa.String(length=300), nullable=False),
+        sa.Column("valid_until", sa.Date(), nullable=True),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("source_lang", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.CheckConstraint(
+            "unit_price > 0 AND quantity > 0 AND lead_time_days >= 0", name=op.f("ck_revisions_amounts")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_revisions_author_id")),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_revisions_offer_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("offer_id", "client_id", name=op.f("uq_revisions_offer_id_client_id")),
+        sa.UniqueConstraint("offer_id", "n", name=op.f("uq_revisions_offer_id_n")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("revisions")
+    op.drop_table("request_matches")
+    op.drop_table("request_attachments")
+    op.drop_table("offers")
     op.drop_table("user_sectors")
+    op.drop_table("requests")
     op.drop_table("product_photos")
     op.drop_table("product_export_countries")
     op.drop_table("notifications")
     op.drop_table("device_sessions")
     op.drop_table("blocks")
     op.drop_table("users")
+    op.drop_table("supplier_listings")
     op.drop_table("products")
+    op.drop_table("new_suppliers")
     op.drop_table("company_sectors")
     op.drop_table("company_export_countries")
     op.drop_table("companies")
