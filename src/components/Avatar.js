@@ -56,7 +56,13 @@ export function Avatar({ name, uri, size = 'medium', shape = 'round', ringed = f
   return (
     <View
       aria-hidden
-      style={[ringed && [styles.ring, { borderRadius: borderRadius + RING_WIDTH }], style]}
+      style={[
+        ringed && [
+          styles.ring,
+          { width: side + 2 * RING_WIDTH, borderRadius: borderRadius + RING_WIDTH },
+        ],
+        style,
+      ]}
     >
       <Photo
         uri={uri}

@@ -2,6 +2,7 @@ import { createThemedStyles, radii, shadows, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useBottomInset } from './useBottomInset';
 
 const BUTTON_HEIGHT = 52;
 
@@ -9,7 +10,7 @@ const BUTTON_HEIGHT = 52;
 export const FLOATING_BUTTON_CLEARANCE = BUTTON_HEIGHT + spacing.lg;
 
 /**
- * The main action of a tab, over the bottom right corner. Render it last in the Screen.
+ * The main action of a list screen, over the bottom right corner. Render it last in the Screen.
  *
  * @param {object} props Also takes the props of Pressable.
  * @param {string} props.icon
@@ -18,8 +19,9 @@ export const FLOATING_BUTTON_CLEARANCE = BUTTON_HEIGHT + spacing.lg;
  */
 export function FloatingButton({ icon, label, iconOnly = false, style, ...pressableProps }) {
   const styles = useStyles();
+  const bottom = useBottomInset() + spacing.lg;
   return (
-    <Touchable aria-label={label} style={[styles.button, style]} {...pressableProps}>
+    <Touchable aria-label={label} style={[styles.button, { bottom }, style]} {...pressableProps}>
       <Icon name={icon} size={iconOnly ? 'large' : 'medium'} color="onPrimary" />
       {!iconOnly && (
         <Text weight="semiBold" color="onPrimary" style={styles.label}>
@@ -34,7 +36,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     position: 'absolute',
     right: spacing.screen,
-    bottom: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

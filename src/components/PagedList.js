@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getItems } from '../api/paging';
 import { spacing, useTheme } from '../theme';
@@ -12,6 +11,7 @@ import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { Stack } from './Stack';
 import { EmptyState } from './states/EmptyState';
 import { isUnavailable, LoadStateView } from './states/QueryView';
+import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
 const CARD_GAP = spacing.md;
@@ -99,7 +99,7 @@ export function PagedList({
     : () => query.refetch({ refetchCachedPages: false }),
   ...listProps
 }) {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const data = keepPreviousItems && query.isFetching ? query.data : query.currentData;
   const shownData = isUnavailable(query) ? undefined : data;
@@ -122,7 +122,7 @@ export function PagedList({
     <View style={[styles.cell, getCardPadding(info.index, columnCount)]}>{renderItem(info)}</View>
   );
   const paddingBottom =
-    spacing.lg + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : insets.bottom);
+    spacing.lg + bottomInset + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
 
   return (
     <FlashList

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme } from '../theme';
+import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
 /**
@@ -25,14 +25,14 @@ export function Screen({ background = 'background', style, ...viewProps }) {
  * @param {boolean} [props.padded] False for content that reaches the edges, such as a cover.
  */
 export function ScreenContent({ onRefresh, padded = true, contentContainerStyle, ...scrollProps }) {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
       style={styles.fill}
       contentContainerStyle={[
         padded && styles.padded,
-        { paddingBottom: insets.bottom + spacing.lg },
+        { paddingBottom: bottomInset + spacing.lg },
         contentContainerStyle,
       ]}
       keyboardShouldPersistTaps="handled"

@@ -11,7 +11,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { VerifiedName } from './VerifiedMark';
 
-function BackButton({ onPress }) {
+/** The boxed back arrow. It goes back unless it has `onPress`. */
+export function BackButton({ onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -87,18 +88,6 @@ export function ScreenHeader({
   );
 }
 
-/** A back button and `actions` that float over a cover image. Render it after the content. */
-export function FloatingHeader({ actions, onBack }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  return (
-    <Row justify="space-between" style={[styles.floating, { top: insets.top + spacing.sm }]}>
-      <BackButton onPress={onBack} />
-      <Row>{actions}</Row>
-    </Row>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     paddingHorizontal: spacing.screen,
@@ -109,10 +98,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   row: { minHeight: 40 },
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  floating: {
-    position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
-    pointerEvents: 'box-none',
-  },
 }));

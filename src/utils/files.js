@@ -19,10 +19,13 @@ export function getFileTypeName(mimeType) {
   return FILE_TYPE_NAMES[mimeType];
 }
 
-/** Returns what an upload for `purpose` may be: `{types: 'PDF, JPEG', limit: 10}`, in megabytes. */
+/** Returns what an upload for `purpose` may be: `{acceptedTypes: 'PDF, JPEG', limit: 10}`, in megabytes. */
 export function describePurpose(purpose) {
   const { mimeTypes, maxBytes } = MEDIA_PURPOSES[purpose];
-  return { types: mimeTypes.map(getFileTypeName).join(', '), limit: maxBytes / BYTES_PER_MEGABYTE };
+  return {
+    acceptedTypes: mimeTypes.map(getFileTypeName).join(', '),
+    limit: maxBytes / BYTES_PER_MEGABYTE,
+  };
 }
 
 /**
@@ -34,9 +37,9 @@ export function describePurpose(purpose) {
  */
 export function findFileError(file, purpose) {
   const { mimeTypes, maxBytes, maxDurationSeconds } = MEDIA_PURPOSES[purpose];
-  const { types, limit } = describePurpose(purpose);
+  const { acceptedTypes, limit } = describePurpose(purpose);
   if (!mimeTypes.includes(file.mimeType)) {
-    return { code: 'unsupported_file_type', details: { types } };
+    return { code: 'unsupported_file_type', details: { acceptedTypes } };
   }
   if (file.size === 0) {
     return { code: 'empty_file' };

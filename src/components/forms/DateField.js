@@ -104,5 +104,5 @@ export function DateField({ minDate, maxDate, ...fieldProps }) {
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: 400 },
+  calendar: { height: 424 },
 });

@@ -6,6 +6,7 @@ import { Button } from '../Button';
 import { Field } from '../forms/Field';
 import { IconButton } from '../IconButton';
 import { FileRow } from '../media/FileRow';
+import { Stack } from '../Stack';
 import { UploadList } from './UploadList';
 import { useFilePicker } from './useFilePicker';
 import { useUploadField } from './useUploadField';
@@ -34,29 +35,31 @@ export function DocumentsField({ purpose, maxCount = LIMITS.attachmentCount, ...
       {...frameProps}
       hint={fieldProps.hint ?? t('common.uploads.accepted', describePurpose(purpose))}
     >
-      {documents.map(media => (
-        <FileRow
-          key={media.id}
-          media={media}
-          trailing={
-            <IconButton
-              icon="close"
-              variant="plain"
-              label={t('common.removeItem', { name: media.fileName })}
-              onPress={() => field.onChange(documents.filter(other => other !== media))}
-            />
-          }
-        />
-      ))}
-      <UploadList uploader={uploader} />
-      {freeCount > 0 && (
-        <Button
-          label={t('common.uploads.addFile')}
-          icon="paperclip"
-          variant="outline"
-          onPress={addDocuments}
-        />
-      )}
+      <Stack gap="sm">
+        {documents.map(media => (
+          <FileRow
+            key={media.id}
+            media={media}
+            trailing={
+              <IconButton
+                icon="close"
+                variant="plain"
+                label={t('common.removeItem', { name: media.fileName })}
+                onPress={() => field.onChange(documents.filter(other => other !== media))}
+              />
+            }
+          />
+        ))}
+        <UploadList uploader={uploader} />
+        {freeCount > 0 && (
+          <Button
+            label={t('common.uploads.addFile')}
+            icon="paperclip"
+            variant="outline"
+            onPress={addDocuments}
+          />
+        )}
+      </Stack>
     </Field>
   );
 }
