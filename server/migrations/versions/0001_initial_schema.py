@@ -46,6 +46,24 @@ def upgrade() -> None:
     op.create_index(op.f("ix_media_delete_after"), "media", ["delete_after"], unique=False)
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
+        "search_documents",
+        sa.Column("index_name", sa.String(length=16, collation="ascii_bin"), nullable=False),
+        sa.Column("record_id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("terms", sa.Text(collation="ascii_bin"), nullable=False),
+        sa.PrimaryKeyConstraint("index_name", "record_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "search_postings",
+        sa.Column("index_name", sa.String(length=16, collation="ascii_bin"), nullable=False),
+        sa.Column("term", sa.String(length=48, collation="ascii_bin"), nullable=False),
+        sa.Column("negated_id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.PrimaryKeyConstraint("index_name", "term", "negated_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "translations",
         sa.Column("source_type", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
         sa.Column("source_id", sa.BigInteger(), autoincrement=False, nullable=False),
@@ -448,5 +466,7 @@ def downgrade() -> None:
     op.drop_table("company_export_countries")
     op.drop_table("companies")
     op.drop_table("translations")
+    op.drop_table("search_postings")
+    op.drop_table("search_documents")
     op.drop_table("media")
     op.drop_table("auth_codes")

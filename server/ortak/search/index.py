@@ -1,0 +1,70 @@
+"""The interface through which a domain indexes and searches its records."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
+
+from ortak.database import db
+from ortak.pagination import Page
+from ortak.search.models import SearchDocument
+from ortak.search.scanning import build_criterion_condition, scan_index
+from ortak.search.terms import Document, FilterValue, build_criteria
+from ortak.search.writing import write_documents
+
+
+@dataclass(frozen=True)
+class SearchIndex:
+    """The searchable records of one kind. `name` is unique and has at most 16 ASCII characters."""
+
+    name: str
+
+    def update(self, documents: Mapping[int, Document | None]) -> set[str]:
+        """Store the documents by record id, removing those that are None. Return the terms that changed."""
+        return write_documents(self.name, documents)
+
+    def search(
+        self,
+        statement: Select[*tuple[Any, ...]],
+        id_column: SQLColumnExpression[int],
+        *,
+        q: str,
+        cursor: str | None,
+        limit: int,
+        hs_code: str | None = None,
+        **filters: FilterValue,
+    ) -> Page[Any]:
+        """Return a page of the first entity of `statement` for the records that match `q` and the filters.
+
+        The conditions of `statement` apply to the page after it is found, so they suit rare exclusions such as
+        blocks. A page may be short or empty: only a null cursor ends the list.
+        """
+        page = scan_index(self.name, build_criteria(q, filters, hs_code), cursor=cursor, limit=limit)
+        if not page.items:
+            return page
+        rows = db.session.execute(statement.add_columns(id_column).where(id_column.in_(page.items)))
+        record_by_id = {row[-1]: row[0] for row in rows}
+        records = [record_by_id[record_id] for record_id in page.items if record_id in record_by_id]
+        return Page(records, page.next_cursor)
+
+    def build_match_condition(self, id_column: SQLColumnExpression[int], q: str) -> ColumnElement[bool]:
+        """Return the condition that the record in `id_column` matches `q`, for a list with an order of its own.
+
+        It costs one key lookup per row tested, so it suits bounded lists such as one member's conversations.
+        """
+        conditions = [build_criterion_condition(SearchDocument.terms, each) for each in build_criteria(q, {}, None)]
+        # Unlike EXISTS, a scalar subquery cannot become a join that starts from the whole index.
+        matching_id = (
+            select(SearchDocument.record_id)
+            .where(SearchDocument.index_name == self.name, SearchDocument.record_id == id_column, *conditions)
+            .correlate_except(SearchDocument)
+            .scalar_subquery()
+        )
+        return matching_id.is_not(None)
+
+
+# The catalogue domain writes these three. Any domain may read them.
+MEMBER_INDEX = SearchIndex("members")
+COMPANY_INDEX = SearchIndex("companies")
+PRODUCT_INDEX = SearchIndex("products")

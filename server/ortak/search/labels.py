@@ -1,0 +1,35 @@
+"""The names by which members type a sector or a country: the app's labels in four languages, and common others."""
+
+SECTOR_NAMES = {
+    "textiles": "Tekstil, Текстиль, Textiles",
+    "apparel": "Hazır giyim, Geyim, Одежда, Apparel",
+    "leather": "Deri, Dəri, Кожа, Leather",
+    "food": "Gıda, Qida, Продукты питания, Food",
+    "agriculture": "Tarım, Kənd təsərrüfatı, Сельское хозяйство, Agriculture",
+    "construction": "İnşaat, Tikinti, Строительство, Construction",
+    "metals": "Metal, Metallar, Металлы, Metals",
+    "machinery": "Makine, Maşın və avadanlıq, Оборудование, Machinery",
+    "automotive": "Otomotiv, Avtomobil sənayesi, Автопром, Automotive",
+    "chemicals": "Kimya, Химия, Chemicals",
+    "plastics": "Plastik, Пластмассы, Plastics",
+    "energy": "Enerji, Energetika, Энергетика, Energy",
+    "mining": "Madencilik, Mədən sənayesi, Горная добыча, Mining",
+    "furniture": "Mobilya, Mebel, Мебель, Furniture",
+    "electronics": "Elektronik, Elektronika, Электроника, Electronics",
+    "medical": "Medikal, Tibb, Медицина, Medical",
+    "cosmetics": "Kozmetik, Kosmetika, Косметика, Cosmetics",
+    "packaging": "Ambalaj, Qablaşdırma, Упаковка, Packaging",
+    "logistics": "Lojistik, Logistika, Логистика, Logistics",
+    "tourism": "Turizm, Туризм, Tourism",
+    "software": "Yazılım, Proqram təminatı, ИТ и софт, Software",
+    "business_services": "İş hizmetleri, Biznes xidmətləri, Услуги для бизнеса, Business services",
+}
+COUNTRY_NAMES = {
+    "TR": "Türkiye, Türkiyə, Турция, Turkey",
+    "AZ": "Azerbaycan, Azərbaycan, Азербайджан, Azerbaijan",
+    "KZ": "Kazakistan, Qazaxıstan, Казахстан, Kazakhstan, Қазақстан",
+    "UZ": "Özbekistan, Özbəkistan, Узбекистан, Uzbekistan, Oʻzbekiston",
+    "KG": "Kırgızistan, Qırğızıstan, Кыргызстан, Kyrgyzstan, Киргизия",
+    "TM": "Türkmenistan, Türkmənistan, Туркменистан, Turkmenistan",
+    "CY-N": "Kuzey Kıbrıs, Şimali Kipr, Северный Кипр, Northern Cyprus, KKTC, TRNC, ТРСК",
+}

@@ -1,0 +1,69 @@
+"""Stores documents, writing only the postings that differ from the stored ones."""
+
+from collections.abc import Mapping
+
+from sqlalchemy import delete, select, tuple_
+from sqlalchemy.dialects.mysql import insert
+
+from ortak.database import db
+from ortak.search.models import SearchDocument, SearchPosting
+from ortak.search.terms import Document, build_terms
+
+
+def write_documents(index_name: str, documents: Mapping[int, Document | None]) -> set[str]:
+    """Store each document, or remove it if it is None. Return the terms that were added or removed."""
+    stored_terms = _lock_stored_terms(index_name, list(documents))
+    changed_terms: dict[int, set[str]] = {}
+    added_postings: list[tuple[str, int]] = []
+    removed_postings: list[tuple[str, int]] = []
+    for record_id, document in documents.items():
+        old_terms = stored_terms.get(record_id, set())
+        new_terms = build_terms(document) if document else set()
+        if new_terms != old_terms:
+            changed_terms[record_id] = new_terms
+            added_postings += [(term, -record_id) for term in new_terms - old_terms]
+            removed_postings += [(term, -record_id) for term in old_terms - new_terms]
+    _store_terms(index_name, changed_terms)
+    _delete_postings(index_name, removed_postings)
+    _insert_postings(index_name, added_postings)
+    return {term for term, _ in added_postings + removed_postings}
+
+
+def join_terms(terms: set[str]) -> str:
+    return f" {' '.join(sorted(terms))} "
+
+
+def _lock_stored_terms(index_name: str, record_ids: list[int]) -> dict[int, set[str]]:
+    statement = (
+        select(SearchDocument.record_id, SearchDocument.terms)
+        .where(SearchDocument.index_name == index_name, SearchDocument.record_id.in_(record_ids))
+        .with_for_update()
+    )
+    return {record_id: set(terms.split()) for record_id, terms in db.session.execute(statement)}
+
+
+def _store_terms(index_name: str, terms_by_id: dict[int, set[str]]) -> None:
+    rows = [
+        {"index_name": index_name, "record_id": record_id, "terms": join_terms(terms)}
+        for record_id, terms in terms_by_id.items()
+        if terms
+    ]
+    if rows:
+        statement = insert(SearchDocument)
+        db.session.connection().execute(statement.on_duplicate_key_update(terms=statement.inserted.terms), rows)
+    if removed_ids := [record_id for record_id, terms in terms_by_id.items() if not terms]:
+        conditions = (SearchDocument.index_name == index_name, SearchDocument.record_id.in_(removed_ids))
+        db.session.connection().execute(delete(SearchDocument).where(*conditions))
+
+
+def _delete_postings(index_name: str, postings: list[tuple[str, int]]) -> None:
+    if postings:
+        key = tuple_(SearchPosting.index_name, SearchPosting.term, SearchPosting.negated_id)
+        keys = [(index_name, *posting) for posting in postings]
+        db.session.connection().execute(delete(SearchPosting).where(key.in_(keys)))
+
+
+def _insert_postings(index_name: str, postings: list[tuple[str, int]]) -> None:
+    if postings:
+        rows = [{"index_name": index_name, "term": term, "negated_id": key} for term, key in sorted(postings)]
+        db.session.connection().execute(insert(SearchPosting).prefix_with("IGNORE"), rows)
