@@ -129,6 +129,25 @@ class Quantity(DecimalString):
         super().__init__(decimals=QUANTITY_DECIMALS, **kwargs)
 
 
+class BoundedInteger(fields.Integer):
+    """An integer whose refusal names the bound that it breaks."""
+
+    def __init__(self, minimum: int, maximum: int, **kwargs: Any) -> None:
+        super().__init__(metadata={"minimum": minimum, "maximum": maximum}, **kwargs)
+        self.minimum = minimum
+        self.maximum = maximum
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> int:
+        number = super()._deserialize(value, *args, **kwargs)
+        if isinstance(value, float) and value != number:
+            raise build_field_error("invalid")
+        if number < self.minimum:
+            raise build_field_error("too_small", self.minimum - 1)
+        if number > self.maximum:
+            raise build_field_error("too_large", self.maximum)
+        return number
+
+
 class Timestamp(fields.DateTime):
     """A naive UTC datetime in a response, as ISO 8601 with milliseconds."""
 

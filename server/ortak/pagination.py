@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_
 
 from ortak.database import db
 from ortak.errors import InvalidFieldError
+from ortak.fields import BoundedInteger
 from ortak.schemas import RequestSchema, ResponseSchema
 
 DEFAULT_PAGE_SIZE = 20
@@ -28,7 +29,7 @@ class Page(Generic[Item]):
 
 class PageQuerySchema(RequestSchema):
     cursor = fields.String(load_default=None, validate=validate.Length(max=200))
-    limit = fields.Integer(load_default=DEFAULT_PAGE_SIZE, validate=validate.Range(1, MAX_PAGE_SIZE))
+    limit = BoundedInteger(1, MAX_PAGE_SIZE, load_default=DEFAULT_PAGE_SIZE)
 
 
 @cache

@@ -79,7 +79,7 @@ def get_stored_translations(source_type: str, source_ids: Iterable[int], languag
     statement = select(Translation.source_id, Translation.texts).where(
         Translation.source_type == source_type, Translation.source_id.in_(source_ids), Translation.language == language
     )
-    return {source_id: texts for source_id, texts in db.session.execute(statement)}
+    return {row.source_id: row.texts for row in db.session.execute(statement)}
 
 
 def delete_translations(source_type: str, source_ids: Iterable[int] | Select[int]) -> None:

@@ -1,5 +1,6 @@
 """Images are stored upright, in sRGB, without metadata and at most 1600 px long, with a thumbnail."""
 
+from contextlib import suppress
 from dataclasses import replace
 from io import BytesIO
 from pathlib import Path
@@ -25,7 +26,7 @@ def process_image(path: Path, mime_type: str) -> ProcessedFile:
         raise InvalidInputError(
             "image_too_large", f"The image exceeds {MAX_MEGAPIXELS} megapixels.", details={"limit": MAX_MEGAPIXELS}
         ) from error
-    except (OSError, SyntaxError, ValueError, ImageCms.PyCMSError) as error:
+    except (OSError, SyntaxError, ValueError) as error:
         raise DamagedFileError(mime_type) from error
     stored = save_image(image, path.with_name("image"), MAX_SIDE)
     return replace(stored, thumbnail=save_image(image, path.with_name("thumbnail"), THUMBNAIL_SIDE))
@@ -52,6 +53,8 @@ def _decode_image(source: Image.Image) -> Image.Image:
         return image.convert("RGBA")
     profile = source.info.get("icc_profile")
     if profile and image.mode in ("RGB", "CMYK"):
-        srgb_profile = ImageCms.createProfile("sRGB")
-        return ImageCms.profileToProfile(image, BytesIO(profile), srgb_profile, outputMode="RGB") or image
+        # Viewers ignore a damaged profile, so it is no reason to refuse the image.
+        with suppress(ImageCms.PyCMSError):
+            srgb_profile = ImageCms.createProfile("sRGB")
+            return ImageCms.profileToProfile(image, BytesIO(profile), srgb_profile, outputMode="RGB") or image
     return image.convert("RGB")

@@ -27,7 +27,7 @@ def process_video(path: Path, purpose: Purpose) -> ProcessedFile | None:
         if not source.streams.video:
             return None
         video = source.streams.video[0]
-        if video.codec_context is None or video.width * video.height > MAX_MEGAPIXELS * 1_000_000:
+        if video.cctx is None or video.cctx.width * video.cctx.height > MAX_MEGAPIXELS * 1_000_000:
             return None
         output_path = path.with_name("video")
         duration = _remux_streams(source, [video, *source.streams.audio[:1]], output_path, purpose)
@@ -59,6 +59,8 @@ def _open_container(path: Path, mime_type: str) -> Iterator[InputContainer]:
     try:
         # Naming the demuxer keeps FFmpeg from following playlists or other references in the file.
         with av.open(str(path), "r", format="mp4") as container:
+            if not container.streams:
+                raise DamagedFileError(mime_type)
             yield container
     except (av.FFmpegError, StopIteration, ValueError) as error:
         raise DamagedFileError(mime_type) from error
