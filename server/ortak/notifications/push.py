@@ -3,6 +3,7 @@
 import logging
 
 from sqlalchemy import select
+from sqlalchemy.orm import load_only
 
 from ortak.auth.models import DeviceSession
 from ortak.database import commit, db, get_record
@@ -10,7 +11,7 @@ from ortak.errors import UnavailableError
 from ortak.gateways import get_gateways
 from ortak.gateways.http import GatewayError
 from ortak.gateways.push import PushPayload
-from ortak.notifications.kinds import kind_by_name
+from ortak.notifications.kinds import NotificationKind, kind_by_name
 from ortak.users.models import User
 
 logger = logging.getLogger(__name__)
@@ -26,19 +27,21 @@ def register_push_token(session_id: int, token: str) -> None:
 
 
 def push_to_users(user_ids: list[int], kind_name: str, link: str, parameters: dict[str, str]) -> None:
-    """Push to each member who has not muted the kind's category, in that member's language."""
-    kind = kind_by_name[kind_name]
-    recipients = db.session.execute(
-        select(User.id, User.language, User.muted_categories).where(User.id.in_(user_ids))
-    ).all()
+    statement = select(User).where(User.id.in_(user_ids)).options(load_only(User.language, User.muted_categories))
+    recipients = db.session.scalars(statement).all()
     commit()
-    for user_id, language, muted_categories in recipients:
-        if kind.category in muted_categories:
-            continue
-        title, body = kind.render(language, parameters)
-        # The link is the id, so a newer push about the same record replaces the older one on the phone.
-        payload = PushPayload(id=link, category=kind.category, title=title, body=body, link=link)
-        try:
-            get_gateways().push_gateway.send(user_id, payload)
-        except GatewayError as error:
-            logger.warning("A push to member %s failed: %s", user_id, error)
+    for recipient in recipients:
+        push_to_user(recipient, kind_by_name[kind_name], link, parameters)
+
+
+def push_to_user(recipient: User, kind: NotificationKind, link: str, parameters: dict[str, str]) -> None:
+    """Push in the recipient's language, unless the kind's category is muted. Call it after the commit."""
+    if kind.category in recipient.muted_categories:
+        return
+    title, body = kind.render(recipient.language, parameters)
+    # The link is the id, so a newer push about the same record replaces the older one on the phone.
+    payload = PushPayload(id=link, category=kind.category, title=title, body=body, link=link)
+    try:
+        get_gateways().push_gateway.send(recipient.id, payload)
+    except GatewayError as error:
+        logger.warning("A push to member %s failed: %s", recipient.id, error)
