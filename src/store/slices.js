@@ -2,6 +2,7 @@ import { offlineCacheSlice } from '../api/offlineCache';
 import { authSlice, sessionExpired, signedOut } from './authSlice';
 import { outboxSlice } from './outboxSlice';
 import { settingsSlice } from './settingsSlice';
+import { translationSlice } from './translationSlice';
 
 /**
  * @typedef {object} SliceRegistration
@@ -17,4 +18,5 @@ export const SLICES = [
   { slice: offlineCacheSlice, persist: { version: 1, throttle: 250 } },
   { slice: outboxSlice, persist: { version: 1 }, keptOn: [sessionExpired] },
   { slice: settingsSlice, persist: { version: 1 }, keptOn: [sessionExpired, signedOut] },
+  { slice: translationSlice, persist: { version: 1 }, keptOn: [sessionExpired] },
 ];
