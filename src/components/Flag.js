@@ -26,7 +26,7 @@ const CURRENCY_COUNTRIES = {
 };
 
 /** These flags carry their emblem at the hoist, which a centred round crop would cut off. */
-const HOIST_ALIGNED_COUNTRIES = ['TR', 'CY-N', 'UZ', 'TM', 'US'];
+const HOIST_ALIGNED_COUNTRIES = ['UZ', 'TM', 'US'];
 
 /**
  * The flag of a country or of a currency's issuer. Screen readers skip it unless it has a `label`.

@@ -30,8 +30,9 @@ export { Input, PickerButton } from './forms/controls';
 export { DateField, DateSheet } from './forms/DateField';
 export { DecimalField, DecimalReadings } from './forms/DecimalField';
 export { Field, useFormField } from './forms/Field';
+export { FieldRow } from './forms/FieldRow';
 export { Form, useFormSubmit } from './forms/Form';
-export { FieldRow, FormScreen, FormSection } from './forms/FormScreen';
+export { FormScreen, FormSection } from './forms/FormScreen';
 export {
   CountryField,
   CurrencyField,

@@ -1,11 +1,12 @@
-import { useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getFieldErrorMessage } from '../../i18n';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
+import { FieldRowContext } from './FieldRow';
 import { useFormHost } from './Form';
 
 /**
@@ -68,17 +69,20 @@ export function useFormField(props, { checkValue, emptyMessage, inputRef } = {})
 /** The frame of a field: its label above `children`, and its error or hint beneath. */
 export function Field({ ref, label, isOptional = false, hint, errorMessage, children }) {
   const { t } = useTranslation();
+  const { labelHeight, onLabelLayout } = useContext(FieldRowContext);
   return (
     <Stack ref={ref} collapsable={false} gap="xs">
       {Boolean(label) && (
-        <Text variant="label" style={styles.label}>
-          {label}
-          {isOptional && (
-            <Text weight="regular" color="textMuted">
-              {` ${t('common.optional')}`}
-            </Text>
-          )}
-        </Text>
+        <View style={[styles.label, { minHeight: labelHeight }]}>
+          <Text variant="label" onLayout={onLabelLayout}>
+            {label}
+            {isOptional && (
+              <Text weight="regular" color="textMuted">
+                {` ${t('common.optional')}`}
+              </Text>
+            )}
+          </Text>
+        </View>
       )}
       {children}
       {Boolean(errorMessage) && (
@@ -96,5 +100,5 @@ export function Field({ ref, label, isOptional = false, hint, errorMessage, chil
 }
 
 const styles = StyleSheet.create({
-  label: { marginBottom: 2 },
+  label: { justifyContent: 'flex-end', marginBottom: 2 },
 });

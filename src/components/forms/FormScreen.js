@@ -12,7 +12,7 @@ import { Card } from '../Card';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
-import { Row, Stack } from '../Stack';
+import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { Form, FormHostContext, useFormSubmit } from './Form';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
@@ -142,16 +142,6 @@ export function FormSection({ title, description, children }) {
       )}
       {children}
     </Card>
-  );
-}
-
-/** Two fields side by side, in equal columns. */
-export function FieldRow({ children: [first, second] }) {
-  return (
-    <Row gap="md" align="flex-start">
-      <Stack grow>{first}</Stack>
-      <Stack grow>{second}</Stack>
-    </Row>
   );
 }
 

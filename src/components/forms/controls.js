@@ -87,7 +87,13 @@ export function PickerButton({
       {...pressableProps}
     >
       {leading}
-      <Text color={text ? 'text' : 'textMuted'} numberOfLines={2} style={styles.pickerText}>
+      <Text
+        color={text ? 'text' : 'textMuted'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.8}
+        style={styles.pickerText}
+      >
         {text || (placeholder ?? t('common.choose'))}
       </Text>
       <Icon name={icon} color="textMuted" />

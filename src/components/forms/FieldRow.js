@@ -1,0 +1,34 @@
+import { Children, createContext, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Row, Stack } from '../Stack';
+
+const MAX_FONT_SCALE_FOR_COLUMNS = 1.15;
+
+/** Gives the labels of a row one height, so that the inputs align when only one label wraps. */
+export const FieldRowContext = createContext({});
+
+/** Fields side by side in equal columns. With large text they are stacked. */
+export function FieldRow({ children }) {
+  const { fontScale } = useWindowDimensions();
+  const [labelHeight, setLabelHeight] = useState(0);
+  const context = useMemo(
+    () => ({
+      labelHeight,
+      onLabelLayout: ({ nativeEvent: { layout } }) =>
+        setLabelHeight(height => Math.max(height, layout.height)),
+    }),
+    [labelHeight],
+  );
+
+  if (fontScale > MAX_FONT_SCALE_FOR_COLUMNS) {
+    return <Stack>{children}</Stack>;
+  }
+  return (
+    <FieldRowContext.Provider value={context}>
+      <Row gap="md" align="flex-start">
+        {Children.map(children, field => field && <Stack grow>{field}</Stack>)}
+      </Row>
+    </FieldRowContext.Provider>
+  );
+}
