@@ -4,8 +4,9 @@ from collections.abc import Iterable
 
 from sqlalchemy import select
 
-from ortak.database import db
-from ortak.errors import ForbiddenError
+from ortak.companies.models import Company
+from ortak.database import db, get_record
+from ortak.errors import ForbiddenError, NotFoundError
 from ortak.users.models import User
 
 
@@ -22,6 +23,26 @@ def check_company_admin(user: User, company_id: int) -> None:
         raise ForbiddenError("admin_required", f"Member {user.id} is not an admin of company {company_id}.")
 
 
+def get_visible_company(company_id: int, *, lock: bool = False) -> Company:
+    company = get_record(Company, company_id, lock=lock)
+    if company.hidden_at is not None:
+        raise NotFoundError("Company", company_id)
+    return company
+
+
+def lock_administered_company(user: User, company_id: int) -> Company:
+    """Lock the company that `user` is an admin of. This lock orders all changes to it, its team and its products."""
+    company = get_visible_company(company_id, lock=True)
+    # The lock's previous holder may have demoted or removed `user`.
+    db.session.refresh(user, ["company_id", "company_role"])
+    check_company_admin(user, company_id)
+    return company
+
+
 def list_admin_ids(company_ids: Iterable[int]) -> list[int]:
     statement = select(User.id).where(User.company_id.in_(list(company_ids)), User.company_role == "admin")
     return list(db.session.scalars(statement))
+
+
+def list_team_ids(company_id: int) -> list[int]:
+    return list(db.session.scalars(select(User.id).where(User.company_id == company_id)))

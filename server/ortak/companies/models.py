@@ -1,12 +1,14 @@
 from datetime import datetime
 from typing import Annotated
 
-from sqlalchemy import BigInteger, ForeignKey, Index, String
+from sqlalchemy import BigInteger, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.ext.associationproxy import AssociationProxy, association_proxy
+from sqlalchemy.ext.orderinglist import ordering_list
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from ortak.database import BINARY_COLLATION, Code, CreationTime, LongText, Model, Name, PrimaryKey
+from ortak.database import BINARY_COLLATION, ClientId, Code, CreationTime, LongText, Model, Name, PrimaryKey
 from ortak.media.models import MediaId
+from ortak.users.models import User, UserId
 
 VERIFICATION_STATUSES = ("none", "pending", "verified", "rejected")
 
@@ -19,6 +21,7 @@ class CompanySector(Model):
 
     company_id: Mapped[CompanyId] = mapped_column(primary_key=True)
     sector: Mapped[Code] = mapped_column(primary_key=True)
+    position: Mapped[int] = mapped_column(default=0)
 
 
 class CompanyExportCountry(Model):
@@ -28,6 +31,8 @@ class CompanyExportCountry(Model):
 
     company_id: Mapped[CompanyId] = mapped_column(primary_key=True)
     country: Mapped[Code] = mapped_column(primary_key=True)
+    # Lets a product change adjust this row without reading the company's other products.
+    product_count: Mapped[int] = mapped_column(default=1)
 
 
 class Company(Model):
@@ -36,6 +41,7 @@ class Company(Model):
     __tablename__ = "companies"
 
     id: Mapped[PrimaryKey]
+    client_id: Mapped[ClientId | None]
     name: Mapped[Name]
     logo_id: Mapped[MediaId | None]
     cover_id: Mapped[MediaId | None]
@@ -51,7 +57,9 @@ class Company(Model):
     # Set when the last member leaves or a moderator removes the company. Its name stays on trade records.
     hidden_at: Mapped[datetime | None]
 
-    sector_rows: Mapped[list[CompanySector]] = relationship(cascade="all, delete-orphan")
+    sector_rows: Mapped[list[CompanySector]] = relationship(
+        cascade="all, delete-orphan", order_by=CompanySector.position, collection_class=ordering_list("position")
+    )
     sectors: AssociationProxy[list[str]] = association_proxy(
         "sector_rows", "sector", creator=lambda sector: CompanySector(sector=sector)
     )
@@ -67,3 +75,27 @@ class Company(Model):
 
 # What CompanySummarySchema reads: `joinedload(Product.company).load_only(*COMPANY_SUMMARY_COLUMNS)`.
 COMPANY_SUMMARY_COLUMNS = (Company.name, Company.logo_id, Company.country, Company.city, Company.verification)
+# What CompanyCardSchema reads.
+COMPANY_CARD_COLUMNS = (*COMPANY_SUMMARY_COLUMNS, Company.active_product_count)
+
+
+class TeamInvitation(Model):
+    """An invitation that awaits an answer. Accepting, declining or cancelling it deletes the row."""
+
+    __tablename__ = "team_invitations"
+    __table_args__ = (
+        UniqueConstraint("company_id", "invitee_id"),
+        Index(None, "company_id", "id"),
+        Index(None, "invitee_id", "id"),
+    )
+
+    id: Mapped[PrimaryKey]
+    company_id: Mapped[CompanyId]
+    invitee_id: Mapped[UserId]
+    inviter_id: Mapped[UserId]
+    role: Mapped[Code]
+    created_at: Mapped[CreationTime]
+
+    company: Mapped[Company] = relationship()
+    invitee: Mapped[User] = relationship(foreign_keys="TeamInvitation.invitee_id")
+    inviter: Mapped[User] = relationship(foreign_keys="TeamInvitation.inviter_id")

@@ -1,9 +1,11 @@
 from marshmallow import fields
 
-from ortak.fields import Choice, Id
-from ortak.media.schemas import PublicUrl
-from ortak.reference import COUNTRIES
-from ortak.schemas import ResponseSchema
+from ortak.companies.models import VERIFICATION_STATUSES
+from ortak.fields import Choice, ClientId, Id, Line, Text, Timestamp, UniqueList
+from ortak.media.schemas import MediaIdField, PublicUrl
+from ortak.reference import COUNTRIES, MAX_SECTOR_COUNT, SECTORS
+from ortak.schemas import RequestSchema, ResponseSchema
+from ortak.users.schemas import COMPANY_ROLES, MemberSummarySchema
 
 
 class CompanySummarySchema(ResponseSchema):
@@ -13,3 +15,58 @@ class CompanySummarySchema(ResponseSchema):
     country = Choice(COUNTRIES)
     city = fields.String()
     verified = fields.Boolean()
+
+
+class CompanyCardSchema(CompanySummarySchema):
+    active_product_count = fields.Integer()
+
+
+class ShowcaseSchema(CompanyCardSchema):
+    logo_id = fields.String(allow_none=True)
+    cover_id = fields.String(allow_none=True)
+    cover_url = PublicUrl("cover_id")
+    description = fields.String()
+    sectors = fields.List(Choice(SECTORS))
+    export_countries = fields.List(Choice(COUNTRIES))
+    awarded_deal_count = fields.Integer()
+    verification = Choice(VERIFICATION_STATUSES)
+    verified_at = Timestamp(allow_none=True)
+    created_at = Timestamp()
+    contact = fields.Nested(MemberSummarySchema, allow_none=True)
+    viewer_role = Choice(COMPANY_ROLES, allow_none=True)
+
+
+class CompanyUpdateSchema(RequestSchema):
+    name = Line(required=True)
+    logo_id = MediaIdField(allow_none=True)
+    cover_id = MediaIdField(allow_none=True)
+    description = Text()
+    country = Choice(COUNTRIES, required=True)
+    city = Line(required=True)
+    sectors = UniqueList(Choice(SECTORS), min_count=1, max_count=MAX_SECTOR_COUNT, required=True)
+
+
+class CompanyCreateSchema(CompanyUpdateSchema):
+    client_id = ClientId()
+
+
+class TeamMemberSchema(MemberSummarySchema):
+    company_role = Choice(COMPANY_ROLES)
+
+
+class TeamRoleSchema(RequestSchema):
+    role = Choice(COMPANY_ROLES, required=True)
+
+
+class TeamInvitationSchema(ResponseSchema):
+    id = Id()
+    company = fields.Nested(CompanyCardSchema)
+    invitee = fields.Nested(MemberSummarySchema)
+    inviter = fields.Nested(MemberSummarySchema)
+    role = Choice(COMPANY_ROLES)
+    created_at = Timestamp()
+
+
+class TeamInvitationCreateSchema(RequestSchema):
+    invitee_id = Id(required=True, data_key="userId")
+    role = Choice(COMPANY_ROLES, load_default="member")

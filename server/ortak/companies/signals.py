@@ -3,3 +3,9 @@ from blinker import Signal
 # Sender: the Company that was created, or whose profile, verification, visibility, active product count or
 # export countries changed.
 company_changed = Signal()
+
+# Sender: the Company whose name or country changed, before `company_changed`. Argument: `editor`, a User.
+company_identity_changed = Signal()
+
+# Sender: the Company that is being closed for good, while its team is still on it and before `company_changed`.
+company_hidden = Signal()

@@ -64,6 +64,10 @@ class Product(Model):
         "export_country_rows", "country", creator=lambda country: ProductExportCountry(country=country)
     )
 
+    @property
+    def photos(self) -> list[Media]:
+        return [row.media for row in self.photo_rows]
+
 
 # What ProductSummarySchema reads.
 PRODUCT_SUMMARY_COLUMNS = (

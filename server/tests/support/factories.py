@@ -13,6 +13,7 @@ from ortak.media.models import Media
 from ortak.media.purposes import PURPOSES
 from ortak.products.models import Product
 from ortak.products.signals import product_changed
+from ortak.products.totals import NO_CONTRIBUTION, get_contribution, update_company_totals
 from ortak.users.models import Block, User
 from ortak.users.signals import member_changed
 
@@ -67,11 +68,7 @@ def create_product(company, **values):
         "currency": "USD",
     }
     product = save(Product(company=company, **defaults | values))
-    if product.status == "active":
-        company.active_product_count += 1
-        company.export_countries = list({*company.export_countries, *product.export_countries})
-        db.session.flush()
-        company_changed.send(company)
+    update_company_totals(company, NO_CONTRIBUTION, get_contribution(product))
     product_changed.send(product)
     return product
 

@@ -1,0 +1,102 @@
+"""Invitations to a company's team."""
+
+from limits import RateLimitItemPerDay
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import joinedload
+
+from ortak.companies import notifications
+from ortak.companies.access import check_company_admin, get_visible_company, list_admin_ids, lock_administered_company
+from ortak.companies.membership import add_to_team, delete_invitations
+from ortak.companies.models import COMPANY_CARD_COLUMNS, Company, TeamInvitation
+from ortak.database import db, get_record
+from ortak.errors import ConflictError, NotFoundError
+from ortak.notifications.services import notify_users
+from ortak.pagination import Page, paginate
+from ortak.rate_limits import consume_rate_limit
+from ortak.realtime import emit_records_changed
+from ortak.users.blocks import check_not_blocked
+from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.services import get_visible_user
+
+INVITATION_LIMIT = RateLimitItemPerDay(100)
+
+
+def invite_team_member(user: User, company_id: int, *, invitee_id: int, role: str) -> TeamInvitation:
+    """Invite a member who has no company. Inviting again changes only the offered `role`."""
+    company = lock_administered_company(user, company_id)
+    invitee = get_visible_user(invitee_id)
+    check_not_blocked(user.id, invitee_id)
+    if invitee.company_id is not None:
+        raise ConflictError("invitee_in_company", f"Member {invitee_id} already belongs to a company.")
+
+    invitation = db.session.scalar(select(TeamInvitation).filter_by(company_id=company_id, invitee_id=invitee_id))
+    if invitation is None:
+        consume_rate_limit(INVITATION_LIMIT, "invitation", user.id)
+        invitation = TeamInvitation(company=company, invitee=invitee, inviter=user, role=role)
+        db.session.add(invitation)
+        notify_users(
+            [invitee_id],
+            notifications.TEAM_INVITATION,
+            path="team-invitations",
+            actor_id=user.id,
+            name=user.name or "",
+            company=company.name,
+        )
+    invitation.role = role
+    emit_records_changed([invitee_id, *list_admin_ids([company_id])], ("team_invitation", None))
+    return invitation
+
+
+def list_sent_invitations(user: User, company_id: int, *, cursor: str | None, limit: int) -> Page[TeamInvitation]:
+    check_company_admin(user, company_id)
+    return _list_invitations(TeamInvitation.company_id == company_id, cursor, limit)
+
+
+def list_received_invitations(user: User, *, cursor: str | None, limit: int) -> Page[TeamInvitation]:
+    return _list_invitations(TeamInvitation.invitee_id == user.id, cursor, limit)
+
+
+def accept_invitation(user: User, invitation_id: int) -> Company:
+    company = get_visible_company(_get_received_invitation(user, invitation_id).company_id, lock=True)
+    # An admin may have cancelled the invitation while this request waited for the company's lock.
+    invitation = get_record(TeamInvitation, invitation_id, lock=True)
+    admin_ids = list_admin_ids([company.id])
+    add_to_team(company, user, invitation.role)
+    notifications.notify_about_member(admin_ids, notifications.MEMBER_JOINED, user, company)
+    return company
+
+
+def decline_invitation(user: User, invitation_id: int) -> None:
+    invitation = _get_received_invitation(user, invitation_id)
+    notifications.notify_about_member(
+        [invitation.inviter_id], notifications.INVITATION_DECLINED, user, invitation.company
+    )
+    delete_invitations(TeamInvitation.id == invitation_id)
+
+
+def cancel_invitation(user: User, invitation_id: int) -> None:
+    invitation = get_record(TeamInvitation, invitation_id)
+    if invitation.company_id != user.company_id:
+        raise NotFoundError("TeamInvitation", invitation_id)
+    lock_administered_company(user, invitation.company_id)
+    delete_invitations(TeamInvitation.id == invitation_id)
+
+
+def _get_received_invitation(user: User, invitation_id: int) -> TeamInvitation:
+    invitation = get_record(TeamInvitation, invitation_id)
+    if invitation.invitee_id != user.id:
+        raise NotFoundError("TeamInvitation", invitation_id)
+    return invitation
+
+
+def _list_invitations(condition: ColumnElement[bool], cursor: str | None, limit: int) -> Page[TeamInvitation]:
+    statement = (
+        select(TeamInvitation)
+        .where(condition)
+        .options(
+            joinedload(TeamInvitation.company).load_only(*COMPANY_CARD_COLUMNS),
+            joinedload(TeamInvitation.invitee).load_only(*MEMBER_SUMMARY_COLUMNS),
+            joinedload(TeamInvitation.inviter).load_only(*MEMBER_SUMMARY_COLUMNS),
+        )
+    )
+    return paginate(statement, TeamInvitation.id, cursor=cursor, limit=limit)

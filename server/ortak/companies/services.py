@@ -1,0 +1,72 @@
+"""Creating, editing and closing a company."""
+
+from typing import Any
+
+from ortak.clock import get_utc_now
+from ortak.companies.access import lock_administered_company
+from ortak.companies.membership import add_to_team, check_has_no_company, lock_team, remove_from_team, sync_member
+from ortak.companies.models import Company
+from ortak.companies.signals import company_changed, company_hidden, company_identity_changed
+from ortak.database import assign_attributes, db, get_record
+from ortak.media.services import replace_media
+from ortak.realtime import emit_records_changed
+from ortak.users.models import User
+
+
+def create_company(user: User, values: dict[str, Any]) -> Company:
+    """Create a company with `user` as its admin. A retry with the same `client_id` returns the first result."""
+    user = get_record(User, user.id, lock=True)
+    if user.company_id is not None and "client_id" in values:
+        existing_company = get_record(Company, user.company_id)
+        if existing_company.client_id == values["client_id"]:
+            return existing_company
+    check_has_no_company(user)
+
+    company = Company(export_country_rows=[])
+    _apply_changes(user, company, values)
+    db.session.add(company)
+    db.session.flush()
+    add_to_team(company, user, "admin")
+    company_changed.send(company)
+    return company
+
+
+def update_company(user: User, company_id: int, changes: dict[str, Any]) -> Company:
+    company = lock_administered_company(user, company_id)
+    previous_identity = (company.name, company.country)
+    _apply_changes(user, company, changes)
+    if (company.name, company.country) != previous_identity:
+        company_identity_changed.send(company, editor=user)
+    publish_company_change(company)
+    return company
+
+
+def publish_company_change(company: Company) -> None:
+    """Carry a change of the locked `company` to its team's cards, the other domains and the team's apps."""
+    team = lock_team(company)
+    for member in team:
+        if (member.company_name, member.verified) != (company.name, company.verified):
+            sync_member(member, company)
+    company_changed.send(company)
+    emit_records_changed([member.id for member in team], ("company", company.id))
+
+
+def hide_company(company_id: int) -> Company:
+    """Close a company for good and release its team. The caller has checked access."""
+    company = get_record(Company, company_id, lock=True)
+    if company.hidden_at is not None:
+        return company
+    company.hidden_at = get_utc_now()
+    company.verification, company.verified_at = "none", None
+    company_hidden.send(company)
+    for member in lock_team(company):
+        remove_from_team(company, member)
+    company_changed.send(company)
+    return company
+
+
+def _apply_changes(user: User, company: Company, changes: dict[str, Any]) -> None:
+    for attribute, purpose in (("logo_id", "logo"), ("cover_id", "cover")):
+        if attribute in changes:
+            replace_media(user.id, [getattr(company, attribute)], [changes[attribute]], purpose)
+    assign_attributes(company, changes)
