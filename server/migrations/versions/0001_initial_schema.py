@@ -76,6 +76,7 @@ def upgrade() -> None:
     op.create_table(
         "companies",
         sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("client_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
         sa.Column("name", sa.String(length=120), nullable=False),
         sa.Column("logo_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
         sa.Column("cover_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
@@ -100,6 +101,7 @@ def upgrade() -> None:
         "company_export_countries",
         sa.Column("company_id", sa.BigInteger(), nullable=False),
         sa.Column("country", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("product_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_company_export_countries_company_id")),
         sa.PrimaryKeyConstraint("company_id", "country"),
         mysql_charset="utf8mb4",
@@ -109,6 +111,7 @@ def upgrade() -> None:
         "company_sectors",
         sa.Column("company_id", sa.BigInteger(), nullable=False),
         sa.Column("sector", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_company_sectors_company_id")),
         sa.PrimaryKeyConstraint("company_id", "sector"),
         mysql_charset="utf8mb4",
@@ -331,6 +334,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "team_invitations",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("company_id", sa.BigInteger(), nullable=False),
+        sa.Column("invitee_id", sa.BigInteger(), nullable=False),
+        sa.Column("inviter_id", sa.BigInteger(), nullable=False),
+        sa.Column("role", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_team_invitations_company_id")),
+        sa.ForeignKeyConstraint(["invitee_id"], ["users.id"], name=op.f("fk_team_invitations_invitee_id")),
+        sa.ForeignKeyConstraint(["inviter_id"], ["users.id"], name=op.f("fk_team_invitations_inviter_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("company_id", "invitee_id", name=op.f("uq_team_invitations_company_id_invitee_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_team_invitations_company_id_id"), "team_invitations", ["company_id", "id"], unique=False)
+    op.create_index(op.f("ix_team_invitations_invitee_id_id"), "team_invitations", ["invitee_id", "id"], unique=False)
+    op.create_table(
         "user_sectors",
         sa.Column("user_id", sa.BigInteger(), nullable=False),
         sa.Column("sector", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
@@ -338,6 +359,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "sector"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "verification_cases",
+        sa.Column("company_id", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("submitter_id", sa.BigInteger(), nullable=False),
+        sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_verification_cases_company_id")),
+        sa.ForeignKeyConstraint(["submitter_id"], ["users.id"], name=op.f("fk_verification_cases_submitter_id")),
+        sa.PrimaryKeyConstraint("company_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_verification_cases_decided_at_submitted_at"),
+        "verification_cases",
+        ["decided_at", "submitted_at"],
+        unique=False,
     )
     op.create_table(
         "offers",
@@ -414,6 +455,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "verification_documents",
+        sa.Column("company_id", sa.BigInteger(), nullable=False),
+        sa.Column("position", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("media_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["verification_cases.company_id"], name=op.f("fk_verification_documents_company_id")
+        ),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_verification_documents_media_id")),
+        sa.PrimaryKeyConstraint("company_id", "position"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "revisions",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("offer_id", sa.BigInteger(), nullable=False),
@@ -448,10 +502,13 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("revisions")
+    op.drop_table("verification_documents")
     op.drop_table("request_matches")
     op.drop_table("request_attachments")
     op.drop_table("offers")
+    op.drop_table("verification_cases")
     op.drop_table("user_sectors")
+    op.drop_table("team_invitations")
     op.drop_table("requests")
     op.drop_table("product_photos")
     op.drop_table("product_export_countries")

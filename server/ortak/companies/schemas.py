@@ -22,8 +22,9 @@ class CompanyCardSchema(CompanySummarySchema):
 
 
 class ShowcaseSchema(CompanyCardSchema):
-    logo_id = fields.String(allow_none=True)
-    cover_id = fields.String(allow_none=True)
+    # Without `dump_only`, marshmallow refuses two fields that read one attribute.
+    logo_id = fields.String(allow_none=True, dump_only=True)
+    cover_id = fields.String(allow_none=True, dump_only=True)
     cover_url = PublicUrl("cover_id")
     description = fields.String()
     sectors = fields.List(Choice(SECTORS))

@@ -17,10 +17,10 @@ EDITABLE_STATUSES = ("active", "hidden")
 
 
 class HsCode(fields.String):
-    """A tariff code of 4 to 12 digits. Dots and spaces are dropped, and a blank one is None."""
+    """A tariff code of 4 to 12 digits. Separators are dropped, and a blank one is None."""
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
-        digits = re.sub(r"[\s.]", "", super()._deserialize(value, *args, **kwargs))
+        digits = re.sub(r"[\s.-]", "", super()._deserialize(value, *args, **kwargs))
         if digits and not re.fullmatch(r"[0-9]{4,12}", digits):
             raise build_field_error("invalid_hs_code")
         return digits or None
