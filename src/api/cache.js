@@ -7,9 +7,9 @@ export function createListTag(type) {
   return { type, id: 'LIST' };
 }
 
-/** Returns the tags that refetch one record and every list of its type. */
+/** Returns the tags that refetch one record and every list of its type; without `id`, all of it. */
 export function createChangeTags(type, id) {
-  return [{ type, id }, createListTag(type)];
+  return id == null ? [type] : [{ type, id }, createListTag(type)];
 }
 
 /** `providesTags` for one record, whose id is the query argument `argumentName`. */
@@ -41,6 +41,16 @@ export function invalidateRecordAndLists(type, argumentName) {
 /** `invalidatesTags` for a new record. */
 export function invalidateLists(...types) {
   return invalidateOnChange(() => types.map(createListTag));
+}
+
+/** `onQueryStarted` that dispatches `createAction(result, argument)` once the request succeeds. */
+export function dispatchOnSuccess(createAction) {
+  return async (argument, { dispatch, queryFulfilled }) => {
+    const [outcome] = await Promise.allSettled([queryFulfilled]);
+    if (outcome.status === 'fulfilled') {
+      dispatch(createAction(outcome.value.data, argument));
+    }
+  };
 }
 
 /**

@@ -9,15 +9,17 @@ const GONE_STATUSES = [403, 404];
 const rulesByEndpoint = new Map();
 
 /**
- * Keeps the latest results of a query on the device. A paged query keeps its first page.
+ * Keeps the latest results of a query on the device. By default, of a paged one, the first page.
  *
  * @param {{name: string}} endpoint For example `usersApi.endpoints.getAccount`.
  * @param {object} [rule]
  * @param {number} [rule.maxEntries] How many arguments to keep; the least recently saved goes.
  * @param {(argument: unknown) => boolean} [rule.isKept] Excludes arguments, such as a search.
+ * @param {(data: unknown) => unknown} [rule.trim] Returns the part of a result to keep.
  */
-export function keepOffline(endpoint, { maxEntries = 1, isKept = () => true } = {}) {
-  rulesByEndpoint.set(endpoint.name, { maxEntries, isKept });
+export function keepOffline(endpoint, rule) {
+  const defaults = { maxEntries: 1, isKept: () => true, trim: keepFirstPage };
+  rulesByEndpoint.set(endpoint.name, { ...defaults, ...rule });
 }
 
 function omitCopy(copies = [], cacheKey) {
@@ -55,8 +57,8 @@ function synchroniseCopy({ dispatch, getState }, cacheKey, entry, previousEntry)
   if (GONE_STATUSES.includes(error?.status)) {
     dispatch(copyRemoved({ endpointName, cacheKey }));
   } else if (data !== previousEntry?.data) {
-    const { maxEntries } = rule;
-    dispatch(copySaved({ endpointName, cacheKey, data: keepFirstPage(data), maxEntries }));
+    const { maxEntries, trim } = rule;
+    dispatch(copySaved({ endpointName, cacheKey, data: trim(data), maxEntries }));
   } else if (!previousEntry) {
     const copies = getState().offlineCache.copiesByEndpoint[endpointName];
     const copy = copies?.find(candidate => candidate.cacheKey === cacheKey);

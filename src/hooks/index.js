@@ -1,3 +1,4 @@
+export { useAccount } from './useAccount';
 export { useClientId } from './useClientId';
 export { useDebouncedValue } from './useDebouncedValue';
 export { getFormatters, useFormatters } from './useFormatters';

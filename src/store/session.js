@@ -1,3 +1,4 @@
+import { cacheAccount } from '../api/account';
 import { api } from '../api/baseApi';
 import { selectDataOwnerId, selectUserId, sessionExpired, signedIn, signedOut } from './authSlice';
 
@@ -51,7 +52,7 @@ export function startSession({ accessToken, refreshToken, user }) {
   return async (dispatch, _getState, { tokenManager }) => {
     await tokenManager.save({ accessToken, refreshToken });
     await dispatch(enterAccount(user.id));
-    dispatch(api.util.upsertQueryEntries([{ endpointName: 'getAccount', value: user }]));
+    dispatch(cacheAccount(user));
   };
 }
 

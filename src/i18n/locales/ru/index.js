@@ -12,6 +12,7 @@ import markets from './markets.json';
 import media from './media.json';
 import messaging from './messaging.json';
 import moderation from './moderation.json';
+import navigation from './navigation.json';
 import network from './network.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
@@ -38,6 +39,7 @@ export default {
   media,
   messaging,
   moderation,
+  navigation,
   network,
   notifications,
   onboarding,

@@ -1,0 +1,2 @@
+export { useRequestCodeMutation, useVerifyCodeMutation } from './generated/auth';
+export { useGetAboutQuery } from './generated/operations';

@@ -1,0 +1,71 @@
+import { createFakeServer, startRuntime } from '../../dev/testing';
+import { api } from './baseApi';
+import { invalidateRecordAndLists, patchRecord } from './cache';
+import { notificationsApi } from './notifications';
+import { getItems } from './paging';
+
+const { listNotifications } = notificationsApi.endpoints;
+const ARGUMENT = { limit: 1 };
+
+/** Loads the notifications `1` and `2`, a page each. */
+async function startWithTwoPages() {
+  const server = createFakeServer();
+  ['1', '2'].forEach(id => server.add('Notification', { id, title: 'old' }));
+  const { store } = await startRuntime({ server });
+  await store.dispatch(listNotifications.initiate(ARGUMENT));
+  await store.dispatch(listNotifications.initiate(ARGUMENT, { direction: 'forward' }));
+  const selectList = () => listNotifications.select(ARGUMENT)(store.getState());
+  const getTitles = () => getItems(selectList().data).map(notification => notification.title);
+  return { getTitles, selectList, server, store };
+}
+
+test('a paged query requests the next page with the cursor of the last one', async () => {
+  const { selectList, server } = await startWithTwoPages();
+
+  const queries = server.getRequests('listNotifications').map(request => request.query);
+
+  expect(queries).toEqual([
+    ARGUMENT,
+    { ...ARGUMENT, cursor: selectList().data.pages[0].nextCursor },
+  ]);
+  expect(selectList().hasNextPage).toBe(false);
+});
+
+test.each([
+  ['holds', '2', 'pending'],
+  ['does not hold', '3', 'fulfilled'],
+])('invalidating a record that a list %s (%s) leaves the list %s', async (_name, id, status) => {
+  const { selectList, store } = await startWithTwoPages();
+
+  store.dispatch(api.util.invalidateTags([{ type: 'notification', id }]));
+
+  expect(selectList().status).toBe(status);
+});
+
+test('patchRecord changes a record on a later page without a request', async () => {
+  const { getTitles, server, store } = await startWithTwoPages();
+
+  store.dispatch(patchRecord('notification', '2', { title: 'new' }));
+
+  expect(getTitles()).toEqual(['old', 'new']);
+  expect(server.getRequests('listNotifications')).toHaveLength(2);
+});
+
+test('a patch can be undone', async () => {
+  const { getTitles, store } = await startWithTwoPages();
+  const undo = store.dispatch(patchRecord('notification', '2', { title: 'new' }));
+
+  undo();
+
+  expect(getTitles()).toEqual(['old', 'old']);
+});
+
+test.each([
+  ['a success', undefined, 2],
+  ['a conflict', { status: 409 }, 2],
+  ['any other failure', { status: 422 }, 0],
+])('%s of a mutation invalidates the expected tags', (_name, error, tagCount) => {
+  const getTags = invalidateRecordAndLists('offer', 'offerId');
+
+  expect(getTags(undefined, error, { offerId: '1' })).toHaveLength(tagCount);
+});

@@ -1,0 +1,72 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { useAccount } from '../hooks/useAccount';
+import { selectUserId } from '../store/authSlice';
+import { useTheme } from '../theme';
+import { AccountGate } from './AccountGate';
+import { PendingLinkProvider } from './PendingLink';
+import { MEMBER_ROUTES, ONBOARDING_ROUTES, SIGN_IN_ROUTES } from './routes';
+import { SESSION_COMPONENTS } from './sessionComponents';
+
+const Stack = createNativeStackNavigator();
+
+function StackNavigation({ routes, initialRouteName, children, ...containerProps }) {
+  const { navigationTheme } = useTheme();
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      {...containerProps}
+    >
+      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+        {routes.map(({ name, getComponent, options }) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
+        ))}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}
+
+function SignedInNavigation(containerProps) {
+  const { isOnboarded } = useAccount();
+  const [isNewMember] = useState(!isOnboarded);
+  if (!isOnboarded) {
+    return <StackNavigation key="onboarding" routes={ONBOARDING_ROUTES} {...containerProps} />;
+  }
+  return (
+    <StackNavigation
+      key="member"
+      routes={MEMBER_ROUTES}
+      initialRouteName={isNewMember ? 'CompanyPrompt' : 'Tabs'}
+      {...containerProps}
+    >
+      {Object.entries(SESSION_COMPONENTS).map(([name, Component]) => (
+        <Component key={name} />
+      ))}
+    </StackNavigation>
+  );
+}
+
+/**
+ * Shows sign-in, onboarding or the member's screens. The tree remounts when the account changes.
+ *
+ * @param {object} containerProps The props of NavigationContainer.
+ */
+export function RootNavigator(containerProps) {
+  const userId = useSelector(selectUserId);
+  return (
+    <PendingLinkProvider>
+      {userId ? (
+        <AccountGate key={userId}>
+          <SignedInNavigation {...containerProps} />
+        </AccountGate>
+      ) : (
+        <StackNavigation routes={SIGN_IN_ROUTES} {...containerProps} />
+      )}
+    </PendingLinkProvider>
+  );
+}

@@ -1,0 +1,27 @@
+import { authRoutes, webPageRoute } from '../screens/auth/routes';
+import { notificationRoutes } from '../screens/notifications/routes';
+import { companyPromptRoute, onboardingRoutes } from '../screens/onboarding/routes';
+import { profileRoutes } from '../screens/profile/routes';
+
+/**
+ * @typedef {object} Route
+ * @property {string} name
+ * @property {() => React.ComponentType} getComponent Requires the screen, which loads on first use.
+ * @property {string} [path] The path of its `ortak://` link, such as `products/:productId`.
+ * @property {import('@react-navigation/native-stack').NativeStackNavigationOptions} [options]
+ */
+
+/** @type {Route[]} */
+export const SIGN_IN_ROUTES = [...authRoutes, webPageRoute];
+
+/** @type {Route[]} */
+export const ONBOARDING_ROUTES = onboardingRoutes;
+
+/** @type {Route[]} */
+export const MEMBER_ROUTES = [
+  { name: 'Tabs', getComponent: () => require('./TabNavigator').TabNavigator },
+  companyPromptRoute,
+  webPageRoute,
+  ...notificationRoutes,
+  ...profileRoutes,
+];

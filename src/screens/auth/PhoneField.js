@@ -1,0 +1,81 @@
+import { useRef, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Field,
+  Flag,
+  Input,
+  OptionSheet,
+  PickerButton,
+  Row,
+  Stack,
+  useFormField,
+  useReferenceOptions,
+} from '../../components';
+
+const NUMBERING_PLANS = {
+  TR: { callingCode: '+90', example: '532 000 00 00' },
+  AZ: { callingCode: '+994', example: '50 000 00 00' },
+  KZ: { callingCode: '+7', example: '701 000 00 00' },
+  UZ: { callingCode: '+998', example: '90 000 00 00' },
+  KG: { callingCode: '+996', example: '700 000 000' },
+  TM: { callingCode: '+993', example: '65 00 00 00' },
+  'CY-N': { callingCode: '+90', example: '533 800 00 00' },
+};
+
+const MAX_PHONE_LENGTH = 40;
+
+/** Edits the form's `country` and `phone`. The server parses the number as it is typed. */
+export function PhoneField({ hint, onSubmitEditing }) {
+  const { t } = useTranslation();
+  const inputRef = useRef(null);
+  const [isChoosingCountry, setIsChoosingCountry] = useState(false);
+  const label = t('auth.phoneLabel');
+  const { field: countryField } = useController({ name: 'country' });
+  const { field, frameProps } = useFormField(
+    { name: 'phone', label, hint, required: true },
+    { inputRef },
+  );
+  const { callingCode, example } = NUMBERING_PLANS[countryField.value];
+  const countryOptions = useReferenceOptions('countries').map(option => ({
+    ...option,
+    description: NUMBERING_PLANS[option.value].callingCode,
+  }));
+
+  return (
+    <Field {...frameProps}>
+      <Row>
+        <PickerButton
+          label={t('auth.countryCode')}
+          text={callingCode}
+          leading={<Flag country={countryField.value} />}
+          onPress={() => setIsChoosingCountry(true)}
+        />
+        <Stack grow>
+          <Input
+            ref={inputRef}
+            label={label}
+            placeholder={example}
+            hasError={Boolean(frameProps.errorMessage)}
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={onSubmitEditing}
+            autoComplete="tel"
+            inputMode="tel"
+            maxLength={MAX_PHONE_LENGTH}
+            enterKeyHint="send"
+          />
+        </Stack>
+      </Row>
+      <OptionSheet
+        visible={isChoosingCountry}
+        title={t('auth.countryCode')}
+        options={countryOptions}
+        value={countryField.value}
+        onChange={countryField.onChange}
+        onClose={() => setIsChoosingCountry(false)}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,8 @@
+export const onboardingRoutes = [
+  { name: 'Onboarding', getComponent: () => require('./OnboardingScreen').OnboardingScreen },
+];
+
+export const companyPromptRoute = {
+  name: 'CompanyPrompt',
+  getComponent: () => require('./CompanyPromptScreen').CompanyPromptScreen,
+};

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+
+import { useGetAccountQuery } from '../../api/account';
+import {
+  ListCard,
+  ListRow,
+  Screen,
+  ScreenContent,
+  ScreenHeader,
+  SectionHeader,
+} from '../../components';
+import { useAccount } from '../../hooks';
+import { useSignOut } from '../../hooks/useSignOut';
+import { NotificationBell } from '../notifications/NotificationBell';
+import { ProfileCard } from './ProfileCard';
+import { BaseCurrencyRow, LanguageRow } from './SettingRows';
+
+export function ProfileScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { companyId, companyName } = useAccount();
+  const { refetch } = useGetAccountQuery();
+  const { requestSignOut, isSigningOut } = useSignOut();
+  return (
+    <Screen>
+      <ScreenHeader large title={t('navigation.tabs.Profile')} actions={<NotificationBell />} />
+      <ScreenContent onRefresh={refetch}>
+        <ProfileCard />
+
+        <SectionHeader title={t('profile.sections.business')} />
+        <ListCard>
+          {companyId ? (
+            <ListRow
+              icon="storefront-outline"
+              tone="primary"
+              title={t('profile.myCompany')}
+              subtitle={companyName}
+              onPress={() => navigation.navigate('Showcase', { companyId })}
+            />
+          ) : (
+            <ListRow
+              icon="store-plus-outline"
+              tone="primary"
+              title={t('profile.createCompany')}
+              subtitle={t('profile.createCompanyHint')}
+              onPress={() => navigation.navigate('CompanyEditor')}
+            />
+          )}
+        </ListCard>
+
+        <SectionHeader title={t('profile.sections.settings')} />
+        <ListCard>
+          <LanguageRow />
+          <BaseCurrencyRow />
+          <ListRow
+            icon="bell-outline"
+            title={t('notifications.settings.title')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <ListRow
+            icon="account-cancel-outline"
+            title={t('profile.blocked.title')}
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
+        </ListCard>
+
+        <SectionHeader title={t('profile.sections.account')} />
+        <ListCard>
+          <ListRow
+            icon="information-outline"
+            title={t('profile.about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+          <ListRow
+            icon="logout"
+            title={t('auth.signOut.action')}
+            endIcon={null}
+            disabled={isSigningOut}
+            onPress={requestSignOut}
+          />
+        </ListCard>
+      </ScreenContent>
+    </Screen>
+  );
+}
