@@ -225,6 +225,23 @@ def upgrade() -> None:
     op.create_index(op.f("ix_blocks_blocked_id_blocker_id"), "blocks", ["blocked_id", "blocker_id"], unique=False)
     op.create_index(op.f("ix_blocks_blocker_id_created_at"), "blocks", ["blocker_id", "created_at"], unique=False)
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("first_member_id", sa.BigInteger(), nullable=False),
+        sa.Column("second_member_id", sa.BigInteger(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("has_product_enquiry", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("first_member_id < second_member_id", name=op.f("ck_conversations_member_order")),
+        sa.ForeignKeyConstraint(["first_member_id"], ["users.id"], name=op.f("fk_conversations_first_member_id")),
+        sa.ForeignKeyConstraint(["second_member_id"], ["users.id"], name=op.f("fk_conversations_second_member_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "first_member_id", "second_member_id", name=op.f("uq_conversations_first_member_id_second_member_id")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "device_sessions",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=False),
@@ -381,6 +398,66 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "conversation_participants",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("peer_id", sa.BigInteger(), nullable=False),
+        sa.Column("conversation_id", sa.BigInteger(), nullable=False),
+        sa.Column("last_message_id", sa.BigInteger(), nullable=True),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("has_unread", sa.Boolean(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("peer_read_sequence", sa.Integer(), nullable=False),
+        sa.CheckConstraint("has_unread = (unread_count > 0)", name=op.f("ck_conversation_participants_has_unread")),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_conversation_participants_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["peer_id"], ["users.id"], name=op.f("fk_conversation_participants_peer_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_conversation_participants_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "peer_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_conversation_participants_user_id_has_unread_last_message_id"),
+        "conversation_participants",
+        ["user_id", "has_unread", "last_message_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversation_participants_user_id_last_message_id"),
+        "conversation_participants",
+        ["user_id", "last_message_id"],
+        unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("conversation_id", sa.BigInteger(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.BigInteger(), nullable=False),
+        sa.Column("client_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("type", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("source_lang", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("media_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("ref_id", sa.BigInteger(), nullable=True),
+        sa.Column("call_kind", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("call_outcome", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("call_duration_seconds", sa.Integer(), nullable=True),
+        sa.Column("counts_as_unread", sa.Boolean(), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_messages_media_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_messages_sender_id_is_removed"), "messages", ["sender_id", "is_removed"], unique=False)
+    op.create_table(
         "offers",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("request_id", sa.BigInteger(), nullable=False),
@@ -506,6 +583,8 @@ def downgrade() -> None:
     op.drop_table("request_matches")
     op.drop_table("request_attachments")
     op.drop_table("offers")
+    op.drop_table("messages")
+    op.drop_table("conversation_participants")
     op.drop_table("verification_cases")
     op.drop_table("user_sectors")
     op.drop_table("team_invitations")
@@ -514,6 +593,7 @@ def downgrade() -> None:
     op.drop_table("product_export_countries")
     op.drop_table("notifications")
     op.drop_table("device_sessions")
+    op.drop_table("conversations")
     op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("supplier_listings")

@@ -1,0 +1,84 @@
+"""A pair's conversation: its creation, its lock, and what each member has read."""
+
+from itertools import permutations
+
+from sqlalchemy import bindparam, func, select, update
+from sqlalchemy.dialects.mysql import insert
+
+from ortak.database import db
+from ortak.errors import NotFoundError
+from ortak.messaging.models import Conversation, Message, Participant
+from ortak.realtime import emit_to_users
+from ortak.users.models import User
+
+SELECT_CONVERSATION = select(Conversation).where(
+    Conversation.first_member_id == bindparam("first_member_id"),
+    Conversation.second_member_id == bindparam("second_member_id"),
+)
+LOCK_CONVERSATION = SELECT_CONVERSATION.with_for_update().execution_options(populate_existing=True)
+
+
+def lock_conversation(user_id: int, peer_id: int) -> Conversation:
+    """Return the pair's conversation, created if need be, and hold its lock until the commit."""
+    pair = _order_pair(user_id, peer_id)
+    return db.session.scalar(LOCK_CONVERSATION, pair) or _create_conversation(pair)
+
+
+def has_product_enquiry(user_id: int, peer_id: int) -> bool:
+    """Return whether one member has sent the other a product of that other member's company."""
+    conversation = db.session.scalar(SELECT_CONVERSATION, _order_pair(user_id, peer_id))
+    return conversation is not None and conversation.has_product_enquiry
+
+
+def mark_conversation_read(reader: User, peer_id: int, sequence: int) -> None:
+    """Record that `reader` has read up to `sequence`. The mark never moves back."""
+    conversation = db.session.scalar(LOCK_CONVERSATION, _order_pair(reader.id, peer_id))
+    if conversation is None:
+        raise NotFoundError("The conversation with member", peer_id)
+    participant = db.session.get_one(Participant, (reader.id, peer_id), populate_existing=True)
+    read_sequence = min(sequence, conversation.last_sequence)
+    if read_sequence <= participant.read_sequence:
+        return
+
+    participant.read_sequence = read_sequence
+    participant.unread_count = _count_unread_messages(conversation, peer_id, read_sequence)
+    participant.has_unread = participant.unread_count > 0
+    db.session.execute(
+        update(Participant).filter_by(user_id=peer_id, peer_id=reader.id).values(peer_read_sequence=read_sequence)
+    )
+    status = {
+        "readerId": str(reader.id),
+        "senderId": str(peer_id),
+        "readSequence": read_sequence,
+        "lastSequence": conversation.last_sequence,
+        "unreadCount": participant.unread_count,
+    }
+    emit_to_users(conversation.member_ids, "message:status", status)
+
+
+def _order_pair(user_id: int, peer_id: int) -> dict[str, int]:
+    return {"first_member_id": min(user_id, peer_id), "second_member_id": max(user_id, peer_id)}
+
+
+def _create_conversation(pair: dict[str, int]) -> Conversation:
+    """Insert the conversation and its participants, unless a simultaneous call has just done so."""
+    db.session.execute(insert(Conversation).values(pair).on_duplicate_key_update(id=Conversation.id))
+    conversation = db.session.scalars(LOCK_CONVERSATION, pair).one()
+    participants = [
+        {"conversation_id": conversation.id, "user_id": user_id, "peer_id": peer_id}
+        for user_id, peer_id in permutations(conversation.member_ids)
+    ]
+    db.session.execute(insert(Participant).values(participants).on_duplicate_key_update(user_id=Participant.user_id))
+    return conversation
+
+
+def _count_unread_messages(conversation: Conversation, sender_id: int, read_sequence: int) -> int:
+    if read_sequence == conversation.last_sequence:
+        return 0
+    statement = select(func.count()).where(
+        Message.conversation_id == conversation.id,
+        Message.sequence > read_sequence,
+        Message.sender_id == sender_id,
+        Message.counts_as_unread,
+    )
+    return db.session.execute(statement).scalar_one()

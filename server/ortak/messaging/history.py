@@ -1,0 +1,33 @@
+"""Reading messages. Only the two members of a conversation can."""
+
+from sqlalchemy import select
+
+from ortak.database import db
+from ortak.errors import NotFoundError
+from ortak.messaging.models import Message, Participant
+from ortak.messaging.views import MESSAGE_ROW, MessageView, build_message_views
+from ortak.pagination import Page, paginate
+from ortak.users.models import User
+
+
+def list_messages(reader: User, peer_id: int, *, cursor: str | None, limit: int) -> Page[MessageView]:
+    """Return a page of the messages between `reader` and `peer_id`, newest first."""
+    statement = (
+        select(MESSAGE_ROW)
+        .join_from(Participant, Message, Message.conversation_id == Participant.conversation_id)
+        .where(Participant.user_id == reader.id, Participant.peer_id == peer_id)
+    )
+    page = paginate(statement, Message.sequence, cursor=cursor, limit=limit)
+    return Page(build_message_views(page.items, reader), page.next_cursor)
+
+
+def get_message_for_reader(reader: User, message_id: int) -> Message:
+    statement = (
+        select(Message)
+        .join(Participant, Participant.conversation_id == Message.conversation_id)
+        .where(Message.id == message_id, Participant.user_id == reader.id)
+    )
+    message = db.session.scalar(statement)
+    if message is None:
+        raise NotFoundError("Message", message_id)
+    return message

@@ -1,0 +1,125 @@
+"""A member's conversation list, and the state of one chat."""
+
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import Row, Select, and_, bindparam, func, select
+from sqlalchemy.orm import Bundle
+
+from ortak.database import db
+from ortak.errors import NotFoundError
+from ortak.media.models import Media
+from ortak.messaging.cards import list_ref_ids, load_offer_cards
+from ortak.messaging.models import Message, Participant
+from ortak.messaging.views import describe_message
+from ortak.pagination import Page, paginate
+from ortak.search.index import MEMBER_INDEX
+from ortak.users.blocks import build_block_condition, has_blocked
+from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
+
+PREVIEW_LENGTH = 120
+MAX_COUNTED_CONVERSATIONS = 100
+
+SELECT_CONVERSATIONS: Select[Any] = (
+    select(
+        Bundle(
+            "conversation",
+            Participant.conversation_id,
+            Participant.unread_count,
+            Participant.peer_read_sequence,
+            Bundle(
+                "peer", User.id, *MEMBER_SUMMARY_COLUMNS, User.deletion_requested_at.is_not(None).label("is_deleted")
+            ),
+            Bundle(
+                "message",
+                Message.id,
+                Message.sequence,
+                Message.sender_id,
+                Message.type,
+                func.left(Message.text, PREVIEW_LENGTH).label("text"),
+                Message.ref_id,
+                Message.call_kind,
+                Message.call_outcome,
+                Message.call_duration_seconds,
+                Message.is_removed,
+                Message.sent_at,
+            ),
+            Bundle("attachment", Media.file_name, Media.duration_seconds),
+        )
+    )
+    .join_from(Participant, User, User.id == Participant.peer_id)
+    .join(Message, Message.id == Participant.last_message_id)
+    .outerjoin(Media, Media.id == Message.media_id)
+)
+UNREAD_COUNTS = (
+    select(Participant.unread_count)
+    .filter_by(user_id=bindparam("user_id"), has_unread=True)
+    .limit(MAX_COUNTED_CONVERSATIONS)
+    .subquery()
+)
+SELECT_UNREAD_TOTAL = select(func.sum(UNREAD_COUNTS.c.unread_count))
+SELECT_CHAT = (
+    select(User, Participant, build_block_condition(bindparam("user_id"), User.id))
+    .outerjoin(Participant, and_(Participant.user_id == bindparam("user_id"), Participant.peer_id == User.id))
+    .where(User.id == bindparam("peer_id"))
+)
+
+
+@dataclass(frozen=True)
+class Chat:
+    peer: User
+    read_sequence: int
+    peer_read_sequence: int
+    restriction: str | None
+
+
+def list_conversations(user: User, *, q: str, is_unread: bool, cursor: str | None, limit: int) -> Page[dict[str, Any]]:
+    statement = SELECT_CONVERSATIONS.where(Participant.user_id == user.id)
+    if q:
+        statement = statement.where(MEMBER_INDEX.build_match_condition(Participant.peer_id, q))
+    if is_unread:
+        statement = statement.where(Participant.has_unread)
+    page = paginate(statement, Participant.last_message_id, cursor=cursor, limit=limit)
+    offer_by_id = load_offer_cards(list_ref_ids([row.message for row in page.items], "offer"), user)
+    return Page([_describe_conversation(row, offer_by_id) for row in page.items], page.next_cursor)
+
+
+def count_unread_messages(user: User) -> int:
+    return int(db.session.scalar(SELECT_UNREAD_TOTAL, {"user_id": user.id}) or 0)
+
+
+def get_chat(user: User, peer_id: int) -> Chat:
+    """Return the chat with `peer_id`. A deleted or suspended member is found only through an existing conversation."""
+    row = db.session.execute(SELECT_CHAT, {"user_id": user.id, "peer_id": peer_id}).first()
+    peer, participant, is_blocked = row or (None, None, False)
+    if peer is None or peer.id == user.id or not (participant or peer.is_visible):
+        raise NotFoundError("User", peer_id)
+    return Chat(
+        peer=peer,
+        read_sequence=participant.read_sequence if participant else 0,
+        peer_read_sequence=participant.peer_read_sequence if participant else 0,
+        restriction=_get_restriction(user, peer, is_blocked=is_blocked),
+    )
+
+
+def _get_restriction(user: User, peer: User, *, is_blocked: bool) -> str | None:
+    if not peer.is_visible:
+        return "recipient_unavailable"
+    if is_blocked:
+        return "blocked_by_caller" if has_blocked(user.id, peer.id) else "blocked"
+    return None
+
+
+def _describe_conversation(row: Row[Any], offer_by_id: dict[int | None, Any]) -> dict[str, Any]:
+    message = row.message
+    return {
+        "id": row.conversation_id,
+        "peer": row.peer,
+        "unread_count": row.unread_count,
+        "peer_read_sequence": row.peer_read_sequence,
+        "last_message": {
+            **describe_message(message),
+            "attachment": row.attachment if row.attachment.file_name else None,
+            "offer": offer_by_id.get(message.ref_id) if message.type == "offer" else None,
+        },
+    }

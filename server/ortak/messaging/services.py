@@ -1,0 +1,154 @@
+"""Adding entries to a conversation."""
+
+from dataclasses import dataclass
+
+from limits import RateLimitItemPerDay, RateLimitItemPerMinute
+from sqlalchemy import bindparam, case, exists, or_, select, update
+
+from ortak.database import db
+from ortak.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from ortak.media.services import attach_media
+from ortak.messaging.cards import load_offer_cards, load_product_cards
+from ortak.messaging.conversations import lock_conversation
+from ortak.messaging.models import MEDIA_PURPOSE_BY_TYPE, Conversation, Message, Participant
+from ortak.messaging.notifications import push_message
+from ortak.messaging.views import emit_message
+from ortak.rate_limits import consume_rate_limit
+from ortak.realtime import emit_to_users
+from ortak.translation.detection import detect_language
+from ortak.users.blocks import build_block_condition
+from ortak.users.models import User
+
+MESSAGE_LIMIT = RateLimitItemPerMinute(120)
+NEW_CONVERSATION_LIMIT = RateLimitItemPerDay(100)
+TYPING_LIMIT = RateLimitItemPerMinute(60)
+
+IS_BLOCKED = build_block_condition(bindparam("sender_id"), bindparam("recipient_id"))
+SELECT_RECIPIENT = select(User, IS_BLOCKED).where(User.id == bindparam("recipient_id"))
+SELECT_SENT_MESSAGE = select(Message).filter_by(sender_id=bindparam("sender_id"), client_id=bindparam("client_id"))
+SELECT_MAY_REPORT_TYPING = select(
+    exists().where(
+        Participant.user_id == bindparam("sender_id"),
+        Participant.peer_id == bindparam("recipient_id"),
+        Participant.last_message_id.is_not(None),
+        ~IS_BLOCKED,
+    )
+)
+IS_UNREAD_BY_PARTICIPANT = Participant.peer_id == bindparam("unread_sender_id")
+UPDATE_PARTICIPANTS = (
+    update(Participant)
+    .where(Participant.conversation_id == bindparam("target_conversation_id"))
+    .values(
+        last_message_id=bindparam("message_id"),
+        unread_count=Participant.unread_count + case((IS_UNREAD_BY_PARTICIPANT, 1), else_=0),
+        has_unread=or_(Participant.has_unread, IS_UNREAD_BY_PARTICIPANT),
+    )
+)
+# No member has this id.
+NO_MEMBER_ID = 0
+
+
+@dataclass(frozen=True)
+class NewMessage:
+    client_id: str
+    recipient_id: int
+    type: str
+    text: str | None = None
+    attachment_id: str | None = None
+    ref_id: int | None = None
+
+
+def send_message(sender: User, new_message: NewMessage) -> Message:
+    """Store and deliver `new_message`, or return the message that an earlier attempt stored."""
+    recipient, is_blocked = _load_recipient(sender, new_message.recipient_id)
+    conversation = lock_conversation(sender.id, recipient.id)
+    # This precedes every refusal: a message that was stored must be acknowledged, whatever has changed since.
+    stored_message = db.session.scalar(
+        SELECT_SENT_MESSAGE, {"sender_id": sender.id, "client_id": new_message.client_id}
+    )
+    if stored_message:
+        return stored_message
+
+    _check_may_send(sender, recipient, conversation, is_blocked=is_blocked)
+    message = Message(
+        sender_id=sender.id,
+        client_id=new_message.client_id,
+        type=new_message.type,
+        text=new_message.text or None,
+        source_lang=detect_language(new_message.text, sender.language) if new_message.text else None,
+        counts_as_unread=True,
+    )
+    if new_message.attachment_id:
+        attach_media(sender.id, [new_message.attachment_id], MEDIA_PURPOSE_BY_TYPE[message.type])
+        message.media_id = new_message.attachment_id
+    if new_message.ref_id is not None:
+        _check_card(sender, recipient, conversation, message.type, new_message.ref_id)
+        message.ref_id = new_message.ref_id
+    _append_message(conversation, message)
+    push_message(message, sender, recipient)
+    return message
+
+
+def append_call_entry(caller_id: int, callee_id: int, *, kind: str, outcome: str, duration_seconds: int = 0) -> Message:
+    """Log a finished call in the pair's conversation. Only a missed call counts as unread."""
+    message = Message(
+        sender_id=caller_id,
+        type="call",
+        call_kind=kind,
+        call_outcome=outcome,
+        call_duration_seconds=duration_seconds,
+        counts_as_unread=outcome == "missed",
+    )
+    _append_message(lock_conversation(caller_id, callee_id), message)
+    return message
+
+
+def report_typing(sender: User, recipient_id: int) -> None:
+    """Inform the recipient, unless the two have exchanged no message or there is a block between them."""
+    consume_rate_limit(TYPING_LIMIT, "report_typing", sender.id)
+    if db.session.scalar(SELECT_MAY_REPORT_TYPING, {"sender_id": sender.id, "recipient_id": recipient_id}):
+        emit_to_users([recipient_id], "message:typing", {"senderId": str(sender.id)})
+
+
+def _load_recipient(sender: User, recipient_id: int) -> tuple[User, bool]:
+    """Return the recipient, and whether there is a block between the two."""
+    if recipient_id == sender.id:
+        raise InvalidFieldError("recipientId", "invalid")
+    row = db.session.execute(SELECT_RECIPIENT, {"sender_id": sender.id, "recipient_id": recipient_id}).first()
+    if row is None:
+        raise NotFoundError("User", recipient_id)
+    return row[0], row[1]
+
+
+def _check_may_send(sender: User, recipient: User, conversation: Conversation, *, is_blocked: bool) -> None:
+    if not recipient.is_visible:
+        raise ForbiddenError("recipient_unavailable", f"Member {recipient.id} is deleted, suspended or not onboarded.")
+    if is_blocked:
+        raise ForbiddenError("blocked", f"There is a block between members {sender.id} and {recipient.id}.")
+    consume_rate_limit(MESSAGE_LIMIT, "send_message", sender.id)
+    if conversation.last_sequence == 0:
+        consume_rate_limit(NEW_CONVERSATION_LIMIT, "start_conversation", sender.id)
+
+
+def _check_card(sender: User, recipient: User, conversation: Conversation, card_type: str, ref_id: int) -> None:
+    """Refuse a record that `sender` cannot see, and note a product enquiry, which lets the two members call."""
+    cards = load_product_cards([ref_id]) if card_type == "product" else load_offer_cards([ref_id], sender)
+    if ref_id not in cards:
+        raise NotFoundError(card_type.capitalize(), ref_id)
+    if card_type == "product" and cards[ref_id].company_id == recipient.company_id:
+        conversation.has_product_enquiry = True
+
+
+def _append_message(conversation: Conversation, message: Message) -> None:
+    conversation.last_sequence += 1
+    message.conversation_id = conversation.id
+    message.sequence = conversation.last_sequence
+    db.session.add(message)
+    db.session.flush()
+    parameters = {
+        "target_conversation_id": conversation.id,
+        "message_id": message.id,
+        "unread_sender_id": message.sender_id if message.counts_as_unread else NO_MEMBER_ID,
+    }
+    db.session.connection().execute(UPDATE_PARTICIPANTS, parameters)
+    emit_message("message:new", message, conversation)
