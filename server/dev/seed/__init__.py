@@ -2,11 +2,19 @@
 
 from flask import current_app
 
+from dev.seed.companies import seed_companies
 from dev.seed.context import SeedContext
 from dev.seed.members import seed_members
+from dev.seed.products import seed_products
+from dev.seed.verification import seed_verification
 from ortak.database import transaction
 
-SEEDERS = [seed_members]
+SEEDERS = [
+    seed_members,
+    seed_companies,
+    seed_products,
+    seed_verification,
+]
 
 
 def seed_demo_data() -> None:

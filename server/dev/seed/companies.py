@@ -71,4 +71,6 @@ def seed_companies(context: SeedContext) -> None:
 
     with backdate(days=1):
         invitee_id = context.members["resad"].id
-        invite_team_member(context.members["leyla"], context.companies["leyla"].id, invitee_id=invitee_id, role="member")
+        invite_team_member(
+            context.members["leyla"], context.companies["leyla"].id, invitee_id=invitee_id, role="member"
+        )

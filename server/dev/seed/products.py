@@ -96,7 +96,9 @@ def seed_products(context: SeedContext) -> None:
     for index, product in enumerate(DEMO_PRODUCTS):
         admin = context.members[product.company_key]
         with backdate(days=90 - index):
-            photo_ids = [upload_demo_file(admin, "product_photo", f"{name}.jpg") for name in product.photo_names.split()]
+            photo_ids = [
+                upload_demo_file(admin, "product_photo", f"{name}.jpg") for name in product.photo_names.split()
+            ]
             values = {
                 "client_id": str(uuid4()),
                 "title": product.title,

@@ -81,6 +81,7 @@ def upgrade() -> None:
         sa.Column("logo_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
         sa.Column("cover_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
         sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("source_lang", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
         sa.Column("country", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
         sa.Column("city", sa.String(length=120), nullable=False),
         sa.Column("tax_number", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
@@ -137,6 +138,7 @@ def upgrade() -> None:
         sa.Column("client_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("title", sa.String(length=120), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("source_lang", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
         sa.Column("sector", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
         sa.Column("hs_code", sa.String(length=12), nullable=True),
         sa.Column("moq", sa.Numeric(precision=15, scale=3), nullable=False),
@@ -147,6 +149,7 @@ def upgrade() -> None:
         sa.Column("status", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
         sa.Column("cover_photo_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("is_purge_due", sa.Boolean(), nullable=False),
         sa.CheckConstraint("moq > 0", name=op.f("ck_products_moq")),
         sa.CheckConstraint("price_min <= price_max", name=op.f("ck_products_price_range")),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_products_company_id")),
@@ -157,6 +160,7 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_products_company_id_status_id"), "products", ["company_id", "status", "id"], unique=False)
+    op.create_index(op.f("ix_products_is_purge_due"), "products", ["is_purge_due"], unique=False)
     op.create_table(
         "supplier_listings",
         sa.Column("company_id", sa.BigInteger(), nullable=False),

@@ -46,6 +46,7 @@ class Company(Model):
     logo_id: Mapped[MediaId | None]
     cover_id: Mapped[MediaId | None]
     description: Mapped[LongText] = mapped_column(default="")
+    source_lang: Mapped[Code] = mapped_column(default="en")
     country: Mapped[Code]
     city: Mapped[Name]
     tax_number: Mapped[str | None] = mapped_column(String(32, collation=BINARY_COLLATION), index=True)

@@ -1,9 +1,17 @@
 from sqlalchemy import and_
 
+from ortak.companies.access import get_visible_company
 from ortak.companies.membership import delete_invitations
 from ortak.companies.models import TeamInvitation
+from ortak.translation.sources import Source, register_source
 from ortak.users.models import User
 from ortak.users.signals import member_blocked
+
+
+@register_source("company")
+def load_company_source(_reader: User, company_id: int) -> Source:
+    company = get_visible_company(company_id)
+    return Source(company.source_lang, {"description": company.description})
 
 
 @member_blocked.connect

@@ -3,7 +3,7 @@ from marshmallow import fields
 from ortak.companies.models import VERIFICATION_STATUSES
 from ortak.fields import Choice, ClientId, Id, Line, Text, Timestamp, UniqueList
 from ortak.media.schemas import MediaIdField, PublicUrl
-from ortak.reference import COUNTRIES, MAX_SECTOR_COUNT, SECTORS
+from ortak.reference import COUNTRIES, LANGUAGES, MAX_SECTOR_COUNT, SECTORS
 from ortak.schemas import RequestSchema, ResponseSchema
 from ortak.users.schemas import COMPANY_ROLES, MemberSummarySchema
 
@@ -27,6 +27,7 @@ class ShowcaseSchema(CompanyCardSchema):
     cover_id = fields.String(allow_none=True, dump_only=True)
     cover_url = PublicUrl("cover_id")
     description = fields.String()
+    source_lang = Choice(LANGUAGES)
     sectors = fields.List(Choice(SECTORS))
     export_countries = fields.List(Choice(COUNTRIES))
     awarded_deal_count = fields.Integer()

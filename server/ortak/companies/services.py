@@ -8,8 +8,10 @@ from ortak.companies.membership import add_to_team, check_has_no_company, lock_t
 from ortak.companies.models import Company
 from ortak.companies.signals import company_changed, company_hidden, company_identity_changed
 from ortak.database import assign_attributes, db, get_record
-from ortak.media.services import replace_media
+from ortak.media.services import release_media, replace_media
 from ortak.realtime import emit_records_changed
+from ortak.translation.detection import detect_language
+from ortak.translation.services import delete_translations
 from ortak.users.models import User
 
 
@@ -22,7 +24,7 @@ def create_company(user: User, values: dict[str, Any]) -> Company:
             return existing_company
     check_has_no_company(user)
 
-    company = Company(export_country_rows=[])
+    company = Company(description="", source_lang=user.language, export_country_rows=[])
     _apply_changes(user, company, values)
     db.session.add(company)
     db.session.flush()
@@ -33,8 +35,10 @@ def create_company(user: User, values: dict[str, Any]) -> Company:
 
 def update_company(user: User, company_id: int, changes: dict[str, Any]) -> Company:
     company = lock_administered_company(user, company_id)
-    previous_identity = (company.name, company.country)
+    previous_identity, previous_description = (company.name, company.country), company.description
     _apply_changes(user, company, changes)
+    if company.description != previous_description:
+        delete_translations("company", [company.id])
     if (company.name, company.country) != previous_identity:
         company_identity_changed.send(company, editor=user)
     publish_company_change(company)
@@ -52,12 +56,12 @@ def publish_company_change(company: Company) -> None:
 
 
 def hide_company(company_id: int) -> Company:
-    """Close a company for good and release its team. The caller has checked access."""
+    """Close a company for good: release its team and erase its showcase. The caller has checked access."""
     company = get_record(Company, company_id, lock=True)
     if company.hidden_at is not None:
         return company
     company.hidden_at = get_utc_now()
-    company.verification, company.verified_at = "none", None
+    _erase_showcase(company)
     company_hidden.send(company)
     for member in lock_team(company):
         remove_from_team(company, member)
@@ -69,4 +73,16 @@ def _apply_changes(user: User, company: Company, changes: dict[str, Any]) -> Non
     for attribute, purpose in (("logo_id", "logo"), ("cover_id", "cover")):
         if attribute in changes:
             replace_media(user.id, [getattr(company, attribute)], [changes[attribute]], purpose)
+    if changes.get("description", company.description) != company.description:
+        company.source_lang = detect_language(changes["description"], user.language)
     assign_attributes(company, changes)
+
+
+def _erase_showcase(company: Company) -> None:
+    """Keep only the name and the country, which negotiation records show."""
+    release_media([company.logo_id, company.cover_id])
+    delete_translations("company", [company.id])
+    company.logo_id = company.cover_id = company.tax_number = company.verified_at = None
+    company.description = company.city = ""
+    company.verification = "none"
+    company.sector_rows.clear()

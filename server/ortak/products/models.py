@@ -45,6 +45,7 @@ class Product(Model):
     client_id: Mapped[ClientId]
     title: Mapped[Name]
     description: Mapped[LongText] = mapped_column(default="")
+    source_lang: Mapped[Code] = mapped_column(default="en")
     sector: Mapped[Code]
     hs_code: Mapped[str | None] = mapped_column(String(12))
     moq: Mapped[Quantity]
@@ -56,6 +57,8 @@ class Product(Model):
     # A copy of the first photo's id, so that a grid needs no join to the photos.
     cover_photo_id: Mapped[MediaId | None]
     created_at: Mapped[CreationTime]
+    # Set from the closing of the company until a task has erased this product's text and photos.
+    is_purge_due: Mapped[bool] = mapped_column(default=False, index=True)
 
     company: Mapped[Company] = relationship()
     photo_rows: Mapped[list[ProductPhoto]] = relationship(cascade="all, delete-orphan", order_by=ProductPhoto.position)
@@ -63,6 +66,10 @@ class Product(Model):
     export_countries: AssociationProxy[list[str]] = association_proxy(
         "export_country_rows", "country", creator=lambda country: ProductExportCountry(country=country)
     )
+
+    @property
+    def texts(self) -> dict[str, str]:
+        return {"title": self.title, "description": self.description}
 
     @property
     def photos(self) -> list[Media]:

@@ -9,7 +9,7 @@ from ortak.fields import Choice, ClientId, DecimalString, Id, Line, Quantity, Te
 from ortak.media.schemas import MediaIdField, MediaSchema, PublicUrl
 from ortak.pagination import PageQuerySchema
 from ortak.products.models import PRODUCT_STATUSES
-from ortak.reference import COUNTRIES, CURRENCIES, MAX_ATTACHMENT_COUNT, SECTORS, UNITS
+from ortak.reference import COUNTRIES, CURRENCIES, LANGUAGES, MAX_ATTACHMENT_COUNT, SECTORS, UNITS
 from ortak.schemas import RequestSchema, ResponseSchema
 from ortak.users.schemas import COMPANY_ROLES, MemberSummarySchema
 
@@ -17,11 +17,11 @@ EDITABLE_STATUSES = ("active", "hidden")
 
 
 class HsCode(fields.String):
-    """A tariff code of 4 to 12 digits. Separators are dropped, and a blank one is None."""
+    """A tariff code of 4, or 6 to 12, digits. Separators are dropped, and a blank one is None."""
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
         digits = re.sub(r"[\s.-]", "", super()._deserialize(value, *args, **kwargs))
-        if digits and not re.fullmatch(r"[0-9]{4,12}", digits):
+        if digits and not re.fullmatch(r"[0-9]{4}|[0-9]{6,12}", digits):
             raise build_field_error("invalid_hs_code")
         return digits or None
 
@@ -41,6 +41,7 @@ class ProductSummarySchema(ResponseSchema):
 
 class ProductSchema(ProductSummarySchema):
     description = fields.String()
+    source_lang = Choice(LANGUAGES)
     photos = fields.Nested(MediaSchema, many=True)
     sector = Choice(SECTORS)
     hs_code = fields.String(allow_none=True)

@@ -14,6 +14,8 @@ from ortak.products.queries import check_product_visible
 from ortak.products.signals import product_changed
 from ortak.products.totals import NO_CONTRIBUTION, Contribution, get_contribution, update_company_totals
 from ortak.realtime import emit_records_changed
+from ortak.translation.detection import detect_language
+from ortak.translation.services import delete_translations
 from ortak.users.models import User
 
 
@@ -26,8 +28,9 @@ def create_product(user: User, values: dict[str, Any]) -> Product:
     if existing_product:
         return existing_product
 
-    product = Product(company=company, sector=values.get("sector") or company.sectors[0], export_country_rows=[])
+    product = Product(company=company, description="", sector=company.sectors[0], export_country_rows=[])
     _apply_changes(user, product, values)
+    _detect_source_language(product, user)
     db.session.add(product)
     _publish_change(product, NO_CONTRIBUTION)
     return product
@@ -35,8 +38,11 @@ def create_product(user: User, values: dict[str, Any]) -> Product:
 
 def update_product(user: User, product_id: int, changes: dict[str, Any]) -> Product:
     product = _lock_own_product(user, product_id)
-    previous_contribution = get_contribution(product)
+    previous_contribution, previous_texts = get_contribution(product), product.texts
     _apply_changes(user, product, changes)
+    if product.texts != previous_texts:
+        _detect_source_language(product, user)
+        delete_translations("product", [product.id])
     _publish_change(product, previous_contribution)
     return product
 
@@ -51,6 +57,19 @@ def remove_product(product_id: int) -> Product:
     product = get_record(Product, product_id, lock=True)
     _mark_removed(product)
     return product
+
+
+def purge_products(batch_size: int) -> int:
+    """Erase the text and photos of up to `batch_size` products of closed companies, and return how many."""
+    statement = select(Product).filter_by(is_purge_due=True).limit(batch_size).with_for_update(skip_locked=True)
+    products = db.session.scalars(statement).all()
+    for product in products:
+        product.title = product.description = ""
+        product.hs_code = product.price_min = product.price_max = None
+        product.export_country_rows = []
+        product.is_purge_due = False
+        _mark_removed(product)
+    return len(products)
 
 
 def _lock_own_product(user: User, product_id: int) -> Product:
@@ -72,6 +91,10 @@ def _apply_changes(user: User, product: Product, changes: dict[str, Any]) -> Non
     assign_attributes(product, attributes)
 
 
+def _detect_source_language(product: Product, author: User) -> None:
+    product.source_lang = detect_language("\n".join(product.texts.values()), author.language)
+
+
 def _check_price_range(product: Product, changes: dict[str, Any]) -> None:
     price_min, price_max = changes.get("price_min", product.price_min), changes.get("price_max", product.price_max)
     if price_min is not None and price_max is not None and price_min > price_max:
@@ -84,10 +107,11 @@ def _set_photos(product: Product, photo_ids: list[str]) -> None:
 
 
 def _mark_removed(product: Product) -> None:
-    """Keep the row, because messages and requests refer to it, but not its photos."""
+    """Keep the row, because messages and requests refer to it, but not its photos and translations."""
     previous_contribution = get_contribution(product)
     release_media([row.media_id for row in product.photo_rows])
     _set_photos(product, [])
+    delete_translations("product", [product.id])
     product.status = "removed"
     _publish_change(product, previous_contribution)
 
