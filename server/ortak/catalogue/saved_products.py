@@ -1,0 +1,57 @@
+"""A member's saved products. One that is hidden leaves the list, and returns when it is shown again."""
+
+from typing import Any
+
+from sqlalchemy import Select, delete
+
+from ortak.catalogue.models import SavedProduct
+from ortak.catalogue.services import CATALOGUE_PRODUCT, select_listed_products
+from ortak.database import db, get_record
+from ortak.errors import ConflictError, NotFoundError
+from ortak.pagination import Page, paginate
+from ortak.products.models import Product
+from ortak.realtime import emit_records_changed
+from ortak.users.models import User
+
+MAX_SAVED_PRODUCT_COUNT = 300
+
+
+def list_saved_products(user: User, *, cursor: str | None, limit: int) -> Page[Any]:
+    statement = _select_saved_products(user, CATALOGUE_PRODUCT)
+    return paginate(statement, SavedProduct.created_at, SavedProduct.product_id, cursor=cursor, limit=limit)
+
+
+def list_saved_product_ids(user: User) -> list[int]:
+    return list(db.session.scalars(_select_saved_products(user, Product.id)))
+
+
+def save_product(user: User, product_id: int) -> None:
+    if db.session.scalar(select_listed_products(Product.id).where(Product.id == product_id)) is None:
+        raise NotFoundError("Product", product_id)
+    get_record(User, user.id, lock=True)
+    saved_ids = list_saved_product_ids(user)
+    if product_id in saved_ids:
+        return
+    if len(saved_ids) >= MAX_SAVED_PRODUCT_COUNT:
+        message = f"A member can save at most {MAX_SAVED_PRODUCT_COUNT} products."
+        raise ConflictError("too_many_saved_products", message, details={"limit": MAX_SAVED_PRODUCT_COUNT})
+    db.session.add(SavedProduct(user_id=user.id, product_id=product_id))
+    emit_records_changed([user.id], ("savedProduct", None))
+
+
+def unsave_product(user: User, product_id: int) -> None:
+    statement = delete(SavedProduct).where(SavedProduct.user_id == user.id, SavedProduct.product_id == product_id)
+    db.session.execute(statement)
+    emit_records_changed([user.id], ("savedProduct", None))
+
+
+def delete_saved_products(user_id: int) -> None:
+    db.session.execute(delete(SavedProduct).where(SavedProduct.user_id == user_id))
+
+
+def _select_saved_products(user: User, column: Any) -> Select[Any]:
+    return (
+        select_listed_products(column)
+        .join(SavedProduct, SavedProduct.product_id == Product.id)
+        .where(SavedProduct.user_id == user.id)
+    )

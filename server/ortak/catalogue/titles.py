@@ -1,0 +1,77 @@
+"""Translations of product titles, which exist only to be indexed."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import timedelta
+
+from sqlalchemy import delete, select
+
+from ortak.catalogue.models import IndexedTitle
+from ortak.clock import get_utc_now
+from ortak.database import db, get_record
+from ortak.products.models import Product
+from ortak.reference import LANGUAGES
+from ortak.translation.models import Translation
+from ortak.translation.services import delete_translations, translate_source
+from ortak.translation.sources import Source
+
+# Apart from the `product` source, so that indexing does not send whole descriptions to the translator.
+SOURCE_TYPE = "product_title"
+RETRY_DELAY = timedelta(minutes=1)
+
+
+def track_titles(products: Sequence[Product]) -> None:
+    """Schedule the translation of new titles, and drop the translations of former and removed ones."""
+    statement = select(IndexedTitle.product_id, IndexedTitle.title, IndexedTitle.source_lang).where(
+        IndexedTitle.product_id.in_([product.id for product in products])
+    )
+    stored = {tuple(row) for row in db.session.execute(statement)}
+    current = {(product.id, product.title, product.source_lang) for product in products if product.status != "removed"}
+    if outdated_ids := [product_id for product_id, _, _ in stored - current]:
+        db.session.execute(delete(IndexedTitle).where(IndexedTitle.product_id.in_(outdated_ids)))
+        delete_translations(SOURCE_TYPE, outdated_ids)
+    db.session.add_all(
+        IndexedTitle(product_id=product_id, title=title, source_lang=source_lang, translate_at=get_utc_now())
+        for product_id, title, source_lang in current - stored
+    )
+
+
+def load_translated_titles(product_ids: list[int]) -> dict[int, list[str]]:
+    """Return the stored translations by product id, with an empty list for any other id."""
+    statement = select(Translation.source_id, Translation.texts).where(
+        Translation.source_type == SOURCE_TYPE, Translation.source_id.in_(product_ids)
+    )
+    titles_by_id = defaultdict(list)
+    for product_id, texts in db.session.execute(statement):
+        titles_by_id[product_id].append(texts["title"])
+    return titles_by_id
+
+
+def claim_due_title() -> int | None:
+    """Return the id of the product that has waited longest, and postpone it in case this attempt fails."""
+    now = get_utc_now()
+    statement = select(IndexedTitle).where(IndexedTitle.translate_at <= now).order_by(IndexedTitle.translate_at)
+    indexed_title = db.session.scalar(statement.limit(1).with_for_update(skip_locked=True))
+    if indexed_title is None:
+        return None
+    indexed_title.translate_at = now + RETRY_DELAY
+    return indexed_title.product_id
+
+
+def translate_title(product_id: int) -> None:
+    """Store the title in the other three languages, or raise TranslationUnavailableError. It commits."""
+
+    def load_source() -> Source:
+        indexed_title = get_record(IndexedTitle, product_id)
+        return Source(indexed_title.source_lang, {"title": indexed_title.title})
+
+    source_language = load_source().language
+    for language in LANGUAGES:
+        if language != source_language:
+            translate_source(SOURCE_TYPE, product_id, language, load_source)
+
+
+def finish_title(product_id: int) -> None:
+    """End the retries, unless an edit has dropped some of the translations in the meantime."""
+    if len(load_translated_titles([product_id])[product_id]) >= len(LANGUAGES) - 1:
+        get_record(IndexedTitle, product_id, lock=True).translate_at = None
