@@ -3,7 +3,6 @@ from typing import Any
 from ortak.api import Blueprint, Query
 from ortak.catalogue import saved_products, services
 from ortak.catalogue.schemas import (
-    CatalogueCompanySchema,
     CatalogueProductSchema,
     CompanyQuerySchema,
     MemberQuerySchema,
@@ -11,6 +10,7 @@ from ortak.catalogue.schemas import (
     SavedProductIdsSchema,
 )
 from ortak.companies.models import Company
+from ortak.companies.schemas import CompanyCardSchema
 from ortak.pagination import Page, PageQuerySchema, create_page_schema
 from ortak.users.current import get_current_user
 from ortak.users.models import User
@@ -27,7 +27,7 @@ def list_members(query: Query) -> Page[User]:
     return services.search_members(get_current_user(), **query)
 
 
-@blueprint.operation("GET", "/companies", query=CompanyQuerySchema, response=create_page_schema(CatalogueCompanySchema))
+@blueprint.operation("GET", "/companies", query=CompanyQuerySchema, response=create_page_schema(CompanyCardSchema))
 def list_companies(query: Query) -> Page[Company]:
     """Search companies. A page may be short or empty: only a null `nextCursor` ends the list."""
     get_current_user()

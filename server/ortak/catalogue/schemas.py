@@ -36,10 +36,6 @@ class ProductQuerySchema(CompanyQuerySchema):
     hs_code = HsCodePrefix()
 
 
-class CatalogueCompanySchema(CompanySummarySchema):
-    active_product_count = fields.Integer()
-
-
 class CatalogueProductSchema(ProductSummarySchema):
     company = fields.Nested(CompanySummarySchema)
 

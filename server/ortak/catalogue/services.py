@@ -9,7 +9,7 @@ from typing import Any
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Bundle, load_only
 
-from ortak.companies.models import COMPANY_SUMMARY_COLUMNS, Company
+from ortak.companies.models import COMPANY_CARD_COLUMNS, COMPANY_SUMMARY_COLUMNS, Company
 from ortak.pagination import Page
 from ortak.products.models import PRODUCT_SUMMARY_COLUMNS, Product
 from ortak.search.index import COMPANY_INDEX, MEMBER_INDEX, PRODUCT_INDEX
@@ -45,7 +45,7 @@ def search_companies(**query: Any) -> Page[Company]:
     statement = (
         select(Company)
         .where(Company.hidden_at.is_(None))
-        .options(load_only(*COMPANY_SUMMARY_COLUMNS, Company.active_product_count))
+        .options(load_only(*COMPANY_CARD_COLUMNS))
     )
     return COMPANY_INDEX.search(statement, Company.id, **query)
 

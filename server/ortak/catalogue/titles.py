@@ -25,7 +25,7 @@ def track_titles(products: Sequence[Product]) -> None:
     statement = select(IndexedTitle.product_id, IndexedTitle.title, IndexedTitle.source_lang).where(
         IndexedTitle.product_id.in_([product.id for product in products])
     )
-    stored = {tuple(row) for row in db.session.execute(statement)}
+    stored = {(product_id, title, source_lang) for product_id, title, source_lang in db.session.execute(statement)}
     current = {(product.id, product.title, product.source_lang) for product in products if product.status != "removed"}
     if outdated_ids := [product_id for product_id, _, _ in stored - current]:
         db.session.execute(delete(IndexedTitle).where(IndexedTitle.product_id.in_(outdated_ids)))

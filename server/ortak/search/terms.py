@@ -22,6 +22,7 @@ MIN_LABEL_PREFIX_LENGTH = 4
 HS_CODE_PATTERN = re.compile(r"(?<!\S)(?:[0-9]{4}(?:[. ]?[0-9])*\.?|[0-9]{2,3})(?!\S)")
 
 FilterValue = str | int | bool | None
+DocumentFilters = Mapping[str, FilterValue | Iterable[str]]
 # A record meets a criterion if one of its terms starts with one of these prefixes.
 Criterion = tuple[str, ...]
 
@@ -32,7 +33,7 @@ class Document:
 
     primary_texts: Sequence[str | None]
     secondary_texts: Sequence[str | None] = ()
-    filters: Mapping[str, FilterValue | Iterable[str]] = field(default_factory=dict)
+    filters: DocumentFilters = field(default_factory=dict)
     hs_code: str | None = None
 
 
