@@ -162,6 +162,16 @@ def upgrade() -> None:
     op.create_index(op.f("ix_products_company_id_status_id"), "products", ["company_id", "status", "id"], unique=False)
     op.create_index(op.f("ix_products_is_purge_due"), "products", ["is_purge_due"], unique=False)
     op.create_table(
+        "reindex_jobs",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("company_id", sa.BigInteger(), nullable=False),
+        sa.Column("last_product_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_reindex_jobs_company_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "supplier_listings",
         sa.Column("company_id", sa.BigInteger(), nullable=False),
         sa.Column("sector", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
@@ -260,6 +270,20 @@ def upgrade() -> None:
     op.create_index(op.f("ix_device_sessions_refreshed_at"), "device_sessions", ["refreshed_at"], unique=False)
     op.create_index(op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False)
     op.create_table(
+        "indexed_titles",
+        sa.Column("product_id", sa.BigInteger(), nullable=False),
+        sa.Column("title", sa.String(length=120), nullable=False),
+        sa.Column("source_lang", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("translate_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_indexed_titles_product_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("product_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_indexed_titles_translate_at"), "indexed_titles", ["translate_at"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=False),
@@ -353,6 +377,22 @@ def upgrade() -> None:
         "requests",
         ["status", "reminded_at", "expires_at"],
         unique=False,
+    )
+    op.create_table(
+        "saved_products",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("product_id", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_saved_products_product_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_products_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "product_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_saved_products_user_id_created_at"), "saved_products", ["user_id", "created_at"], unique=False
     )
     op.create_table(
         "team_invitations",
@@ -592,15 +632,18 @@ def downgrade() -> None:
     op.drop_table("verification_cases")
     op.drop_table("user_sectors")
     op.drop_table("team_invitations")
+    op.drop_table("saved_products")
     op.drop_table("requests")
     op.drop_table("product_photos")
     op.drop_table("product_export_countries")
     op.drop_table("notifications")
+    op.drop_table("indexed_titles")
     op.drop_table("device_sessions")
     op.drop_table("conversations")
     op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("supplier_listings")
+    op.drop_table("reindex_jobs")
     op.drop_table("products")
     op.drop_table("new_suppliers")
     op.drop_table("company_sectors")

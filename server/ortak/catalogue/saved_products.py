@@ -36,13 +36,13 @@ def save_product(user: User, product_id: int) -> None:
         message = f"A member can save at most {MAX_SAVED_PRODUCT_COUNT} products."
         raise ConflictError("too_many_saved_products", message, details={"limit": MAX_SAVED_PRODUCT_COUNT})
     db.session.add(SavedProduct(user_id=user.id, product_id=product_id))
-    emit_records_changed([user.id], ("savedProduct", None))
+    emit_records_changed([user.id], ("saved_product", None))
 
 
 def unsave_product(user: User, product_id: int) -> None:
     statement = delete(SavedProduct).where(SavedProduct.user_id == user.id, SavedProduct.product_id == product_id)
     db.session.execute(statement)
-    emit_records_changed([user.id], ("savedProduct", None))
+    emit_records_changed([user.id], ("saved_product", None))
 
 
 def delete_saved_products(user_id: int) -> None:

@@ -42,11 +42,7 @@ def search_members(user: User, **query: Any) -> Page[User]:
 
 
 def search_companies(**query: Any) -> Page[Company]:
-    statement = (
-        select(Company)
-        .where(Company.hidden_at.is_(None))
-        .options(load_only(*COMPANY_CARD_COLUMNS))
-    )
+    statement = select(Company).where(Company.hidden_at.is_(None)).options(load_only(*COMPANY_CARD_COLUMNS))
     return COMPANY_INDEX.search(statement, Company.id, **query)
 
 

@@ -6,7 +6,7 @@ from dev.write_openapi import OPENAPI_PATH
 DOCUMENT = json.loads(OPENAPI_PATH.read_bytes())
 PRIVATE_FIELD_PATTERN = re.compile(r"phone|e?mail|^(lat|lng|latitude|longitude)$", re.IGNORECASE)
 # These answer with the caller's own account, a listed city and the operator's support address.
-EXEMPT_OPERATION_IDS = {"getAccount", "updateAccount", "verifyCode", "findNearestCity"}
+EXEMPT_OPERATION_IDS = {"getAccount", "updateAccount", "verifyCode", "findNearestCity", "getAbout"}
 
 
 def collect_field_names(node, visited_references=frozenset()):
