@@ -45,7 +45,7 @@ class RequestAttachment(Model):
 
 
 class TradeRequest(Model):
-    """A request for offers. Every write to it, its matches or its offers first locks this row."""
+    """A request for offers. Every status change of it, its matches or its offers first locks this row."""
 
     __tablename__ = "requests"
     __table_args__ = (

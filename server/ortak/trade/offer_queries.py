@@ -1,0 +1,101 @@
+from collections.abc import Iterable, Sequence
+
+from sqlalchemy import exists, or_, select
+from sqlalchemy.orm import joinedload, load_only, selectinload
+
+from ortak.companies.models import COMPANY_SUMMARY_COLUMNS
+from ortak.database import db
+from ortak.errors import NotFoundError
+from ortak.pagination import Page, paginate
+from ortak.trade.access import build_offer_reader_condition, find_blocked_ids, get_counterpart_id
+from ortak.trade.models import Offer, Revision, TradeRequest
+from ortak.trade.views import OfferView
+from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
+
+DISPLAY_RANK_BY_STATUS = {"accepted": 0, "sent": 1, "countered": 2, "rejected": 3, "withdrawn": 3}
+
+LOAD_SUPPLIER = joinedload(Offer.supplier, innerjoin=True).load_only(*COMPANY_SUMMARY_COLUMNS)
+LOAD_LATEST_TERMS = joinedload(Offer.latest_revision, innerjoin=True).defer(Revision.note)
+LOAD_REQUEST_HEADING = (
+    joinedload(Offer.request, innerjoin=True)
+    .load_only(
+        TradeRequest.company_id,
+        TradeRequest.owner_id,
+        TradeRequest.title,
+        TradeRequest.unit,
+        TradeRequest.currency,
+        TradeRequest.status,
+        TradeRequest.stage,
+        TradeRequest.deadline,
+        TradeRequest.expires_at,
+    )
+    .joinedload(TradeRequest.company, innerjoin=True)
+    .load_only(*COMPANY_SUMMARY_COLUMNS)
+)
+SELECT_OFFER_CARDS = select(Offer).options(LOAD_SUPPLIER, LOAD_LATEST_TERMS, LOAD_REQUEST_HEADING)
+
+
+def list_own_offers(user: User, *, stage: str, cursor: str | None, limit: int) -> Page[OfferView]:
+    statement = SELECT_OFFER_CARDS.filter_by(supplier_company_id=user.company_id, stage=stage)
+    page = paginate(statement, Offer.updated_at, Offer.id, cursor=cursor, limit=limit)
+    return Page(_create_views(user, page.items), page.next_cursor)
+
+
+def load_offer_cards(user: User, offer_ids: Iterable[int]) -> dict[int, OfferView]:
+    """Return those of `offer_ids` that `user` may read, with their latest terms, for OfferCardSchema."""
+    distinct_ids = set(offer_ids)
+    if not distinct_ids:
+        return {}
+    statement = SELECT_OFFER_CARDS.where(Offer.id.in_(distinct_ids), build_offer_reader_condition(user))
+    return {view.id: view for view in _create_views(user, db.session.scalars(statement).all())}
+
+
+def list_request_offers(user: User, request: TradeRequest) -> list[OfferView]:
+    """Return the request's offers that `user` may read, the accepted one first and the declined ones last."""
+    if not request.offer_count:
+        return []
+    statement = select(Offer).where(Offer.request_id == request.id, build_offer_reader_condition(user))
+    offers = db.session.scalars(statement.options(LOAD_SUPPLIER, LOAD_LATEST_TERMS))
+    return _create_views(user, sorted(offers, key=lambda offer: (DISPLAY_RANK_BY_STATUS[offer.status], offer.position)))
+
+
+def get_offer_thread(user: User, offer_id: int) -> OfferView:
+    """Return the offer with every revision, its decision and the other side's contact, for OfferSchema."""
+    statement = SELECT_OFFER_CARDS.where(Offer.id == offer_id, build_offer_reader_condition(user)).options(
+        selectinload(Offer.revisions).joinedload(Revision.author, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS)
+    )
+    offer = db.session.scalar(statement)
+    if offer is None:
+        raise NotFoundError("Offer", offer_id)
+    (view,) = _create_views(user, [offer])
+    view.contact = _find_contact(user, offer)
+    return view
+
+
+def has_offer_contact(first: User, second: User) -> bool:
+    """Return whether the two members are admins of companies of which one has made an offer to the other."""
+    if not (first.is_company_admin and second.is_company_admin):
+        return False
+    company_pairs = ((first.company_id, second.company_id), (second.company_id, first.company_id))
+    conditions = [
+        exists().where(Offer.buyer_company_id == buyer_id, Offer.supplier_company_id == supplier_id)
+        for buyer_id, supplier_id in company_pairs
+    ]
+    return bool(db.session.scalar(select(or_(*conditions))))
+
+
+def _create_views(user: User, offers: Sequence[Offer]) -> list[OfferView]:
+    blocked_ids = find_blocked_ids(user, (get_counterpart_id(user, offer) for offer in offers))
+    return [OfferView(user, offer, blocked_ids) for offer in offers]
+
+
+def _find_contact(user: User, offer: Offer) -> User | None:
+    """Return the counterpart, or the other company's longest-serving admin once the counterpart has left it."""
+    (company_id,) = set(offer.company_ids) - {user.company_id}
+    statement = (
+        select(User)
+        .where(User.company_id == company_id, User.company_role == "admin", IS_VISIBLE_USER)
+        .order_by(User.id != get_counterpart_id(user, offer), User.company_joined_at)
+        .options(load_only(*MEMBER_SUMMARY_COLUMNS))
+    )
+    return db.session.scalar(statement.limit(1))

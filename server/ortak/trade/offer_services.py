@@ -1,0 +1,140 @@
+from typing import Any
+
+from sqlalchemy import select, update
+
+from ortak.clock import get_utc_now
+from ortak.companies.models import Company
+from ortak.database import db
+from ortak.errors import ConflictError, ForbiddenError
+from ortak.trade import delivery, notifications
+from ortak.trade.access import check_offer_action, check_request_action, get_readable_request, get_side, lock_offer
+from ortak.trade.deadlines import calculate_expiry
+from ortak.trade.models import UNDECIDED_OFFER_STATUSES, Offer, Revision
+from ortak.trade.transitions import finish_offer_change, set_offer_decision, set_request_status
+from ortak.translation.detection import detect_language
+from ortak.users.models import User
+
+
+def submit_offer(user: User, request_id: int, *, client_id: str, **terms: Any) -> Offer:
+    request, match = get_readable_request(user, request_id, lock=True)
+    if match is None:
+        raise ForbiddenError("own_request", f"Company {user.company_id} cannot offer on its own request {request_id}.")
+    if match.offer and _is_retry(match.offer, client_id, terms):
+        return match.offer
+    check_request_action(user, request, match, "offer")
+
+    request.offer_count += 1
+    set_request_status(request, "negotiating")
+    match.stage = "active"
+    match.is_new = False
+    offer = Offer(
+        request=request,
+        position=request.offer_count,
+        buyer_company_id=request.company_id,
+        supplier_company_id=match.company_id,
+        supplier_contact_id=user.id,
+        revision_count=1,
+    )
+    db.session.add(offer)
+    db.session.flush()
+    db.session.expire(match, ["offer"])
+    _insert_revision(user, offer, client_id, terms)
+    finish_offer_change(offer, notifications.OFFER_RECEIVED, "supplier", user)
+    return offer
+
+
+def counter_offer(user: User, offer_id: int, *, client_id: str, revision_number: int, **terms: Any) -> Offer:
+    """Append a revision to the one numbered `revision_number`, which must be the latest."""
+    offer = lock_offer(user, offer_id)
+    if _is_retry(offer, client_id, terms):
+        return offer
+    check_offer_action(user, offer, "counter")
+    _check_latest_revision(offer, revision_number)
+
+    side = get_side(user, offer.request)
+    offer.status = "countered" if side == "buyer" else "sent"
+    offer.revision_count += 1
+    offer.updated_at = get_utc_now()
+    if side == "supplier":
+        offer.supplier_contact_id = user.id
+    _insert_revision(user, offer, client_id, terms)
+    finish_offer_change(offer, notifications.OFFER_REVISED, side, user)
+    return offer
+
+
+def accept_offer(user: User, offer_id: int, *, revision_number: int) -> Offer:
+    """Agree to the revision numbered `revision_number`, award the request and reject its other offers."""
+    offer = lock_offer(user, offer_id)
+    request = offer.request
+    if offer.status in UNDECIDED_OFFER_STATUSES:
+        _check_latest_revision(offer, revision_number)
+    check_offer_action(user, offer, "accept")
+
+    db.session.execute(
+        update(Company)
+        .where(Company.id.in_(offer.company_ids))
+        .values(awarded_deal_count=Company.awarded_deal_count + 1)
+    )
+    set_offer_decision(offer, "accepted", user)
+    other_offers = db.session.scalars(
+        select(Offer).where(Offer.request_id == request.id, Offer.status.in_(UNDECIDED_OFFER_STATUSES))
+    ).all()
+    for other_offer in other_offers:
+        set_offer_decision(other_offer, "rejected", actor=None)
+    set_request_status(request, "awarded")
+
+    finish_offer_change(offer, notifications.OFFER_ACCEPTED, get_side(user, request), user)
+    other_supplier_ids = [other_offer.supplier_company_id for other_offer in other_offers]
+    delivery.notify_of_request(request, notifications.AWARDED_ELSEWHERE, other_supplier_ids)
+    delivery.emit_request_changed_to_readers(request)
+    return offer
+
+
+def reject_offer(user: User, offer_id: int) -> Offer:
+    offer = lock_offer(user, offer_id)
+    check_offer_action(user, offer, "reject")
+    set_offer_decision(offer, "rejected", user)
+    finish_offer_change(offer, notifications.OFFER_REJECTED, "buyer", user)
+    return offer
+
+
+def withdraw_offer(user: User, offer_id: int) -> Offer:
+    offer = lock_offer(user, offer_id)
+    check_offer_action(user, offer, "withdraw")
+    record_withdrawal(offer, user)
+    return offer
+
+
+def record_withdrawal(offer: Offer, actor: User | None) -> None:
+    set_offer_decision(offer, "withdrawn", actor)
+    finish_offer_change(offer, notifications.OFFER_WITHDRAWN, "supplier", actor)
+
+
+def _is_retry(offer: Offer, client_id: str, terms: dict[str, Any]) -> bool:
+    """Return whether these terms are already stored. Other terms under a used `client_id` are not a retry."""
+    revision = db.session.scalar(select(Revision).filter_by(offer_id=offer.id, client_id=client_id))
+    return revision is not None and all(getattr(revision, name) == value for name, value in terms.items())
+
+
+def _check_latest_revision(offer: Offer, revision_number: int) -> None:
+    if revision_number != offer.revision_count:
+        raise ConflictError(
+            "stale_revision",
+            f"revisionNumber is {revision_number}, but the latest of offer {offer.id} is {offer.revision_count}.",
+            details={"revisionNumber": offer.revision_count},
+        )
+
+
+def _insert_revision(user: User, offer: Offer, client_id: str, terms: dict[str, Any]) -> None:
+    valid_until = terms["valid_until"]
+    revision = Revision(
+        offer_id=offer.id,
+        n=offer.revision_count,
+        client_id=client_id,
+        author_id=user.id,
+        side=get_side(user, offer.request),
+        expires_at=valid_until and calculate_expiry(valid_until, offer.request.company.country, "validUntil"),
+        source_lang=detect_language(f"{terms['note']}\n{terms['payment_terms']}", user.language),
+        **terms,
+    )
+    db.session.add(revision)

@@ -1,0 +1,32 @@
+from ortak.companies.models import Company
+from ortak.companies.signals import company_changed
+from ortak.database import db, get_record
+from ortak.errors import NotFoundError
+from ortak.tasks import enqueue_task
+from ortak.trade.access import get_readable_request
+from ortak.trade.listings import update_listings
+from ortak.trade.models import NewSupplier, Offer, Revision
+from ortak.trade.tasks import match_new_supplier
+from ortak.translation.sources import Source, register_source
+from ortak.users.models import User
+
+
+@company_changed.connect
+def update_supplier(company: Company) -> None:
+    if update_listings(company):
+        db.session.add(NewSupplier(company_id=company.id))
+        enqueue_task(match_new_supplier, company.id)
+
+
+@register_source("request")
+def load_request_source(reader: User, request_id: int) -> Source:
+    request, _ = get_readable_request(reader, request_id)
+    return Source(request.source_lang, {"title": request.title, "description": request.description})
+
+
+@register_source("revision")
+def load_revision_source(reader: User, revision_id: int) -> Source:
+    revision = get_record(Revision, revision_id)
+    if reader.company_id not in get_record(Offer, revision.offer_id).company_ids:
+        raise NotFoundError("Revision", revision_id)
+    return Source(revision.source_lang, {"paymentTerms": revision.payment_terms, "note": revision.note})

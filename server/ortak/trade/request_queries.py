@@ -1,0 +1,92 @@
+from collections import defaultdict
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import defer, joinedload, load_only
+
+from ortak.companies.models import COMPANY_SUMMARY_COLUMNS, Company
+from ortak.database import db
+from ortak.pagination import Page, paginate
+from ortak.trade.access import find_blocked_ids, get_readable_request
+from ortak.trade.models import Offer, RequestMatch, TradeRequest
+from ortak.trade.offer_queries import list_request_offers
+from ortak.trade.views import RequestView, create_buyer_view, create_supplier_view
+from ortak.users.models import User
+
+SHOWN_SUPPLIER_COUNT = 3
+
+REQUEST_SUMMARY_OPTIONS = (
+    defer(TradeRequest.description),
+    defer(TradeRequest.client_id),
+    defer(TradeRequest.created_at),
+    defer(TradeRequest.published_at),
+    defer(TradeRequest.reminded_at),
+    joinedload(TradeRequest.company, innerjoin=True).load_only(*COMPANY_SUMMARY_COLUMNS),
+)
+
+
+def list_own_requests(user: User, *, stage: str, cursor: str | None, limit: int) -> Page[RequestView]:
+    statement = (
+        select(TradeRequest).filter_by(company_id=user.company_id, stage=stage).options(*REQUEST_SUMMARY_OPTIONS)
+    )
+    page = paginate(statement, TradeRequest.updated_at, TradeRequest.id, cursor=cursor, limit=limit)
+    suppliers = _load_first_suppliers([request.id for request in page.items if request.offer_count])
+    return Page([create_buyer_view(user, request, suppliers[request.id]) for request in page.items], page.next_cursor)
+
+
+def list_incoming_requests(user: User, *, stage: str, cursor: str | None, limit: int) -> Page[RequestView]:
+    statement = (
+        select(RequestMatch)
+        .filter_by(company_id=user.company_id)
+        .filter_by(**{"is_new": True} if stage == "new" else {"stage": stage})
+        .options(
+            joinedload(RequestMatch.request, innerjoin=True).options(*REQUEST_SUMMARY_OPTIONS),
+            joinedload(RequestMatch.offer).load_only(Offer.status),
+        )
+    )
+    page = paginate(statement, RequestMatch.matched_at, RequestMatch.request_id, cursor=cursor, limit=limit)
+    blocked_ids = find_blocked_ids(user, (match.request.owner_id for match in page.items))
+    return Page([create_supplier_view(user, match, blocked_ids) for match in page.items], page.next_cursor)
+
+
+def get_request_view(user: User, request_id: int) -> RequestView:
+    """Return the request with the offers that `user` may read: all for the buyer, and its own for a supplier."""
+    request, match = get_readable_request(user, request_id)
+    offers = list_request_offers(user, request)
+    if match:
+        view = create_supplier_view(user, match, find_blocked_ids(user, [request.owner_id]))
+    else:
+        first_suppliers = [offer.supplier for offer in offers if offer.position <= SHOWN_SUPPLIER_COUNT]
+        view = create_buyer_view(user, request, first_suppliers)
+    view.offers = offers
+    return view
+
+
+def count_pending_actions(user: User) -> dict[str, int]:
+    """Count, for each segment of the Trade tab, the entries that wait for the member's company."""
+    company_id = user.company_id
+    count_statements = {
+        "request_count": select(func.count()).where(
+            TradeRequest.company_id == company_id, TradeRequest.stage == "active", TradeRequest.sent_offer_count > 0
+        ),
+        "incoming_count": select(func.count()).where(RequestMatch.company_id == company_id, RequestMatch.is_new),
+        "offer_count": select(func.count()).where(
+            Offer.supplier_company_id == company_id, Offer.stage == "active", Offer.status == "countered"
+        ),
+    }
+    statement = select(*(count.scalar_subquery().label(name) for name, count in count_statements.items()))
+    return dict(db.session.execute(statement).mappings().one())
+
+
+def _load_first_suppliers(request_ids: list[int]) -> defaultdict[int, list[Company]]:
+    suppliers: defaultdict[int, list[Company]] = defaultdict(list)
+    if request_ids:
+        statement = (
+            select(Offer.request_id, Company)
+            .join(Offer.supplier)
+            .where(Offer.request_id.in_(request_ids), Offer.position <= SHOWN_SUPPLIER_COUNT)
+            .order_by(Offer.request_id, Offer.position)
+            .options(load_only(*COMPANY_SUMMARY_COLUMNS))
+        )
+        for request_id, company in db.session.execute(statement):
+            suppliers[request_id].append(company)
+    return suppliers

@@ -1,0 +1,82 @@
+"""Status changes, with the stored stages and totals that follow from them. The request must be locked."""
+
+from sqlalchemy import func, select, update
+
+from ortak.clock import get_utc_now
+from ortak.database import db
+from ortak.notifications.kinds import NotificationKind
+from ortak.trade import delivery, notifications
+from ortak.trade.models import (
+    STAGE_BY_REQUEST_STATUS,
+    UNDECIDED_OFFER_STATUSES,
+    Offer,
+    RequestMatch,
+    Revision,
+    TradeRequest,
+)
+from ortak.users.models import User
+
+
+def set_request_status(request: TradeRequest, status: str) -> None:
+    previous_stage = request.stage
+    request.status = status
+    request.stage = STAGE_BY_REQUEST_STATUS[status]
+    request.updated_at = get_utc_now()
+    if previous_stage not in ("draft", request.stage):
+        _set_supplier_stages(request, "active" if request.stage == "active" else "ended")
+
+
+def end_request(request: TradeRequest, status: str) -> None:
+    """Close or expire the request. Its undecided offers keep their status, so that an extension revives them."""
+    recipient_ids = delivery.list_negotiating_supplier_ids(request)
+    set_request_status(request, status)
+    if status == "expired":
+        delivery.notify_of_request(request, notifications.REQUEST_EXPIRED, [request.company_id, *recipient_ids])
+    else:
+        delivery.notify_of_request(request, notifications.REQUEST_CLOSED, recipient_ids)
+    delivery.emit_request_changed_to_readers(request)
+
+
+def set_offer_decision(offer: Offer, status: str, actor: User | None) -> None:
+    offer.status = status
+    offer.stage = "awarded" if status == "accepted" else "ended"
+    offer.decided_by = actor
+    offer.decided_at = offer.updated_at = get_utc_now()
+
+
+def finish_offer_change(offer: Offer, kind: NotificationKind, acting_side: str, actor: User | None) -> None:
+    _update_offer_totals(offer.request)
+    delivery.deliver_offer_change(offer, kind, acting_side, actor)
+
+
+def _set_supplier_stages(request: TradeRequest, stage: str) -> None:
+    db.session.execute(
+        update(RequestMatch)
+        .where(RequestMatch.request_id == request.id, RequestMatch.stage != "dismissed")
+        .values(stage=stage, is_new=False)
+    )
+    db.session.execute(
+        update(Offer)
+        .where(Offer.request_id == request.id, Offer.status.in_(UNDECIDED_OFFER_STATUSES))
+        .values(stage=stage, updated_at=get_utc_now())
+    )
+
+
+def _update_offer_totals(request: TradeRequest) -> None:
+    groups = db.session.execute(
+        select(
+            Offer.status,
+            Revision.currency,
+            func.count().label("offer_count"),
+            func.min(Revision.unit_price).label("price"),
+        )
+        .join(Offer.latest_revision)
+        .where(Offer.request_id == request.id, Offer.status.in_((*UNDECIDED_OFFER_STATUSES, "accepted")))
+        .group_by(Offer.status, Revision.currency)
+    ).all()
+    has_one_currency = len({group.currency for group in groups}) == 1
+    request.undecided_offer_count = sum(group.offer_count for group in groups if group.status != "accepted")
+    request.sent_offer_count = sum(group.offer_count for group in groups if group.status == "sent")
+    request.lowest_price = min(group.price for group in groups) if has_one_currency else None
+    request.lowest_price_currency = groups[0].currency if has_one_currency else None
+    request.updated_at = get_utc_now()
