@@ -7,6 +7,7 @@ from typing import Any, cast
 from flask import current_app
 
 MIN_SECRET_KEY_LENGTH = 32
+S3_SETTINGS = ("s3_endpoint_url", "s3_access_key_id", "s3_secret_access_key")
 
 
 @dataclass(frozen=True, repr=False)
@@ -18,9 +19,15 @@ class Config:
     terms_url: str
     privacy_url: str
     support_email: str
-    media_directory: str = ""
     trusted_proxy_count: int = 0
     auth_requests_per_address_per_hour: int = 100
+
+    media_directory: str = ""
+    s3_bucket: str = ""
+    s3_endpoint_url: str = ""
+    s3_region: str = "us-east-1"
+    s3_access_key_id: str = ""
+    s3_secret_access_key: str = ""
 
     sms_gateway_url: str = ""
     sms_gateway_token: str = ""
@@ -47,6 +54,9 @@ def load_config(environment: Mapping[str, str]) -> Config:
             raise SystemExit(f"Missing required setting {name}.")
     if len(values["secret_key"]) < MIN_SECRET_KEY_LENGTH:
         raise SystemExit(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
+    for name in S3_SETTINGS if "s3_bucket" in values else ("media_directory",):
+        if name not in values:
+            raise SystemExit(f"Missing required setting {name.upper()}.")
     values["public_url"] = values["public_url"].rstrip("/")
     return Config(**values)
 

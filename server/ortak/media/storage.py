@@ -45,9 +45,13 @@ class DirectoryStorage:
 
 
 def init_storage(app: Flask, config: Config) -> None:
-    if not config.media_directory:
-        raise SystemExit("Missing required setting MEDIA_DIRECTORY.")
-    app.extensions["storage"] = DirectoryStorage(Path(config.media_directory))
+    if config.s3_bucket:
+        # Imported here so that boto3 costs no memory in a deployment that does not use it.
+        from ortak.media.s3_storage import S3Storage
+
+        app.extensions["storage"] = S3Storage(config)
+    else:
+        app.extensions["storage"] = DirectoryStorage(Path(config.media_directory))
 
 
 def get_storage() -> Storage:

@@ -10,6 +10,7 @@ ENVIRONMENT = {
     "TERMS_URL": "https://example.com/terms",
     "PRIVACY_URL": "https://example.com/privacy",
     "SUPPORT_EMAIL": "support@example.com",
+    "MEDIA_DIRECTORY": "/var/lib/ortak/media",
 }
 
 
@@ -27,3 +28,8 @@ def test_invalid_setting_is_named(name, value):
 
 def test_public_url_loses_its_trailing_slash():
     assert load_config(ENVIRONMENT).public_url == "https://api.example.com"
+
+
+def test_bucket_needs_its_own_address_and_keys():
+    with pytest.raises(SystemExit, match="S3_ENDPOINT_URL"):
+        load_config({**ENVIRONMENT, "S3_BUCKET": "media"})
