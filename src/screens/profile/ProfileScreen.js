@@ -12,6 +12,7 @@ import {
 import { useAccount } from '../../hooks';
 import { useSignOut } from '../../hooks/useSignOut';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { AutomaticTranslationRow } from '../translation/AutomaticTranslationRow';
 import { ProfileCard } from './ProfileCard';
 import { BaseCurrencyRow, LanguageRow } from './SettingRows';
 
@@ -50,6 +51,7 @@ export function ProfileScreen({ navigation }) {
         <SectionHeader title={t('profile.sections.settings')} />
         <ListCard>
           <LanguageRow />
+          <AutomaticTranslationRow />
           <BaseCurrencyRow />
           <ListRow
             icon="bell-outline"

@@ -33,7 +33,7 @@ export function LanguageRow() {
   useAppliedLanguage(language);
   return (
     <ChoiceRow
-      icon="translate"
+      icon="web"
       title={t('profile.language')}
       options={useReferenceOptions('languages')}
       value={language}
