@@ -24,7 +24,9 @@ async function renderForm(onSave = jest.fn()) {
 
 async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 async function pickPhotos(platform, ...files) {
