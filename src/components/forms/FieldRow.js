@@ -8,7 +8,10 @@ const MAX_FONT_SCALE_FOR_COLUMNS = 1.15;
 /** Gives the labels of a row one height, so that the inputs align when only one label wraps. */
 export const FieldRowContext = createContext({});
 
-/** Fields side by side in equal columns. With large text they are stacked. */
+/**
+ * Fields side by side in equal columns; with large text they are stacked. A column fits about ten
+ * letters on a small phone, so a country or a sector needs a row of its own.
+ */
 export function FieldRow({ children }) {
   const { fontScale } = useWindowDimensions();
   const [labelHeight, setLabelHeight] = useState(0);

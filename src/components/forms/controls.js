@@ -123,6 +123,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: spacing.md,
     textAlignVertical: 'top',
   },
-  picker: { paddingRight: spacing.sm },
+  picker: { paddingRight: spacing.xs },
   pickerText: { flexGrow: 1, flexShrink: 1 },
 }));
