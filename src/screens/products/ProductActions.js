@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteProductMutation, useUpdateProductMutation } from '../../api/products';
+import {
+  ActionBar,
+  Button,
+  IconButton,
+  showErrorToast,
+  showToast,
+  useActionMenu,
+  useConfirm,
+} from '../../components';
+import { ShareLinkButton } from '../companies/ShareLinkButton';
+
+export function ProductHeaderActions({ product }) {
+  const { t } = useTranslation();
+  const showActionMenu = useActionMenu();
+  const requestDeletion = useProductDeletion(product);
+  const menuActions = [
+    product.viewerRole === 'admin' && {
+      label: t('products.deletion.action'),
+      icon: 'trash-can-outline',
+      destructive: true,
+      onPress: requestDeletion,
+    },
+  ].filter(Boolean);
+
+  return (
+    <>
+      {product.status === 'active' && (
+        <ShareLinkButton
+          text={t('products.shareText', { title: product.title, company: product.company.name })}
+          routeName="ProductDetail"
+          params={{ productId: product.id }}
+        />
+      )}
+      {menuActions.length > 0 && (
+        <IconButton
+          icon="dots-horizontal"
+          label={t('common.moreActions')}
+          onPress={() => showActionMenu({ actions: menuActions })}
+        />
+      )}
+    </>
+  );
+}
+
+/** An admin edits and a buyer makes contact. The seller's other members have no action. */
+export function ProductActionBar({ product }) {
+  if (product.viewerRole === 'admin') {
+    return <AdminActionBar product={product} />;
+  }
+  return product.viewerRole ? null : <BuyerActionBar product={product} />;
+}
+
+function BuyerActionBar({ product }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: productId, contact } = product;
+  return (
+    <ActionBar>
+      <Button
+        grow
+        variant={contact ? 'outline' : 'primary'}
+        label={t('companies.requestOffer')}
+        onPress={() => navigation.navigate('RequestEditor', { productId })}
+      />
+      {contact && (
+        <Button
+          grow
+          icon="message-text-outline"
+          label={t('products.contactSeller')}
+          onPress={() => navigation.navigate('Chat', { userId: contact.id, productId })}
+        />
+      )}
+    </ActionBar>
+  );
+}
+
+function AdminActionBar({ product }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [updateProduct, { isLoading }] = useUpdateProductMutation();
+  const isHidden = product.status === 'hidden';
+
+  function toggleVisibility() {
+    updateProduct({ productId: product.id, body: { status: isHidden ? 'active' : 'hidden' } })
+      .unwrap()
+      .then(() => showToast(isHidden ? t('products.shown') : t('products.hidden')), showErrorToast);
+  }
+
+  return (
+    <ActionBar>
+      <Button
+        grow
+        variant="outline"
+        icon={isHidden ? 'eye-outline' : 'eye-off-outline'}
+        label={isHidden ? t('products.show') : t('products.hide')}
+        loading={isLoading}
+        onPress={toggleVisibility}
+      />
+      <Button
+        grow
+        icon="pencil-outline"
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('ProductEditor', { productId: product.id })}
+      />
+    </ActionBar>
+  );
+}
+
+function useProductDeletion(product) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [deleteProduct] = useDeleteProductMutation();
+
+  return async function requestDeletion() {
+    const isConfirmed = await confirm({
+      title: t('products.deletion.title'),
+      message: t('products.deletion.message', { title: product.title }),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    try {
+      await deleteProduct({ productId: product.id }).unwrap();
+      showToast(t('products.deletion.done'));
+      navigation.goBack();
+    } catch (error) {
+      showErrorToast(error);
+    }
+  };
+}
