@@ -56,6 +56,7 @@ def _build_reference() -> dict[str, Any]:
             "textLength": reference.MAX_TEXT_LENGTH,
             "attachmentCount": reference.MAX_ATTACHMENT_COUNT,
             "sectorCount": reference.MAX_SECTOR_COUNT,
+            "verificationDocumentCount": reference.MAX_VERIFICATION_DOCUMENT_COUNT,
             "integerDigits": reference.MAX_INTEGER_DIGITS,
             "priceDecimals": reference.PRICE_DECIMALS,
             "quantityDecimals": reference.QUANTITY_DECIMALS,

@@ -25,9 +25,6 @@ export function createCompanyTags(companyId) {
 
 const invalidateCompany = invalidateOnChange(({ companyId }) => createCompanyTags(companyId));
 
-/** An invitation that is already gone must leave the list as well, so a failure refetches too. */
-const invalidateInvitations = [INVITATIONS_TAG];
-
 companiesApi.enhanceEndpoints({
   addTagTypes: ['company', 'team_invitation', 'team_member', 'verification'],
   endpoints: {
@@ -40,11 +37,15 @@ companiesApi.enhanceEndpoints({
     listSentTeamInvitations: { providesTags: [INVITATIONS_TAG] },
     listReceivedTeamInvitations: { providesTags: [INVITATIONS_TAG] },
     inviteTeamMember: { invalidatesTags: invalidateLists('team_invitation') },
+    // These three also refetch after a failure, so that an invitation that is gone leaves the list.
     acceptTeamInvitation: {
-      invalidatesTags: company => [INVITATIONS_TAG, ...(company ? createCompanyTags(company.id) : [])],
+      invalidatesTags: company => [
+        INVITATIONS_TAG,
+        ...(company ? createCompanyTags(company.id) : []),
+      ],
     },
-    declineTeamInvitation: { invalidatesTags: invalidateInvitations },
-    cancelTeamInvitation: { invalidatesTags: invalidateInvitations },
+    declineTeamInvitation: { invalidatesTags: [INVITATIONS_TAG] },
+    cancelTeamInvitation: { invalidatesTags: [INVITATIONS_TAG] },
   },
 });
 

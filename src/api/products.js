@@ -5,10 +5,10 @@ import { keepOffline } from './offlineCache';
 const OFFLINE_PRODUCT_COUNT = 10;
 const OFFLINE_GRID_COUNT = 5;
 
-/** The showcase counts the products and lists their export countries. */
+/** The showcase counts the products and lists their export countries. A deletion names no company. */
 const invalidateProduct = invalidateOnChange(({ productId }, product) => [
   ...createChangeTags('product', productId ?? product?.id),
-  { type: 'company', id: product?.companyId },
+  product ? { type: 'company', id: product.companyId } : 'company',
 ]);
 
 productsApi.enhanceEndpoints({

@@ -1,7 +1,10 @@
 import { authRoutes, webPageRoute } from '../screens/auth/routes';
+import { companyRoutes } from '../screens/companies/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
 import { companyPromptRoute, onboardingRoutes } from '../screens/onboarding/routes';
+import { productRoutes } from '../screens/products/routes';
 import { profileRoutes } from '../screens/profile/routes';
+import { verificationRoutes } from '../screens/verification/routes';
 
 /**
  * @typedef {object} Route
@@ -22,6 +25,9 @@ export const MEMBER_ROUTES = [
   { name: 'Tabs', getComponent: () => require('./TabNavigator').TabNavigator },
   companyPromptRoute,
   webPageRoute,
+  ...companyRoutes,
+  ...productRoutes,
+  ...verificationRoutes,
   ...notificationRoutes,
   ...profileRoutes,
 ];

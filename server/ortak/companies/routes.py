@@ -8,6 +8,7 @@ from ortak.companies.schemas import (
     TeamInvitationCreateSchema,
     TeamInvitationSchema,
     TeamMemberSchema,
+    TeamRemovalQuerySchema,
     TeamRoleSchema,
 )
 from ortak.companies.showcase import Showcase
@@ -56,10 +57,10 @@ def change_team_role(company_id: int, user_id: int, body: Body) -> User:
     return team.change_team_role(get_current_user(), company_id, user_id, **body)
 
 
-@blueprint.operation("DELETE", f"{COMPANY_PATH}/members/<id:user_id>")
-def remove_team_member(company_id: int, user_id: int) -> None:
-    """Remove a colleague or, with the caller's own id, leave. The company closes when its only member leaves."""
-    team.remove_team_member(get_current_user(), company_id, user_id)
+@blueprint.operation("DELETE", f"{COMPANY_PATH}/members/<id:user_id>", query=TeamRemovalQuerySchema)
+def remove_team_member(company_id: int, user_id: int, query: Query) -> None:
+    """Remove a colleague or, with the caller's own id, leave. The only member must also send `closeCompany`."""
+    team.remove_team_member(get_current_user(), company_id, user_id, **query)
 
 
 @blueprint.operation(

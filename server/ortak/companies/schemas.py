@@ -60,6 +60,10 @@ class TeamRoleSchema(RequestSchema):
     role = Choice(COMPANY_ROLES, required=True)
 
 
+class TeamRemovalQuerySchema(RequestSchema):
+    close_company = fields.Boolean(load_default=False)
+
+
 class TeamInvitationSchema(ResponseSchema):
     id = Id()
     company = fields.Nested(CompanyCardSchema)

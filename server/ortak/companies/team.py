@@ -39,9 +39,9 @@ def change_team_role(user: User, company_id: int, member_id: int, role: str) -> 
     return member
 
 
-def remove_team_member(user: User, company_id: int, member_id: int) -> None:
+def remove_team_member(user: User, company_id: int, member_id: int, *, close_company: bool) -> None:
     if member_id == user.id:
-        leave_company(user, company_id)
+        leave_company(user, company_id, close_company=close_company)
         return
     company = lock_administered_company(user, company_id)
     member, _colleagues = _lock_member_and_colleagues(company, member_id)
@@ -49,11 +49,13 @@ def remove_team_member(user: User, company_id: int, member_id: int) -> None:
     _notify_member(member, notifications.MEMBER_REMOVED, company)
 
 
-def leave_company(user: User, company_id: int) -> None:
-    """Take `user` off the team. The company closes when its only member leaves."""
+def leave_company(user: User, company_id: int, *, close_company: bool) -> None:
+    """Take `user` off the team. For its only member that closes the company, which `close_company` must confirm."""
     company = get_visible_company(company_id, lock=True)
     member, colleagues = _lock_member_and_colleagues(company, user.id)
     if not colleagues:
+        if not close_company:
+            raise ConflictError("only_member", f"Leaving would close company {company_id}, and closeCompany is false.")
         hide_company(company_id)
         return
     _check_admin_remains(colleagues)

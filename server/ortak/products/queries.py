@@ -58,7 +58,7 @@ def list_company_products(
     viewer: User, company_id: int, *, status: str, cursor: str | None, limit: int
 ) -> Page[Product]:
     if status != "active" and viewer.company_id != company_id:
-        raise ForbiddenError("forbidden", f"Only the team of company {company_id} may list its {status} products.")
+        raise ForbiddenError("team_required", f"Only the team of company {company_id} may list its {status} products.")
     statement = (
         select(Product).filter_by(company_id=company_id, status=status).options(load_only(*PRODUCT_SUMMARY_COLUMNS))
     )

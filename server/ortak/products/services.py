@@ -77,7 +77,7 @@ def _lock_own_product(user: User, product_id: int) -> Product:
     check_product_visible(user, product)
     lock_administered_company(user, product.company_id)
     # The lock's previous holder may have changed or removed the product.
-    db.session.refresh(product)
+    db.session.refresh(product, with_for_update=True)
     check_product_visible(user, product)
     return product
 

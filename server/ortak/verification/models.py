@@ -8,8 +8,6 @@ from ortak.database import LongText, Model
 from ortak.media.models import Media, MediaId
 from ortak.users.models import User, UserId
 
-MAX_DOCUMENT_COUNT = 5
-
 
 class VerificationDocument(Model):
     __tablename__ = "verification_documents"

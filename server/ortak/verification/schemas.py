@@ -7,8 +7,8 @@ from ortak.companies.models import VERIFICATION_STATUSES
 from ortak.errors import build_field_error
 from ortak.fields import Choice, Id, Line, Timestamp, UniqueList
 from ortak.media.schemas import MediaIdField, MediaSchema
+from ortak.reference import MAX_VERIFICATION_DOCUMENT_COUNT
 from ortak.schemas import RequestSchema, ResponseSchema
-from ortak.verification.models import MAX_DOCUMENT_COUNT
 
 
 class TaxNumber(Line):
@@ -23,7 +23,7 @@ class TaxNumber(Line):
 
 class VerificationSubmissionSchema(RequestSchema):
     tax_number = TaxNumber(required=True)
-    document_ids = UniqueList(MediaIdField(), min_count=1, max_count=MAX_DOCUMENT_COUNT, required=True)
+    document_ids = UniqueList(MediaIdField(), min_count=1, max_count=MAX_VERIFICATION_DOCUMENT_COUNT, required=True)
 
 
 class VerificationSchema(ResponseSchema):

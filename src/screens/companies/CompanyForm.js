@@ -70,7 +70,12 @@ export function CompanyForm({ company, notice, onSave, ...screenProps }) {
           multiline
         />
         <LogoField />
-        <ImageField name="cover" label={t('companies.fields.cover')} purpose="cover" shape="cover" />
+        <ImageField
+          name="cover"
+          label={t('companies.fields.cover')}
+          purpose="cover"
+          shape="cover"
+        />
       </FormSection>
     </FormScreen>
   );

@@ -14,6 +14,10 @@ export const companyRoutes = [
     getComponent: () => require('./team/TeamScreen').TeamScreen,
   },
   {
+    name: 'InviteTeamMember',
+    getComponent: () => require('./team/InviteTeamMemberScreen').InviteTeamMemberScreen,
+  },
+  {
     name: 'TeamInvitations',
     path: 'team-invitations',
     getComponent: () => require('./team/TeamInvitationsScreen').TeamInvitationsScreen,

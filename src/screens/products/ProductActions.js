@@ -11,6 +11,7 @@ import {
   useActionMenu,
   useConfirm,
 } from '../../components';
+import { SaveProductButton } from '../catalogue/SaveProductButton';
 import { ShareLinkButton } from '../companies/ShareLinkButton';
 
 export function ProductHeaderActions({ product }) {
@@ -28,6 +29,7 @@ export function ProductHeaderActions({ product }) {
 
   return (
     <>
+      {!product.viewerRole && <SaveProductButton product={product} />}
       {product.status === 'active' && (
         <ShareLinkButton
           text={t('products.shareText', { title: product.title, company: product.company.name })}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetProductQuery } from '../../api/products';
 import {
+  Badge,
   Card,
   ExpandableText,
   FactTiles,
@@ -9,7 +10,6 @@ import {
   Gallery,
   Notice,
   Row,
-  Badge,
   ScreenContent,
   Stack,
   Text,

@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { useAccount } from '../../hooks';
 import { useSignOut } from '../../hooks/useSignOut';
+import { TeamInvitationsRow } from '../companies/team/InvitationLinks';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { AutomaticTranslationRow } from '../translation/AutomaticTranslationRow';
 import { ProfileCard } from './ProfileCard';
@@ -18,7 +19,7 @@ import { BaseCurrencyRow, LanguageRow } from './SettingRows';
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
-  const { companyId, companyName } = useAccount();
+  const { companyId, companyName, companyRole } = useAccount();
   const { refetch } = useGetAccountQuery();
   const { requestSignOut, isSigningOut } = useSignOut();
   return (
@@ -44,6 +45,15 @@ export function ProfileScreen({ navigation }) {
               title={t('profile.createCompany')}
               subtitle={t('profile.createCompanyHint')}
               onPress={() => navigation.navigate('CompanyEditor')}
+            />
+          )}
+          {!companyId && <TeamInvitationsRow />}
+          {companyRole === 'admin' && (
+            <ListRow
+              icon="check-decagram-outline"
+              tone="info"
+              title={t('verification.title')}
+              onPress={() => navigation.navigate('Verification', { companyId })}
             />
           )}
         </ListCard>

@@ -2,7 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useListTeamMembersInfiniteQuery } from '../../../api/companies';
 import { getItems } from '../../../api/paging';
-import { ActionBar, Button, IconButton, PagedList, Screen, ScreenHeader } from '../../../components';
+import {
+  ActionBar,
+  Button,
+  IconButton,
+  PagedList,
+  Screen,
+  ScreenHeader,
+} from '../../../components';
 import { useAccount } from '../../../hooks';
 import { SentInvitations } from './SentInvitations';
 import { TeamMemberRow } from './TeamMemberRow';

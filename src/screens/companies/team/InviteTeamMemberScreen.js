@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useInviteTeamMemberMutation } from '../../../api/companies';
+import {
+  MemberRow,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  showErrorToast,
+  showToast,
+  useActionMenu,
+} from '../../../components';
+import { useMemberSearch } from '../../catalogue/useMemberSearch';
+import { ROLE_ICONS } from './useTeamMemberMenu';
+
+const ROLES = ['member', 'admin'];
+
+export function InviteTeamMemberScreen({ route, navigation }) {
+  const { companyId } = route.params;
+  const { t } = useTranslation();
+  const showActionMenu = useActionMenu();
+  const [text, setText] = useState('');
+  const { query } = useMemberSearch({ q: text }, { listsAll: true });
+  const [inviteTeamMember] = useInviteTeamMemberMutation();
+
+  async function invite(member, role) {
+    await inviteTeamMember({ companyId, body: { userId: member.id, role } }).unwrap();
+    showToast(t('companies.invite.sent', { name: member.name }));
+    navigation.goBack();
+  }
+
+  function chooseRole(member) {
+    const actions = ROLES.map(role => ({
+      label: t(`companies.invite.withRole.${role}`),
+      description: t(`companies.roleDescriptions.${role}`),
+      icon: ROLE_ICONS[role],
+      onPress: () => invite(member, role),
+    }));
+    showActionMenu({ title: member.name, actions }).catch(showErrorToast);
+  }
+
+  const renderMember = ({ item: member }) =>
+    member.companyId ? (
+      <MemberRow
+        member={member}
+        subtitle={t('companies.invite.alreadyInCompany', { name: member.companyName })}
+      />
+    ) : (
+      <MemberRow
+        member={member}
+        endIcon="account-plus-outline"
+        onPress={() => chooseRole(member)}
+      />
+    );
+
+  return (
+    <Screen background="surface">
+      <ScreenHeader title={t('companies.invite.title')}>
+        <SearchField
+          autoFocus
+          value={text}
+          onChangeText={setText}
+          placeholder={t('companies.invite.search')}
+        />
+      </ScreenHeader>
+      <PagedList
+        query={query}
+        layout="rows"
+        keepPreviousItems
+        renderItem={renderMember}
+        empty={{
+          icon: 'account-search-outline',
+          title: t('common.states.noResults'),
+          message: t('companies.invite.notFound'),
+        }}
+      />
+    </Screen>
+  );
+}
