@@ -2,6 +2,7 @@
 
 from flask import current_app
 
+from dev.seed.catalogue import seed_catalogue
 from dev.seed.companies import seed_companies
 from dev.seed.context import SeedContext
 from dev.seed.members import seed_members
@@ -14,6 +15,7 @@ SEEDERS = [
     seed_companies,
     seed_products,
     seed_verification,
+    seed_catalogue,
 ]
 
 

@@ -4,6 +4,7 @@ Each statement repeats the visibility rule, and a product's repeats the filters 
 follows a change of the company only after a background job.
 """
 
+from functools import cache
 from typing import Any
 
 from sqlalchemy import Select, select
@@ -27,7 +28,8 @@ CATALOGUE_PRODUCT: Bundle[Any] = Bundle(
 )
 
 
-def select_listed_products(column: Any = CATALOGUE_PRODUCT) -> Select[Any]:
+@cache
+def select_listed_products(column: Any) -> Select[Any]:
     """Select `column` of the products that every member may see."""
     return select(column).join_from(Product, Company).where(Product.status == "active", Company.hidden_at.is_(None))
 
@@ -47,7 +49,7 @@ def search_companies(**query: Any) -> Page[Company]:
 
 
 def search_products(**query: Any) -> Page[Any]:
-    statement = select_listed_products()
+    statement = select_listed_products(CATALOGUE_PRODUCT)
     if query.get("verified"):
         statement = statement.where(IS_VERIFIED_COMPANY)
     if query.get("country"):

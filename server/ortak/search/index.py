@@ -9,7 +9,8 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
 from ortak.database import db
 from ortak.pagination import Page
 from ortak.search.models import SearchDocument
-from ortak.search.scanning import build_criterion_condition, scan_index
+from ortak.search.scanning import scan_index
+from ortak.search.statements import build_criterion_condition
 from ortak.search.terms import Document, FilterValue, build_criteria
 from ortak.search.writing import write_documents
 
@@ -43,7 +44,7 @@ class SearchIndex:
         page = scan_index(self.name, build_criteria(q, filters, hs_code), cursor=cursor, limit=limit)
         if not page.items:
             return page
-        rows = db.session.execute(statement.add_columns(id_column).where(id_column.in_(page.items)))
+        rows = db.session.execute(statement.add_columns(id_column).where(id_column.in_(page.items))).all()
         record_by_id = {row[-1]: row[0] for row in rows}
         records = [record_by_id[record_id] for record_id in page.items if record_id in record_by_id]
         return Page(records, page.next_cursor)

@@ -1,0 +1,98 @@
+"""The SQL of a scan. Building it costs more than running it, so it is built once per shape of a query.
+
+A shape is the number of prefixes of each criterion. The values are bound by `build_parameters`.
+"""
+
+from collections.abc import Iterable
+from functools import lru_cache
+from typing import Any, NamedTuple
+
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    func,
+    literal,
+    or_,
+    select,
+    union_all,
+)
+
+from ortak.search.models import SearchDocument, SearchPosting
+from ortak.search.terms import Criterion
+
+STATEMENT_CACHE_SIZE = 200
+
+Shape = tuple[int, ...]
+
+
+class PostingKey(NamedTuple):
+    term: str
+    negated_id: int
+
+
+def build_parameters(index_name: str, criteria: list[Criterion], start: PostingKey) -> dict[str, Any]:
+    prefixes = {
+        f"prefix_{criterion_index}_{position}": prefix
+        for criterion_index, criterion in enumerate(criteria)
+        for position, prefix in enumerate(criterion)
+    }
+    return {"index_name": index_name, "start_term": start.term, "start_id": start.negated_id, **prefixes}
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def select_scan_ends(shape: Shape, criterion_indexes: tuple[int, ...]) -> CompoundSelect[*tuple[Any, ...]]:
+    """Select, with its criterion's index, the posting at `offset` of each criterion that has that many."""
+    return union_all(
+        *(
+            _select_postings(shape, index).add_columns(literal(index)).offset(bindparam("offset")).limit(1)
+            for index in criterion_indexes
+        )
+    )
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def select_matches(shape: Shape, scanned_index: int) -> Select[Any, Any]:
+    """Select `limit` postings of the scanned criterion, up to `end_term` and `end_id`, that meet all criteria."""
+    other_criteria = [_bind_prefixes(shape, index) for index in range(len(shape)) if index != scanned_index]
+    # A record that meets the scanned criterion with several terms is listed at the first of them.
+    earlier_terms = func.substring_index(SearchDocument.terms, func.concat(" ", SearchPosting.term, " "), 1)
+    return (
+        _select_postings(shape, scanned_index)
+        .prefix_with("STRAIGHT_JOIN")
+        .join(SearchDocument, SearchDocument.record_id == -SearchPosting.negated_id)
+        .where(SearchDocument.index_name == bindparam("index_name"), ~_build_after_condition("end"))
+        .where(*(build_criterion_condition(SearchDocument.terms, prefixes) for prefixes in other_criteria))
+        .where(~build_criterion_condition(earlier_terms, _bind_prefixes(shape, scanned_index)))
+        .limit(bindparam("limit"))
+    )
+
+
+def build_criterion_condition(
+    terms: SQLColumnExpression[str], prefixes: Iterable[str | ColumnElement[str]]
+) -> ColumnElement[bool]:
+    """Return the condition that one of the space-separated `terms` starts with one of `prefixes`."""
+    return or_(*(func.instr(terms, func.concat(" ", prefix)) > 0 for prefix in prefixes))
+
+
+def _bind_prefixes(shape: Shape, criterion_index: int) -> list[ColumnElement[str]]:
+    return [bindparam(f"prefix_{criterion_index}_{position}") for position in range(shape[criterion_index])]
+
+
+def _select_postings(shape: Shape, criterion_index: int) -> Select[Any, Any]:
+    prefixes = _bind_prefixes(shape, criterion_index)
+    return (
+        select(SearchPosting.term, SearchPosting.negated_id)
+        .where(SearchPosting.index_name == bindparam("index_name"), _build_after_condition("start"))
+        .where(or_(*(SearchPosting.term.between(prefix, func.concat(prefix, "~")) for prefix in prefixes)))
+        .order_by(SearchPosting.term, SearchPosting.negated_id)
+    )
+
+
+def _build_after_condition(key_name: str) -> ColumnElement[bool]:
+    term: ColumnElement[str] = bindparam(f"{key_name}_term")
+    same_term = and_(SearchPosting.term == term, SearchPosting.negated_id > bindparam(f"{key_name}_id"))
+    return or_(SearchPosting.term > term, same_term)
