@@ -49,6 +49,8 @@ def _build_reference() -> dict[str, Any]:
         "UNITS": reference.UNITS,
         "INCOTERMS": reference.INCOTERMS,
         "EXPERT_TYPES": reference.EXPERT_TYPES,
+        "EXPERT_LANGUAGES": reference.EXPERT_LANGUAGES,
+        "ORGANISATION_KINDS": reference.ORGANISATION_KINDS,
         "NOTIFICATION_CATEGORIES": reference.NOTIFICATION_CATEGORIES,
         "MEDIA_PURPOSES": describe_purposes(),
         "LIMITS": {

@@ -6,7 +6,7 @@ from functools import cache
 from typing import Any, Generic, TypeVar
 
 from marshmallow import fields, validate
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, or_, select
 
 from ortak.database import db
 from ortak.errors import InvalidFieldError
@@ -55,6 +55,15 @@ def paginate(
     rows = db.session.execute(statement.add_columns(*sort_columns).order_by(*ordering).limit(limit + 1)).all()
     next_cursor = _encode_cursor(rows[limit - 1][-len(sort_columns) :]) if len(rows) > limit else None
     return Page([row[0] for row in rows[:limit]], next_cursor)
+
+
+def build_capped_count(statement: Select[*tuple[Any, ...]], max_count: int) -> Select[int]:
+    """Return the query that counts the rows of `statement` up to `max_count`, so that its cost is bounded."""
+    return select(func.count()).select_from(statement.limit(max_count).subquery())
+
+
+def count_rows(statement: Select[*tuple[Any, ...]], max_count: int) -> int:
+    return db.session.execute(build_capped_count(statement, max_count)).scalar_one()
 
 
 def _encode_cursor(values: tuple[int | datetime, ...]) -> str:

@@ -26,6 +26,8 @@ UNITS = (
     "container_20ft", "container_40ft",
 )  # fmt: skip
 EXPERT_TYPES = ("customs_broker", "trade_consultant", "translator", "other")
+EXPERT_LANGUAGES = ("tr", "az", "kk", "uz", "ky", "tk", "ru", "en", "zh", "ar", "fa", "de")
+ORGANISATION_KINDS = ("chamber", "association", "community")
 NOTIFICATION_CATEGORIES = ("requests", "offers", "messages", "calls", "connections", "community", "account")
 
 MAX_NAME_LENGTH = 120

@@ -99,6 +99,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_companies_tax_number"), "companies", ["tax_number"], unique=False)
     op.create_table(
+        "organisations",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("client_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("kind", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("country", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("city", sa.String(length=120), nullable=False),
+        sa.Column("logo_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("source_lang", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("member_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("hidden_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["logo_id"], ["media.id"], name=op.f("fk_organisations_logo_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("client_id", name=op.f("uq_organisations_client_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_organisations_decided_at_submitted_at"), "organisations", ["decided_at", "submitted_at"], unique=False
+    )
+    op.create_table(
         "company_export_countries",
         sa.Column("company_id", sa.BigInteger(), nullable=False),
         sa.Column("country", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
@@ -239,6 +266,29 @@ def upgrade() -> None:
     op.create_index(op.f("ix_blocks_blocked_id_blocker_id"), "blocks", ["blocked_id", "blocker_id"], unique=False)
     op.create_index(op.f("ix_blocks_blocker_id_created_at"), "blocks", ["blocker_id", "created_at"], unique=False)
     op.create_table(
+        "connections",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("from_id", sa.BigInteger(), nullable=False),
+        sa.Column("to_id", sa.BigInteger(), nullable=False),
+        sa.Column("lower_id", sa.BigInteger(), nullable=False),
+        sa.Column("higher_id", sa.BigInteger(), nullable=False),
+        sa.Column("status", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.CheckConstraint("from_id <> to_id", name=op.f("ck_connections_distinct_members")),
+        sa.CheckConstraint(
+            "lower_id = LEAST(from_id, to_id) AND higher_id = GREATEST(from_id, to_id)",
+            name=op.f("ck_connections_pair"),
+        ),
+        sa.ForeignKeyConstraint(["from_id"], ["users.id"], name=op.f("fk_connections_from_id")),
+        sa.ForeignKeyConstraint(["to_id"], ["users.id"], name=op.f("fk_connections_to_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("lower_id", "higher_id", name=op.f("uq_connections_lower_id_higher_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_connections_from_id_status_at"), "connections", ["from_id", "status", "at"], unique=False)
+    op.create_index(op.f("ix_connections_to_id_status_at"), "connections", ["to_id", "status", "at"], unique=False)
+    op.create_table(
         "conversations",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("first_member_id", sa.BigInteger(), nullable=False),
@@ -269,6 +319,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_device_sessions_refreshed_at"), "device_sessions", ["refreshed_at"], unique=False)
     op.create_index(op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "expert_profiles",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("type", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_expert_profiles_user_id")),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_expert_profiles_decided_at_submitted_at"),
+        "expert_profiles",
+        ["decided_at", "submitted_at"],
+        unique=False,
+    )
     op.create_table(
         "indexed_titles",
         sa.Column("product_id", sa.BigInteger(), nullable=False),
@@ -303,6 +372,57 @@ def upgrade() -> None:
     op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False)
     op.create_index(op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False)
     op.create_index(op.f("ix_notifications_user_id_read_at"), "notifications", ["user_id", "read_at"], unique=False)
+    op.create_table(
+        "organisation_join_requests",
+        sa.Column("organisation_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_organisation_join_requests_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_organisation_join_requests_user_id")),
+        sa.PrimaryKeyConstraint("organisation_id", "user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_organisation_join_requests_organisation_id_created_at"),
+        "organisation_join_requests",
+        ["organisation_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "organisation_memberships",
+        sa.Column("organisation_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("role", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("joined_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_organisation_memberships_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_organisation_memberships_user_id")),
+        sa.PrimaryKeyConstraint("organisation_id", "user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_organisation_memberships_organisation_id_joined_at"),
+        "organisation_memberships",
+        ["organisation_id", "joined_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_organisation_memberships_organisation_id_role_joined_at"),
+        "organisation_memberships",
+        ["organisation_id", "role", "joined_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_organisation_memberships_user_id_joined_at"),
+        "organisation_memberships",
+        ["user_id", "joined_at"],
+        unique=False,
+    )
     op.create_table(
         "product_export_countries",
         sa.Column("product_id", sa.BigInteger(), nullable=False),
@@ -442,6 +562,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "contacts",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("contact_id", sa.BigInteger(), nullable=False),
+        sa.Column("connection_id", sa.BigInteger(), nullable=False),
+        sa.Column("connected_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"], ["connections.id"], name=op.f("fk_contacts_connection_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["contact_id"], ["users.id"], name=op.f("fk_contacts_contact_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_contacts_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "contact_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_contacts_user_id_connected_at"), "contacts", ["user_id", "connected_at"], unique=False)
+    op.create_table(
         "conversation_participants",
         sa.Column("user_id", sa.BigInteger(), nullable=False),
         sa.Column("peer_id", sa.BigInteger(), nullable=False),
@@ -472,6 +608,37 @@ def upgrade() -> None:
         "conversation_participants",
         ["user_id", "last_message_id"],
         unique=False,
+    )
+    op.create_table(
+        "expert_certificates",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("position", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("media_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_expert_certificates_media_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["expert_profiles.user_id"], name=op.f("fk_expert_certificates_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "position"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "expert_countries",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("country", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["expert_profiles.user_id"], name=op.f("fk_expert_countries_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "country"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "expert_languages",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("language", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["expert_profiles.user_id"], name=op.f("fk_expert_languages_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "language"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
         "messages",
@@ -628,7 +795,11 @@ def downgrade() -> None:
     op.drop_table("request_attachments")
     op.drop_table("offers")
     op.drop_table("messages")
+    op.drop_table("expert_languages")
+    op.drop_table("expert_countries")
+    op.drop_table("expert_certificates")
     op.drop_table("conversation_participants")
+    op.drop_table("contacts")
     op.drop_table("verification_cases")
     op.drop_table("user_sectors")
     op.drop_table("team_invitations")
@@ -636,10 +807,14 @@ def downgrade() -> None:
     op.drop_table("requests")
     op.drop_table("product_photos")
     op.drop_table("product_export_countries")
+    op.drop_table("organisation_memberships")
+    op.drop_table("organisation_join_requests")
     op.drop_table("notifications")
     op.drop_table("indexed_titles")
+    op.drop_table("expert_profiles")
     op.drop_table("device_sessions")
     op.drop_table("conversations")
+    op.drop_table("connections")
     op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("supplier_listings")
@@ -648,6 +823,7 @@ def downgrade() -> None:
     op.drop_table("new_suppliers")
     op.drop_table("company_sectors")
     op.drop_table("company_export_countries")
+    op.drop_table("organisations")
     op.drop_table("companies")
     op.drop_table("translations")
     op.drop_table("search_postings")

@@ -1,0 +1,50 @@
+"""Who may see an organisation and act for it."""
+
+from sqlalchemy import Select, select
+
+from ortak.database import db, get_record
+from ortak.errors import ForbiddenError, NotFoundError
+from ortak.organisations.models import Membership, Organisation
+from ortak.users.models import User
+
+# A member's memberships and join requests together, which bounds every query over them.
+MAX_ORGANISATION_COUNT = 100
+MAX_ADMIN_COUNT = 20
+
+
+def select_organisation_ids(user_id: int) -> Select[int]:
+    """Return the query for the ids of the organisations that `user_id` belongs to, in any role."""
+    return select(Membership.organisation_id).where(Membership.user_id == user_id)
+
+
+def find_membership(organisation_id: int, user_id: int) -> Membership | None:
+    return db.session.get(Membership, (organisation_id, user_id))
+
+
+def get_role(organisation_id: int, user_id: int) -> str | None:
+    """Return `admin`, `member`, or None for anyone else."""
+    return db.session.scalar(select(Membership.role).filter_by(organisation_id=organisation_id, user_id=user_id))
+
+
+def list_admin_ids(organisation_id: int) -> list[int]:
+    return list(db.session.scalars(select(Membership.user_id).filter_by(organisation_id=organisation_id, role="admin")))
+
+
+def get_visible_organisation(viewer: User, organisation_id: int, *, lock: bool = False) -> Organisation:
+    """Return the organisation. Only its members and moderators see one that is not listed.
+
+    With `lock`, the row lock orders all changes to the organisation, its members and its join requests.
+    """
+    organisation = get_record(Organisation, organisation_id, lock=lock)
+    may_see = organisation.is_listed or viewer.is_moderator or get_role(organisation_id, viewer.id) is not None
+    if organisation.hidden_at is not None or not may_see:
+        raise NotFoundError("Organisation", organisation_id)
+    return organisation
+
+
+def get_administered_organisation(user: User, organisation_id: int, *, lock: bool = False) -> Organisation:
+    organisation = get_visible_organisation(user, organisation_id, lock=lock)
+    if get_role(organisation_id, user.id) != "admin":
+        message = f"Member {user.id} is not an admin of organisation {organisation_id}."
+        raise ForbiddenError("organisation_admin_required", message)
+    return organisation

@@ -1,0 +1,38 @@
+"""The directory of listed organisations, and a member's own."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import contains_eager, load_only
+
+from ortak.organisations.models import IS_LISTED_ORGANISATION, ORGANISATION_SUMMARY_COLUMNS, Membership, Organisation
+from ortak.pagination import Page, paginate
+from ortak.search.index import SearchIndex
+from ortak.search.terms import Document
+from ortak.users.models import User
+
+ORGANISATION_INDEX = SearchIndex("organisations")
+
+
+def index_organisation(organisation: Organisation) -> None:
+    document = Document(
+        primary_texts=[organisation.name],
+        secondary_texts=[organisation.city, organisation.description],
+        filters={"kind": organisation.kind, "country": organisation.country},
+    )
+    ORGANISATION_INDEX.update({organisation.id: document if organisation.is_listed else None})
+
+
+def search_organisations(*, q: str, cursor: str | None, limit: int, **filters: str) -> Page[Organisation]:
+    statement = select(Organisation).where(IS_LISTED_ORGANISATION).options(load_only(*ORGANISATION_SUMMARY_COLUMNS))
+    return ORGANISATION_INDEX.search(statement, Organisation.id, q=q, cursor=cursor, limit=limit, **filters)
+
+
+def list_own_memberships(user: User, *, role: str | None = None, cursor: str | None, limit: int) -> Page[Membership]:
+    statement = (
+        select(Membership)
+        .join(Membership.organisation)
+        .where(Membership.user_id == user.id)
+        .options(contains_eager(Membership.organisation).load_only(*ORGANISATION_SUMMARY_COLUMNS))
+    )
+    if role:
+        statement = statement.where(Membership.role == role)
+    return paginate(statement, Membership.joined_at, Membership.organisation_id, cursor=cursor, limit=limit)

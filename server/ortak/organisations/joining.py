@@ -1,0 +1,86 @@
+"""Requests to join, and the admins' answers. Repeating an action changes nothing."""
+
+from limits import RateLimitItemPerDay
+from sqlalchemy import Select, select
+from sqlalchemy.orm import load_only
+
+from ortak.database import db
+from ortak.errors import ConflictError
+from ortak.notifications.services import notify_users
+from ortak.organisations import notifications
+from ortak.organisations.access import get_administered_organisation, get_role, get_visible_organisation, list_admin_ids
+from ortak.organisations.membership import add_member, check_organisation_limit, emit_organisation_changed
+from ortak.organisations.models import JoinRequest, Organisation
+from ortak.pagination import Page, paginate
+from ortak.rate_limits import consume_rate_limit
+from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.services import get_visible_user
+
+JOIN_REQUEST_LIMIT = RateLimitItemPerDay(50)
+
+
+def find_join_request(organisation_id: int, user_id: int) -> JoinRequest | None:
+    return db.session.get(JoinRequest, (organisation_id, user_id))
+
+
+def select_applicants(organisation_id: int) -> Select[User]:
+    return select(User).join(JoinRequest).where(JoinRequest.organisation_id == organisation_id, IS_VISIBLE_USER)
+
+
+def list_applicants(user: User, organisation_id: int, *, cursor: str | None, limit: int) -> Page[User]:
+    get_administered_organisation(user, organisation_id)
+    statement = select_applicants(organisation_id).options(load_only(*MEMBER_SUMMARY_COLUMNS))
+    sort_columns = (JoinRequest.created_at, JoinRequest.user_id)
+    return paginate(statement, *sort_columns, cursor=cursor, limit=limit, descending=False)
+
+
+def request_membership(user: User, organisation_id: int) -> None:
+    organisation = get_visible_organisation(user, organisation_id, lock=True)
+    if get_role(organisation_id, user.id) or find_join_request(organisation_id, user.id):
+        return
+    if not organisation.is_listed:
+        raise ConflictError("organisation_not_listed", f"Organisation {organisation_id} is {organisation.status}.")
+    check_organisation_limit(user.id)
+    consume_rate_limit(JOIN_REQUEST_LIMIT, "join_request", user.id)
+    db.session.add(JoinRequest(organisation_id=organisation_id, user_id=user.id))
+    emit_organisation_changed(organisation, user.id)
+    notify_users(
+        list_admin_ids(organisation_id),
+        notifications.JOIN_REQUESTED,
+        path=f"organisations/{organisation_id}/join-requests",
+        actor_id=user.id,
+        name=user.name or "",
+        organisation=organisation.name,
+    )
+
+
+def cancel_join_request(user: User, organisation_id: int) -> None:
+    _delete_join_request(get_visible_organisation(user, organisation_id, lock=True), user.id)
+
+
+def approve_join_request(admin: User, organisation_id: int, applicant_id: int) -> None:
+    organisation = get_administered_organisation(admin, organisation_id, lock=True)
+    if get_role(organisation_id, applicant_id):
+        return
+    get_visible_user(applicant_id)
+    if not _delete_join_request(organisation, applicant_id):
+        raise ConflictError("join_request_closed", f"Member {applicant_id} has no open request to join.")
+    add_member(organisation, applicant_id, "member")
+    notifications.notify_about_organisation([applicant_id], notifications.JOIN_APPROVED, organisation)
+
+
+def decline_join_request(admin: User, organisation_id: int, applicant_id: int) -> None:
+    organisation = get_administered_organisation(admin, organisation_id, lock=True)
+    if _delete_join_request(organisation, applicant_id):
+        notifications.notify_about_organisation([applicant_id], notifications.JOIN_DECLINED, organisation)
+    elif get_role(organisation_id, applicant_id):
+        raise ConflictError("join_request_closed", f"Member {applicant_id} was already approved.")
+
+
+def _delete_join_request(organisation: Organisation, user_id: int) -> bool:
+    """Return whether there was a request to delete."""
+    join_request = find_join_request(organisation.id, user_id)
+    if join_request:
+        db.session.delete(join_request)
+        emit_organisation_changed(organisation, user_id)
+    return join_request is not None
