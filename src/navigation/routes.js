@@ -1,4 +1,5 @@
 import { authRoutes, webPageRoute } from '../screens/auth/routes';
+import { catalogueRoutes } from '../screens/catalogue/routes';
 import { companyRoutes } from '../screens/companies/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
 import { companyPromptRoute, onboardingRoutes } from '../screens/onboarding/routes';
@@ -25,6 +26,7 @@ export const MEMBER_ROUTES = [
   { name: 'Tabs', getComponent: () => require('./TabNavigator').TabNavigator },
   companyPromptRoute,
   webPageRoute,
+  ...catalogueRoutes,
   ...companyRoutes,
   ...productRoutes,
   ...verificationRoutes,

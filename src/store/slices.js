@@ -1,6 +1,7 @@
 import { offlineCacheSlice } from '../api/offlineCache';
 import { authSlice, sessionExpired, signedOut } from './authSlice';
 import { outboxSlice } from './outboxSlice';
+import { recentSearchesSlice } from './recentSearchesSlice';
 import { settingsSlice } from './settingsSlice';
 import { translationSlice } from './translationSlice';
 
@@ -17,6 +18,7 @@ export const SLICES = [
   { slice: authSlice, persist: { version: 1 }, keptOn: [sessionExpired] },
   { slice: offlineCacheSlice, persist: { version: 1, throttle: 250 } },
   { slice: outboxSlice, persist: { version: 1 }, keptOn: [sessionExpired] },
+  { slice: recentSearchesSlice, persist: { version: 1 } },
   { slice: settingsSlice, persist: { version: 1 }, keptOn: [sessionExpired, signedOut] },
   { slice: translationSlice, persist: { version: 1 }, keptOn: [sessionExpired] },
 ];

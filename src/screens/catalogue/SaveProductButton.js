@@ -41,3 +41,8 @@ export function SaveProductButton({ product, ...buttonProps }) {
     />
   );
 }
+
+/** The `renderAction` of a ProductGrid. */
+export function renderSaveButton(product) {
+  return <SaveProductButton key={product.id} product={product} round />;
+}

@@ -56,6 +56,12 @@ export function ProfileScreen({ navigation }) {
               onPress={() => navigation.navigate('Verification', { companyId })}
             />
           )}
+          <ListRow
+            icon="heart-outline"
+            tone="primary"
+            title={t('catalogue.saved.title')}
+            onPress={() => navigation.navigate('SavedProducts')}
+          />
         </ListCard>
 
         <SectionHeader title={t('profile.sections.settings')} />
