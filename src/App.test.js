@@ -133,3 +133,13 @@ test('an expired session closes the socket and says why sign-in is back', async 
   expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen();
   expect(server.socket.isConnected()).toBe(false);
 });
+
+test('an open sheet does not outlive the account', async () => {
+  const { store } = await renderScreen('Profile');
+  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await screen.findByTestId('confirm-button');
+
+  await act(() => store.dispatch(expireSession()));
+
+  expect(screen.queryByTestId('confirm-button')).toBeNull();
+});

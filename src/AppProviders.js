@@ -9,8 +9,10 @@ import { startRefetchTriggers } from './api/refetchTriggers';
 import { ErrorBoundary, OverlayProvider } from './components';
 import { DEFAULT_LANGUAGE, i18n, NATIVE_LANGUAGE_NAMES } from './i18n';
 import { LaunchView } from './navigation/LaunchView';
+import { PendingLinkProvider } from './navigation/PendingLink';
 import { PlatformProvider, usePlatform } from './platform/PlatformContext';
 import { SocketContext } from './realtime/SocketContext';
+import { selectUserId } from './store/authSlice';
 import { restoreSession } from './store/session';
 import { selectLanguage } from './store/settingsSlice';
 import { ThemeProvider } from './theme';
@@ -26,6 +28,16 @@ function LanguageSync() {
     i18n.changeLanguage(language);
   }, [language]);
   return null;
+}
+
+/** Remounts its tree, open sheets included, when the account changes. A pending link survives. */
+function AccountScope({ children }) {
+  const userId = useSelector(selectUserId);
+  return (
+    <PendingLinkProvider>
+      <OverlayProvider key={userId}>{children}</OverlayProvider>
+    </PendingLinkProvider>
+  );
 }
 
 /** Renders `children` once the stored state and the session are restored. */
@@ -47,7 +59,7 @@ export function AppProviders({ runtime, children }) {
                       loading={<LaunchView />}
                       onBeforeLift={() => store.dispatch(restoreSession())}
                     >
-                      <OverlayProvider>{children}</OverlayProvider>
+                      <AccountScope>{children}</AccountScope>
                     </PersistGate>
                   </ErrorBoundary>
                 </ThemeProvider>

@@ -19,11 +19,15 @@ export function cacheAccount(account) {
 }
 
 usersApi.enhanceEndpoints({
-  addTagTypes: ['account', ...TYPES_CHANGED_BY_BLOCK],
+  addTagTypes: ['account', 'notification', ...TYPES_CHANGED_BY_BLOCK],
   endpoints: {
     getAccount: { providesTags: [ACCOUNT_TAG] },
     updateAccount: {
-      invalidatesTags: account => (account ? [{ type: 'user', id: account.id }] : []),
+      invalidatesTags: invalidateOnChange(({ body }, account) => [
+        account && { type: 'user', id: account.id },
+        // The server writes notifications in the reader's language.
+        body.language && createListTag('notification'),
+      ]),
       onQueryStarted: dispatchOnSuccess(cacheAccount),
     },
     listBlockedMembers: { providesTags: provideList('block') },

@@ -32,9 +32,9 @@ test('a paged query requests the next page with the cursor of the last one', asy
 });
 
 test.each([
-  ['holds', '2', 'pending'],
-  ['does not hold', '3', 'fulfilled'],
-])('invalidating a record that a list %s (%s) leaves the list %s', async (_name, id, status) => {
+  ['refetches a list that holds it', '2', 'pending'],
+  ['spares a list that does not hold it', '3', 'fulfilled'],
+])('invalidating a record %s', async (_name, id, status) => {
   const { selectList, store } = await startWithTwoPages();
 
   store.dispatch(api.util.invalidateTags([{ type: 'notification', id }]));
@@ -61,10 +61,10 @@ test('a patch can be undone', async () => {
 });
 
 test.each([
-  ['a success', undefined, 2],
-  ['a conflict', { status: 409 }, 2],
-  ['any other failure', { status: 422 }, 0],
-])('%s of a mutation invalidates the expected tags', (_name, error, tagCount) => {
+  ['a success invalidates the record and its lists', undefined, 2],
+  ['a conflict invalidates them too', { status: 409 }, 2],
+  ['any other failure invalidates nothing', { status: 422 }, 0],
+])('%s', (_name, error, tagCount) => {
   const getTags = invalidateRecordAndLists('offer', 'offerId');
 
   expect(getTags(undefined, error, { offerId: '1' })).toHaveLength(tagCount);

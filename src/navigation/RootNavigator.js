@@ -7,7 +7,6 @@ import { useAccount } from '../hooks/useAccount';
 import { selectUserId } from '../store/authSlice';
 import { useTheme } from '../theme';
 import { AccountGate } from './AccountGate';
-import { PendingLinkProvider } from './PendingLink';
 import { MEMBER_ROUTES, ONBOARDING_ROUTES, SIGN_IN_ROUTES } from './routes';
 import { SESSION_COMPONENTS } from './sessionComponents';
 
@@ -52,21 +51,17 @@ function SignedInNavigation(containerProps) {
 }
 
 /**
- * Shows sign-in, onboarding or the member's screens. The tree remounts when the account changes.
+ * Shows sign-in, onboarding or the member's screens.
  *
  * @param {object} containerProps The props of NavigationContainer.
  */
 export function RootNavigator(containerProps) {
-  const userId = useSelector(selectUserId);
-  return (
-    <PendingLinkProvider>
-      {userId ? (
-        <AccountGate key={userId}>
-          <SignedInNavigation {...containerProps} />
-        </AccountGate>
-      ) : (
-        <StackNavigation routes={SIGN_IN_ROUTES} {...containerProps} />
-      )}
-    </PendingLinkProvider>
+  const isSignedIn = useSelector(selectUserId) !== null;
+  return isSignedIn ? (
+    <AccountGate>
+      <SignedInNavigation {...containerProps} />
+    </AccountGate>
+  ) : (
+    <StackNavigation routes={SIGN_IN_ROUTES} {...containerProps} />
   );
 }

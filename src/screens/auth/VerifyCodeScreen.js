@@ -19,7 +19,7 @@ export function VerifyCodeScreen({ route }) {
 
   return (
     <Screen background="surface">
-      <ScreenHeader title={t('auth.code.title')} />
+      <ScreenHeader title={t('auth.code.title')} offlineMessage={t('errors.network_error')} />
       <KeyboardAwareScrollView
         bottomOffset={sizes.control * 2}
         contentContainerStyle={styles.content}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createNetworkError } from '../../api/errors';
 import { useGetAboutQuery } from '../../api/auth';
+import { createNetworkError } from '../../api/errors';
 import { ErrorState, QueryView, Screen, ScreenHeader } from '../../components';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useTheme } from '../../theme';

@@ -6,6 +6,7 @@ import {
   renderApp,
   renderScreen,
 } from '../../../dev/testing';
+import { usersApi } from '../../api/account';
 
 const LINK = 'ortak://notifications';
 const PUSH = { id: LINK, category: 'offers', title: 'New offer', body: 'Denim', link: LINK };
@@ -58,6 +59,20 @@ describe('the list', () => {
 
     expect(await screen.findByText('New request')).toBeOnTheScreen();
   });
+});
+
+test('the list is fetched again in a newly chosen language', async () => {
+  const { server, store } = await renderScreen('Notifications', {
+    server: createServerWithUnread(),
+  });
+  await screen.findByText('New offer');
+  server.update('Notification', '7', { title: 'Yeni teklif' });
+
+  await act(() =>
+    store.dispatch(usersApi.endpoints.updateAccount.initiate({ body: { language: 'tr' } })),
+  );
+
+  expect(await screen.findByText('Yeni teklif')).toBeOnTheScreen();
 });
 
 describe('pushes', () => {
