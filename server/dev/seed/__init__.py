@@ -7,6 +7,7 @@ from dev.seed.companies import seed_companies
 from dev.seed.context import SeedContext
 from dev.seed.members import seed_members
 from dev.seed.products import seed_products
+from dev.seed.trade import seed_trade
 from dev.seed.verification import seed_verification
 from ortak.database import transaction
 
@@ -16,6 +17,7 @@ SEEDERS = [
     seed_products,
     seed_verification,
     seed_catalogue,
+    seed_trade,
 ]
 
 

@@ -12,6 +12,7 @@ from ortak.companies.models import Company
 from ortak.database import commit
 from ortak.media.uploads import store_upload
 from ortak.products.models import Product
+from ortak.trade.models import Offer
 from ortak.users.models import User
 
 DEMO_MEDIA_DIRECTORY = PROJECT_DIRECTORY / "dev" / "demo_media"
@@ -24,6 +25,8 @@ class SeedContext:
     members: dict[str, User] = field(default_factory=dict)
     companies: dict[str, Company] = field(default_factory=dict)
     products: dict[str, Product] = field(default_factory=dict)
+    # By "<request key>/<supplier key>", such as "denim/elif".
+    offers: dict[str, Offer] = field(default_factory=dict)
 
 
 def upload_demo_file(uploader: User, purpose: str, file_name: str, content: bytes | None = None) -> str:

@@ -9,6 +9,7 @@ from ortak.clock import get_utc_now
 from ortak.companies.models import Company, CompanyId
 from ortak.database import ClientId, Code, CreationTime, LongText, Model, Name, Price, PrimaryKey, Quantity
 from ortak.media.models import Media, MediaId
+from ortak.reference import MAX_PAYMENT_TERMS_LENGTH
 from ortak.users.models import User, UserId
 
 SIDES = ("buyer", "supplier")
@@ -26,7 +27,6 @@ STAGE_BY_REQUEST_STATUS = {
 }
 REQUEST_STATUSES = tuple(STAGE_BY_REQUEST_STATUS)
 
-MAX_PAYMENT_TERMS_LENGTH = 300
 # A price times a quantity has up to 31 digits, and the default context rounds to 28.
 TOTAL_CONTEXT = Context(prec=40)
 

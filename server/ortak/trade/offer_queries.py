@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 
 from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import joinedload, load_only, selectinload
@@ -32,22 +32,13 @@ LOAD_REQUEST_HEADING = (
     .joinedload(TradeRequest.company, innerjoin=True)
     .load_only(*COMPANY_SUMMARY_COLUMNS)
 )
-SELECT_OFFER_CARDS = select(Offer).options(LOAD_SUPPLIER, LOAD_LATEST_TERMS, LOAD_REQUEST_HEADING)
+SELECT_OFFER_ENTRIES = select(Offer).options(LOAD_SUPPLIER, LOAD_LATEST_TERMS, LOAD_REQUEST_HEADING)
 
 
 def list_own_offers(user: User, *, stage: str, cursor: str | None, limit: int) -> Page[OfferView]:
-    statement = SELECT_OFFER_CARDS.filter_by(supplier_company_id=user.company_id, stage=stage)
+    statement = SELECT_OFFER_ENTRIES.filter_by(supplier_company_id=user.company_id, stage=stage)
     page = paginate(statement, Offer.updated_at, Offer.id, cursor=cursor, limit=limit)
     return Page(_create_views(user, page.items), page.next_cursor)
-
-
-def load_offer_cards(user: User, offer_ids: Iterable[int]) -> dict[int, OfferView]:
-    """Return those of `offer_ids` that `user` may read, with their latest terms, for OfferCardSchema."""
-    distinct_ids = set(offer_ids)
-    if not distinct_ids:
-        return {}
-    statement = SELECT_OFFER_CARDS.where(Offer.id.in_(distinct_ids), build_offer_reader_condition(user))
-    return {view.id: view for view in _create_views(user, db.session.scalars(statement).all())}
 
 
 def list_request_offers(user: User, request: TradeRequest) -> list[OfferView]:
@@ -61,7 +52,7 @@ def list_request_offers(user: User, request: TradeRequest) -> list[OfferView]:
 
 def get_offer_thread(user: User, offer_id: int) -> OfferView:
     """Return the offer with every revision, its decision and the other side's contact, for OfferSchema."""
-    statement = SELECT_OFFER_CARDS.where(Offer.id == offer_id, build_offer_reader_condition(user)).options(
+    statement = SELECT_OFFER_ENTRIES.where(Offer.id == offer_id, build_offer_reader_condition(user)).options(
         selectinload(Offer.revisions).joinedload(Revision.author, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS)
     )
     offer = db.session.scalar(statement)

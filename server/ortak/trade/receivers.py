@@ -1,11 +1,12 @@
 from ortak.companies.models import Company
-from ortak.companies.signals import company_changed
+from ortak.companies.signals import company_changed, company_hidden
 from ortak.database import db, get_record
 from ortak.errors import NotFoundError
 from ortak.tasks import enqueue_task
 from ortak.trade.access import get_readable_request
 from ortak.trade.listings import update_listings
 from ortak.trade.models import NewSupplier, Offer, Revision
+from ortak.trade.removal import end_company_trade
 from ortak.trade.tasks import match_new_supplier
 from ortak.translation.sources import Source, register_source
 from ortak.users.models import User
@@ -16,6 +17,11 @@ def update_supplier(company: Company) -> None:
     if update_listings(company):
         db.session.add(NewSupplier(company_id=company.id))
         enqueue_task(match_new_supplier, company.id)
+
+
+@company_hidden.connect
+def end_hidden_company_trade(company: Company) -> None:
+    end_company_trade(company.id)
 
 
 @register_source("request")

@@ -9,7 +9,7 @@ from ortak.users.current import get_current_user
 blueprint = Blueprint("trade", __name__)
 
 RequestPageSchema = create_page_schema(schemas.TradeRequestSummarySchema)
-OfferPageSchema = create_page_schema(schemas.OfferCardSchema)
+OfferPageSchema = create_page_schema(schemas.OfferEntrySchema)
 
 
 @blueprint.operation("GET", "/requests", query=schemas.OwnRequestsQuerySchema, response=RequestPageSchema)

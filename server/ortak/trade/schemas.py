@@ -1,24 +1,35 @@
 from marshmallow import fields
 
 from ortak.companies.schemas import CompanySummarySchema
-from ortak.errors import build_field_error
-from ortak.fields import Choice, ClientId, DecimalString, Id, Line, Quantity, Text, Timestamp, UniqueList
+from ortak.fields import (
+    BoundedInteger,
+    Choice,
+    ClientId,
+    DecimalString,
+    Id,
+    Line,
+    Quantity,
+    Text,
+    Timestamp,
+    UniqueList,
+)
 from ortak.media.schemas import MediaIdField, MediaSchema
 from ortak.pagination import PageQuerySchema
-from ortak.reference import COUNTRIES, CURRENCIES, INCOTERMS, LANGUAGES, MAX_ATTACHMENT_COUNT, SECTORS, UNITS
+from ortak.reference import (
+    COUNTRIES,
+    CURRENCIES,
+    INCOTERMS,
+    LANGUAGES,
+    MAX_ATTACHMENT_COUNT,
+    MAX_LEAD_TIME_DAYS,
+    MAX_PAYMENT_TERMS_LENGTH,
+    SECTORS,
+    UNITS,
+)
 from ortak.schemas import RequestSchema, ResponseSchema
-from ortak.trade.models import MAX_PAYMENT_TERMS_LENGTH, OFFER_STATUSES, REQUEST_STATUSES, SIDES
+from ortak.trade.models import OFFER_STATUSES, REQUEST_STATUSES, SIDES
 from ortak.trade.rules import OFFER_ACTIONS, REQUEST_ACTIONS, RESTRICTIONS
 from ortak.users.schemas import MemberSummarySchema
-
-MAX_LEAD_TIME_DAYS = 999
-
-
-def validate_lead_time(day_count: int) -> None:
-    if day_count < 0:
-        raise build_field_error("too_small", 0)
-    if day_count > MAX_LEAD_TIME_DAYS:
-        raise build_field_error("too_large", MAX_LEAD_TIME_DAYS)
 
 
 class RequestUpdateSchema(RequestSchema):
@@ -55,7 +66,7 @@ class OfferCreateSchema(RequestSchema):
     unit_price = DecimalString(required=True)
     currency = Choice(CURRENCIES, required=True)
     quantity = Quantity(required=True)
-    lead_time_days = fields.Integer(required=True, strict=True, validate=validate_lead_time)
+    lead_time_days = BoundedInteger(0, MAX_LEAD_TIME_DAYS, required=True)
     incoterm = Choice(INCOTERMS, required=True)
     incoterm_location = Line(load_default="")
     payment_terms = Line(max_length=MAX_PAYMENT_TERMS_LENGTH, load_default="")
@@ -174,11 +185,11 @@ class OfferSummarySchema(OfferStateSchema, ReaderStateSchema):
     updated_at = Timestamp()
 
 
-class OfferCardSchema(OfferSummarySchema):
+class OfferEntrySchema(OfferSummarySchema):
     request = fields.Nested(RequestHeadingSchema)
 
 
-class OfferSchema(OfferCardSchema):
+class OfferSchema(OfferEntrySchema):
     revisions = fields.Nested(RevisionSchema, many=True)
     decision = fields.Nested(DecisionSchema, allow_none=True)
     contact = fields.Nested(MemberSummarySchema, allow_none=True)

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from ortak.companies.services import hide_company
 from ortak.database import commit, db
 from ortak.trade.models import TradeRequest
 from ortak.trade.removal import delete_unanswered_requests, end_company_trade
@@ -10,8 +11,8 @@ from tests.trade.factories import award_offer, create_request
 from tests.trade.helpers import list_notification_kinds
 
 
-def test_ending_a_buyer_closes_its_active_requests(buyer, supplier, offer):
-    end_company_trade(buyer.company_id)
+def test_hiding_a_buyer_closes_its_active_requests(buyer, supplier, offer):
+    hide_company(buyer.company_id)
 
     assert (offer.request.status, list_notification_kinds(supplier)[-1]) == ("closed", "request_closed")
 
