@@ -5,6 +5,7 @@ import { notificationRoutes } from '../screens/notifications/routes';
 import { companyPromptRoute, onboardingRoutes } from '../screens/onboarding/routes';
 import { productRoutes } from '../screens/products/routes';
 import { profileRoutes } from '../screens/profile/routes';
+import { tradeRoutes } from '../screens/trade/routes';
 import { verificationRoutes } from '../screens/verification/routes';
 
 /**
@@ -30,6 +31,7 @@ export const MEMBER_ROUTES = [
   ...companyRoutes,
   ...productRoutes,
   ...verificationRoutes,
+  ...tradeRoutes,
   ...notificationRoutes,
   ...profileRoutes,
 ];

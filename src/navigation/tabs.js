@@ -1,3 +1,5 @@
+import { useTradeBadgeCount } from '../screens/trade/usePendingCounts';
+
 /**
  * @typedef {object} Tab
  * @property {string} name Its label is `navigation.tabs.<name>`.
@@ -17,6 +19,7 @@ export const TABS = [
     name: 'Trade',
     icon: 'handshake',
     getComponent: () => require('../screens/trade/TradeScreen').TradeScreen,
+    useBadgeCount: useTradeBadgeCount,
   },
   {
     name: 'Messages',

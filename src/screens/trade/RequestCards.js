@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AvatarGroup,
+  Button,
+  Card,
+  MetaText,
+  Row,
+  Stack,
+  Text,
+  TextLink,
+  Touchable,
+} from '../../components';
+import { useFormatters } from '../../hooks';
+import { CompanyLabel, RequestDeadline, RequestFacts } from './RequestParts';
+import { OfferStatusBadge, RequestStatusBadge, YourTurnBadge } from './StatusBadges';
+import { useDraftDeletion } from './useRequestActions';
+
+/** `footer` is part of the pressable area; `children` follow it, so they can hold buttons. */
+function RequestCard({ request, footer, children }) {
+  const navigation = useNavigation();
+  const routeName = request.allowedActions.includes('edit') ? 'RequestEditor' : 'RequestDetail';
+  return (
+    <Card>
+      <Touchable onPress={() => navigation.navigate(routeName, { requestId: request.id })}>
+        <Stack>
+          <Row justify="space-between">
+            <RequestStatusBadge request={request} />
+            <RequestDeadline request={request} />
+          </Row>
+          <Text variant="subheading" numberOfLines={2}>
+            {request.title}
+          </Text>
+          <RequestFacts request={request} />
+          {footer}
+        </Stack>
+      </Touchable>
+      {children}
+    </Card>
+  );
+}
+
+function RequestProgress({ request }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { matchCount, offerCount, lowestPrice, lowestPriceCurrency, firstSuppliers } =
+    request.progress;
+
+  if (offerCount === 0) {
+    return matchCount === 0 ? (
+      <MetaText icon="account-search-outline">{t('trade.progress.noMatches')}</MetaText>
+    ) : (
+      <MetaText icon="send-check-outline">
+        {t('trade.progress.sentTo', { count: matchCount })}
+      </MetaText>
+    );
+  }
+  const priceKey = request.status === 'awarded' ? 'agreedAt' : 'fromPrice';
+  return (
+    <Row>
+      <AvatarGroup avatars={firstSuppliers.map(({ name, logoUrl }) => ({ name, uri: logoUrl }))} />
+      <Row grow wrap gap="xs">
+        <Text variant="label">{t('trade.progress.offerCount', { count: offerCount })}</Text>
+        {lowestPrice && (
+          <Text variant="secondary" color="textMuted">
+            {t(`trade.progress.${priceKey}`, {
+              price: formatMoney(lowestPrice, lowestPriceCurrency),
+            })}
+          </Text>
+        )}
+      </Row>
+      {request.isYourTurn && <YourTurnBadge />}
+    </Row>
+  );
+}
+
+function DeleteDraftLink({ request }) {
+  const { t } = useTranslation();
+  const deleteDraft = useDraftDeletion(request);
+  return (
+    <Row>
+      <TextLink
+        icon="trash-can-outline"
+        color="textMuted"
+        label={t('trade.actions.delete')}
+        onPress={deleteDraft}
+      />
+    </Row>
+  );
+}
+
+export const OwnRequestCard = memo(function OwnRequestCard({ request }) {
+  return (
+    <RequestCard
+      request={request}
+      footer={request.status !== 'draft' && <RequestProgress request={request} />}
+    >
+      {request.allowedActions.includes('delete') && <DeleteDraftLink request={request} />}
+    </RequestCard>
+  );
+});
+
+export const IncomingRequestCard = memo(function IncomingRequestCard({ request }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { offerStatus } = request.match;
+  return (
+    <RequestCard request={request}>
+      <Row>
+        <CompanyLabel company={request.company} />
+        {offerStatus && <OfferStatusBadge status={offerStatus} isYourTurn={request.isYourTurn} />}
+        {request.allowedActions.includes('offer') && (
+          <Button
+            label={t('trade.actions.offerShort')}
+            variant="tonal"
+            size="small"
+            onPress={() => navigation.navigate('OfferEditor', { requestId: request.id })}
+          />
+        )}
+      </Row>
+    </RequestCard>
+  );
+});

@@ -1,0 +1,16 @@
+import { useCountPendingTradeActionsQuery } from '../../api/trade';
+import { useAccount } from '../../hooks';
+
+const NO_COUNTS = { requestCount: 0, incomingCount: 0, offerCount: 0 };
+
+/** Returns how many entries of each segment wait for the member's company. */
+export function usePendingCounts() {
+  const { companyId } = useAccount();
+  const query = useCountPendingTradeActionsQuery({ companyId }, { skip: !companyId });
+  return query.currentData ?? NO_COUNTS;
+}
+
+export function useTradeBadgeCount() {
+  const { requestCount, incomingCount, offerCount } = usePendingCounts();
+  return requestCount + incomingCount + offerCount;
+}
