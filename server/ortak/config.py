@@ -35,6 +35,9 @@ class Config:
     translator_url: str = ""
     translator_api_key: str = ""
 
+    turn_urls: str = ""
+    turn_secret: str = ""
+
     mail_server: str = ""
     mail_port: int = 587
     mail_use_tls: bool = True
@@ -57,6 +60,8 @@ def load_config(environment: Mapping[str, str]) -> Config:
     for name in S3_SETTINGS if "s3_bucket" in values else ("media_directory",):
         if name not in values:
             raise SystemExit(f"Missing required setting {name.upper()}.")
+    if "turn_urls" in values and "turn_secret" not in values:
+        raise SystemExit("Missing required setting TURN_SECRET.")
     values["public_url"] = values["public_url"].rstrip("/")
     return Config(**values)
 

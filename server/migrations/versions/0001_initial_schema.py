@@ -562,6 +562,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "calls",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("conversation_id", sa.BigInteger(), nullable=False),
+        sa.Column("caller_id", sa.BigInteger(), nullable=False),
+        sa.Column("callee_id", sa.BigInteger(), nullable=False),
+        sa.Column("client_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("kind", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("state", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("was_busy", sa.Boolean(), nullable=False),
+        sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("answered_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("ended_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.CheckConstraint("(expires_at IS NULL) = (ended_at IS NOT NULL)", name=op.f("ck_calls_live_call_expires")),
+        sa.ForeignKeyConstraint(["callee_id"], ["users.id"], name=op.f("fk_calls_callee_id")),
+        sa.ForeignKeyConstraint(["caller_id"], ["users.id"], name=op.f("fk_calls_caller_id")),
+        sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], name=op.f("fk_calls_conversation_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("caller_id", "client_id", name=op.f("uq_calls_caller_id_client_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_calls_expires_at"), "calls", ["expires_at"], unique=False)
+    op.create_table(
         "contacts",
         sa.Column("user_id", sa.BigInteger(), nullable=False),
         sa.Column("contact_id", sa.BigInteger(), nullable=False),
@@ -756,6 +780,24 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
+        "call_participants",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("call_id", sa.BigInteger(), nullable=False),
+        sa.Column("peer_id", sa.BigInteger(), nullable=False),
+        sa.Column("is_live", sa.Boolean(), nullable=True),
+        sa.Column("session_id", sa.BigInteger(), nullable=True),
+        sa.Column("last_heartbeat_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_call_participants_call_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["peer_id"], ["users.id"], name=op.f("fk_call_participants_peer_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_call_participants_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "call_id"),
+        sa.UniqueConstraint("user_id", "is_live", name=op.f("uq_call_participants_user_id_is_live")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "revisions",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("offer_id", sa.BigInteger(), nullable=False),
@@ -790,6 +832,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("revisions")
+    op.drop_table("call_participants")
     op.drop_table("verification_documents")
     op.drop_table("request_matches")
     op.drop_table("request_attachments")
@@ -800,6 +843,7 @@ def downgrade() -> None:
     op.drop_table("expert_certificates")
     op.drop_table("conversation_participants")
     op.drop_table("contacts")
+    op.drop_table("calls")
     op.drop_table("verification_cases")
     op.drop_table("user_sectors")
     op.drop_table("team_invitations")

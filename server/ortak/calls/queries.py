@@ -1,0 +1,33 @@
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
+
+from ortak.calls.models import CallParticipant
+from ortak.calls.views import CallView, build_call_view
+from ortak.database import db
+from ortak.errors import NotFoundError
+from ortak.pagination import Page, paginate
+from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
+
+SELECT_WITH_CALL = select(CallParticipant).options(joinedload(CallParticipant.call, innerjoin=True))
+SELECT_PARTICIPANT = SELECT_WITH_CALL.filter_by(user_id=bindparam("user_id"), call_id=bindparam("call_id"))
+SELECT_LIVE_PARTICIPANT = SELECT_WITH_CALL.filter_by(user_id=bindparam("user_id"), is_live=True)
+
+
+def get_participant(user_id: int, call_id: int) -> CallParticipant:
+    """Return the member's side of the call. To anyone else the call does not exist."""
+    participant = db.session.scalar(SELECT_PARTICIPANT, {"user_id": user_id, "call_id": call_id})
+    if participant is None:
+        raise NotFoundError("Call", call_id)
+    return participant
+
+
+def find_live_participant(user_id: int) -> CallParticipant | None:
+    return db.session.scalar(SELECT_LIVE_PARTICIPANT, {"user_id": user_id})
+
+
+def list_calls(user: User, *, cursor: str | None, limit: int) -> Page[CallView]:
+    statement = SELECT_WITH_CALL.filter_by(user_id=user.id, is_live=None).options(
+        joinedload(CallParticipant.peer, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS)
+    )
+    page = paginate(statement, CallParticipant.call_id, cursor=cursor, limit=limit)
+    return Page([build_call_view(participant) for participant in page.items], page.next_cursor)

@@ -1,0 +1,26 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+import { api } from '../baseApi';
+import { definePagedQuery } from '../paging';
+
+export const callsApi = api.injectEndpoints({
+  endpoints: build => ({
+    listCalls: build.infiniteQuery(
+      definePagedQuery(({ limit } = {}) => ({
+        method: 'GET',
+        url: `/calls`,
+        params: { limit },
+      })),
+    ),
+    getCallPermission: build.query({
+      query: ({ userId } = {}) => ({
+        method: 'GET',
+        url: `/users/${encodeURIComponent(userId)}/call-permission`,
+      }),
+    }),
+  }),
+});
+
+export const {
+  useListCallsInfiniteQuery,
+  useGetCallPermissionQuery,
+} = callsApi;
