@@ -29,7 +29,7 @@ class CallEntrySchema(ResponseSchema):
     duration_seconds = fields.Integer()
 
 
-class OfferCardSchema(ResponseSchema):
+class AttachedOfferSchema(ResponseSchema):
     """An offer with the terms of its latest revision."""
 
     id = Id()
@@ -56,7 +56,7 @@ class MessagePreviewSchema(ResponseSchema):
     text = fields.String(allow_none=True)
     attachment = fields.Nested(AttachmentPreviewSchema, allow_none=True)
     # Null also when the reader is in neither of the offer's companies.
-    offer = fields.Nested(OfferCardSchema, allow_none=True)
+    offer = fields.Nested(AttachedOfferSchema, allow_none=True)
     call = fields.Nested(CallEntrySchema, allow_none=True)
     is_removed = fields.Boolean()
     sent_at = Timestamp()

@@ -1,18 +1,43 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, ScreenHeader } from '../../components';
-import { NotificationBell } from '../notifications/NotificationBell';
+import { IconButton, Screen, ScreenHeader, SearchField, SegmentedControl } from '../../components';
+import { useDebouncedValue } from '../../hooks';
+import { ConversationList } from './list/ConversationList';
 
-export function MessagesScreen() {
+const SEGMENTS = ['all', 'unread'];
+
+export function MessagesScreen({ navigation }) {
   const { t } = useTranslation();
+  const [segment, setSegment] = useState('all');
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(searchText.trim());
+
   return (
-    <Screen>
-      <ScreenHeader large title={t('navigation.tabs.Messages')} actions={<NotificationBell />} />
-      <EmptyState
-        icon="message-text-outline"
-        title={t('messaging.empty.title')}
-        message={t('messaging.empty.message')}
-      />
+    <Screen background="surface">
+      <ScreenHeader
+        large
+        title={t('navigation.tabs.Messages')}
+        actions={
+          <IconButton
+            icon="square-edit-outline"
+            label={t('messaging.newConversation.title')}
+            onPress={() => navigation.navigate('NewConversation')}
+          />
+        }
+      >
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('messaging.searchPlaceholder')}
+        />
+        <SegmentedControl
+          options={SEGMENTS.map(value => ({ value, label: t(`messaging.segments.${value}`) }))}
+          value={segment}
+          onChange={setSegment}
+        />
+      </ScreenHeader>
+      <ConversationList q={q} isUnread={segment === 'unread'} />
     </Screen>
   );
 }

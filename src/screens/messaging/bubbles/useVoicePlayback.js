@@ -1,0 +1,70 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../../components';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { useAttachmentLoader } from './attachmentContents';
+
+const IDLE = { state: 'idle', positionMs: 0 };
+
+/** The playback of one voice note. `state` is `idle`, `loading`, `playing` or `paused`. */
+export function useVoicePlayback(message) {
+  const { t } = useTranslation();
+  const { voicePlayer } = usePlatform();
+  const loadVoiceNote = useAttachmentLoader(message);
+  const [playback, setPlayback] = useState(IDLE);
+  const isMounted = useRef(true);
+  const ownsPlayer = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      if (ownsPlayer.current) {
+        voicePlayer.stop().catch(error => console.warn('Cannot stop a voice note', error));
+      }
+    };
+  }, [voicePlayer]);
+
+  function update(changes) {
+    setPlayback(previous => (previous === IDLE ? IDLE : { ...previous, ...changes }));
+  }
+
+  function reset() {
+    ownsPlayer.current = false;
+    setPlayback(IDLE);
+  }
+
+  async function start() {
+    setPlayback({ ...IDLE, state: 'loading' });
+    const { url } = await loadVoiceNote();
+    if (isMounted.current) {
+      ownsPlayer.current = true;
+      const onProgress = ({ positionMs }) => update({ positionMs });
+      await voicePlayer.play(url, { onProgress, onEnd: reset });
+      update({ state: 'playing' });
+    }
+  }
+
+  async function setPaused(isPaused) {
+    await (isPaused ? voicePlayer.pause() : voicePlayer.resume());
+    update({ state: isPaused ? 'paused' : 'playing' });
+  }
+
+  async function seek(positionMs) {
+    await voicePlayer.seek(positionMs);
+    update({ positionMs });
+  }
+
+  function reportFailure() {
+    reset();
+    showToast(t('messaging.voice.playbackFailed'), 'error');
+  }
+
+  return {
+    ...playback,
+    toggle: () =>
+      (playback === IDLE ? start() : setPaused(playback.state === 'playing')).catch(reportFailure),
+    seek: positionMs => seek(positionMs).catch(reportFailure),
+  };
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, ScreenHeader } from '../../../components';
+import { useFormatters } from '../../../hooks';
+import { useOpenLink } from '../../../navigation/links';
+import { useIsPeerTyping } from './typing';
+
+/** `peer` is undefined until the chat has loaded. */
+export function ChatHeader({ peer, restriction }) {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { formatMemberName } = useFormatters();
+  const isTyping = useIsPeerTyping(peer?.id);
+  const hasCard = peer && restriction !== 'recipient_unavailable';
+
+  return (
+    <ScreenHeader
+      title={peer && formatMemberName(peer)}
+      subtitle={isTyping ? t('messaging.typing') : peer?.companyName || peer?.title}
+      verified={peer?.verified}
+      leading={<Avatar name={peer?.name} uri={peer?.photoUrl} />}
+      onTitlePress={hasCard ? () => openLink(`ortak://users/${peer.id}`) : undefined}
+      offlineMessage={t('messaging.offline')}
+    />
+  );
+}
