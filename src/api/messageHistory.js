@@ -81,11 +81,15 @@ export function selectCachedMessages(state, userId) {
 }
 
 function updateHistory(userId, getNextHistory) {
-  return api.util.updateQueryData('getHistory', { userId }, draft => getNextHistory(original(draft)));
+  return api.util.updateQueryData('getHistory', { userId }, draft =>
+    getNextHistory(original(draft)),
+  );
 }
 
 function addToHistory(userId, messages) {
-  return updateHistory(userId, history => ({ messages: mergeMessages(history.messages, messages) }));
+  return updateHistory(userId, history => ({
+    messages: mergeMessages(history.messages, messages),
+  }));
 }
 
 /** Adds or replaces one message of the chat with `userId`, if that chat is cached or loading. */

@@ -1,6 +1,7 @@
 import { authRoutes, webPageRoute } from '../screens/auth/routes';
 import { catalogueRoutes } from '../screens/catalogue/routes';
 import { companyRoutes } from '../screens/companies/routes';
+import { messagingRoutes } from '../screens/messaging/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
 import { companyPromptRoute, onboardingRoutes } from '../screens/onboarding/routes';
 import { productRoutes } from '../screens/products/routes';
@@ -32,6 +33,7 @@ export const MEMBER_ROUTES = [
   ...productRoutes,
   ...verificationRoutes,
   ...tradeRoutes,
+  ...messagingRoutes,
   ...notificationRoutes,
   ...profileRoutes,
 ];

@@ -1,3 +1,4 @@
+import { MessageDelivery } from '../realtime/MessageDelivery';
 import { PushNotifications } from '../screens/notifications/PushNotifications';
 
 /**
@@ -5,5 +6,6 @@ import { PushNotifications } from '../screens/notifications/PushNotifications';
  * domain listens to its socket events in one, with `useSocketEvent`.
  */
 export const SESSION_COMPONENTS = {
+  MessageDelivery,
   PushNotifications,
 };

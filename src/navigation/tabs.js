@@ -1,3 +1,4 @@
+import { useUnreadMessageCount } from '../api/messaging';
 import { useTradeBadgeCount } from '../screens/trade/usePendingCounts';
 
 /**
@@ -25,6 +26,7 @@ export const TABS = [
     name: 'Messages',
     icon: 'message-text',
     getComponent: () => require('../screens/messaging/MessagesScreen').MessagesScreen,
+    useBadgeCount: useUnreadMessageCount,
   },
   {
     name: 'Network',

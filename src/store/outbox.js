@@ -2,7 +2,11 @@ import { createClientId } from '../utils';
 import { messageDequeued, messageQueued, selectOutboxMessage } from './outboxSlice';
 
 /** The upload purpose of each message type that has a file. */
-export const PURPOSE_BY_TYPE = { image: 'message_image', file: 'message_file', audio: 'voice_note' };
+export const PURPOSE_BY_TYPE = {
+  image: 'message_image',
+  file: 'message_file',
+  audio: 'voice_note',
+};
 
 /**
  * A thunk that puts messages in the outbox, all or none. Their files are copied first, so that

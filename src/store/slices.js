@@ -1,5 +1,6 @@
 import { offlineCacheSlice } from '../api/offlineCache';
 import { authSlice, sessionExpired, signedOut } from './authSlice';
+import { draftsSlice } from './draftsSlice';
 import { outboxSlice } from './outboxSlice';
 import { recentSearchesSlice } from './recentSearchesSlice';
 import { settingsSlice } from './settingsSlice';
@@ -16,6 +17,7 @@ import { translationSlice } from './translationSlice';
 /** @type {SliceRegistration[]} */
 export const SLICES = [
   { slice: authSlice, persist: { version: 1 }, keptOn: [sessionExpired] },
+  { slice: draftsSlice, persist: { version: 1, throttle: 250 }, keptOn: [sessionExpired] },
   { slice: offlineCacheSlice, persist: { version: 1, throttle: 250 } },
   { slice: outboxSlice, persist: { version: 1 }, keptOn: [sessionExpired] },
   { slice: recentSearchesSlice, persist: { version: 1 } },

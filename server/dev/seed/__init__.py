@@ -6,6 +6,7 @@ from dev.seed.catalogue import seed_catalogue
 from dev.seed.companies import seed_companies
 from dev.seed.context import SeedContext
 from dev.seed.members import seed_members
+from dev.seed.messaging import seed_messaging
 from dev.seed.products import seed_products
 from dev.seed.trade import seed_trade
 from dev.seed.verification import seed_verification
@@ -18,6 +19,7 @@ SEEDERS = [
     seed_verification,
     seed_catalogue,
     seed_trade,
+    seed_messaging,
 ]
 
 

@@ -3,10 +3,11 @@
 from collections.abc import Iterable, Sequence
 from typing import Any
 
-from sqlalchemy import Row, Select, bindparam, or_, select
+from sqlalchemy import Row, bindparam, select
 
 from ortak.database import db
 from ortak.products.models import PRODUCT_SUMMARY_COLUMNS, Product
+from ortak.trade.access import build_offer_reader_condition
 from ortak.trade.models import Offer, Revision, TradeRequest
 from ortak.users.models import User
 
@@ -27,10 +28,7 @@ SELECT_OFFER_CARDS = (
     )
     .join(Offer.request)
     .join(Offer.latest_revision)
-    .where(
-        Offer.id.in_(bindparam("ids")),
-        or_(Offer.buyer_company_id == bindparam("company_id"), Offer.supplier_company_id == bindparam("company_id")),
-    )
+    .where(Offer.id.in_(bindparam("ids")))
 )
 
 
@@ -40,15 +38,14 @@ def list_ref_ids(messages: Iterable[Any], card_type: str) -> list[int]:
 
 def load_product_cards(product_ids: Sequence[int]) -> CardById:
     """Return those of `product_ids` that are active."""
-    return _load_cards(SELECT_PRODUCT_CARDS, product_ids)
+    if not product_ids:
+        return {}
+    return {card.id: card for card in db.session.execute(SELECT_PRODUCT_CARDS, {"ids": product_ids})}
 
 
 def load_offer_cards(offer_ids: Sequence[int], reader: User) -> CardById:
     """Return those of `offer_ids` whose buyer or supplier is the company of `reader`."""
-    return _load_cards(SELECT_OFFER_CARDS, offer_ids, company_id=reader.company_id)
-
-
-def _load_cards(statement: Select[*tuple[Any, ...]], ids: Sequence[int], **parameters: Any) -> CardById:
-    if not ids:
+    if not offer_ids:
         return {}
-    return {card.id: card for card in db.session.execute(statement, {"ids": ids, **parameters})}
+    statement = SELECT_OFFER_CARDS.where(build_offer_reader_condition(reader))
+    return {card.id: card for card in db.session.execute(statement, {"ids": offer_ids})}

@@ -46,7 +46,11 @@ export function OfferSummary({ offer }) {
     <Summary
       picture={<IconTile icon="handshake-outline" tone="info" />}
       title={offer.requestTitle}
-      price={<Text weight="bold" color="primary" tabular>{formatUnitPrice(offer.unitPrice, offer.currency, offer.unit)}</Text>}
+      price={
+        <Text weight="bold" color="primary" tabular>
+          {formatUnitPrice(offer.unitPrice, offer.currency, offer.unit)}
+        </Text>
+      }
       details={joinParts([
         formatQuantity(offer.quantity, offer.unit),
         t(`messaging.offerStatuses.${offer.status}`),

@@ -69,6 +69,12 @@ export function OfferContent({ message: { offer }, ...frameProps }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { padding: spacing.sm, borderRadius: radii.control, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  frame: {
+    padding: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   ownFrame: { borderColor: colors.surface },
 }));

@@ -36,7 +36,9 @@ export function useMessageMenu(message) {
       label: t('messaging.copy'),
       icon: 'content-copy',
       onPress: () =>
-        clipboard.copyText(message.text).then(() => showToast(t('messaging.copied')), showErrorToast),
+        clipboard
+          .copyText(message.text)
+          .then(() => showToast(t('messaging.copied')), showErrorToast),
     },
     isInOutbox(message) && {
       label: t('common.delete'),

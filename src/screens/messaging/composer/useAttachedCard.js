@@ -1,12 +1,15 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
-import { useGetOfferQuery } from '../../../api/generated/trade';
 import { useGetProductQuery } from '../../../api/products';
+import { useGetOfferQuery } from '../../../api/trade';
 
 function createOfferContent({ id, status, request, latestRevision }) {
   const { unitPrice, currency, quantity } = latestRevision;
   const { title: requestTitle, unit } = request;
-  return { type: 'offer', offer: { id, status, requestTitle, unitPrice, currency, quantity, unit } };
+  return {
+    type: 'offer',
+    offer: { id, status, requestTitle, unitPrice, currency, quantity, unit },
+  };
 }
 
 function createProductContent(product) {

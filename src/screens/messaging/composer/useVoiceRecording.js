@@ -49,7 +49,8 @@ export function useVoiceRecording(onRecorded) {
 
   function handleProgress({ durationMs, level }) {
     setProgress(
-      previous => previous && { durationMs, levels: [...previous.levels, level].slice(-LEVEL_COUNT) },
+      previous =>
+        previous && { durationMs, levels: [...previous.levels, level].slice(-LEVEL_COUNT) },
     );
     if (session.current && durationMs >= MAX_DURATION_MS) {
       stopRecorder(session.current).catch(reportFailure);

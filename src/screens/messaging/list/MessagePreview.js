@@ -35,11 +35,15 @@ function summariseMessage(message, { t, formatters, userId }) {
     case 'product':
       return { icon: 'package-variant-closed', text: text || typeLabel };
     case 'offer': {
-      const price = offer && formatters.formatUnitPrice(offer.unitPrice, offer.currency, offer.unit);
+      const price =
+        offer && formatters.formatUnitPrice(offer.unitPrice, offer.currency, offer.unit);
       return { icon: 'handshake-outline', text: joinParts([typeLabel, price]) };
     }
     case 'call': {
-      const { icon, labelKey, isMissed } = describeCall(message.call, isOwnMessage(message, userId));
+      const { icon, labelKey, isMissed } = describeCall(
+        message.call,
+        isOwnMessage(message, userId),
+      );
       return { icon, text: t(labelKey), isAlert: isMissed };
     }
     default:
