@@ -21,13 +21,19 @@ body {
 }
 
 #phone {
-  position: sticky;
-  top: 16px;
   width: 390px;
   height: clamp(560px, 100vh - 52px, 844px);
   border: 10px solid #1f2839;
   border-radius: 48px;
   box-shadow: 0 24px 60px #0f172a40;
+}
+
+/* In a narrower window the lists are below the phone, which would cover them. */
+@media (width >= 960px) {
+  #phone {
+    position: sticky;
+    top: 16px;
+  }
 }
 
 aside {
