@@ -58,7 +58,8 @@ def list_received_invitations(user: User, *, cursor: str | None, limit: int) -> 
 
 def accept_invitation(user: User, invitation_id: int) -> Company:
     company = get_visible_company(_get_received_invitation(user, invitation_id).company_id, lock=True)
-    # An admin may have cancelled the invitation while this request waited for the company's lock.
+    # The member is locked before the invitation, which their acceptance of another one would delete.
+    get_record(User, user.id, lock=True)
     invitation = get_record(TeamInvitation, invitation_id, lock=True)
     admin_ids = list_admin_ids([company.id])
     add_to_team(company, user, invitation.role)
