@@ -26,6 +26,12 @@ async function fillNameAndSector(page) {
   await getButton(page, 'Done').click();
 }
 
+async function fillCountryAndCity(page) {
+  await getButton(page, /^Country/).click();
+  await page.getByRole('radio', { name: 'Türkiye' }).click();
+  await page.getByLabel('City').fill('Bursa');
+}
+
 async function openProfile(openApp, member) {
   const page = await openApp(member);
   await page.getByRole('tab', { name: 'Profile' }).click();
@@ -41,9 +47,7 @@ test('acceptance 01: a new phone number signs in, onboards and lands on an empty
 
   await fillNameAndSector(page);
   await page.getByLabel('Job title').fill('Export manager');
-  await getButton(page, /^Country/).click();
-  await page.getByRole('radio', { name: 'Türkiye' }).click();
-  await page.getByLabel('City').fill('Bursa');
+  await fillCountryAndCity(page);
   await getButton(page, 'Continue').click();
   await getButton(page, 'Skip').click();
 
@@ -91,6 +95,19 @@ test('the location prompt fills the country and the city', async ({ openApp }) =
 
   await expect(getButton(page, 'Create a company')).toBeVisible();
   expect(await member.api.get('/users/me')).toMatchObject({ country: 'CY-N', city: 'Girne' });
+});
+
+test('onboarding leads to the company form, above the tabs', async ({ openApp }) => {
+  const page = await openApp(await createMemberWithoutProfile());
+  await fillNameAndSector(page);
+  await fillCountryAndCity(page);
+  await getButton(page, 'Continue').click();
+
+  await getButton(page, 'Create a company').click();
+  await expect(page.getByLabel('Company name')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('tab', { name: 'Discover', selected: true })).toBeVisible();
 });
 
 test('an edited profile is saved with its photo', async ({ openApp }) => {

@@ -4,6 +4,3 @@ export const IMAGE_QUALITY = 0.8;
 // A recorder writes a few frames after its limit, and the API refuses a video over 60 s.
 export const MAX_RECORDING_DURATION_MS = 59_500;
 export const AUDIO_PROGRESS_INTERVAL_MS = 100;
-
-/** One Android notification channel each. */
-export const NOTIFICATION_CATEGORIES = ['trade', 'messages', 'calls', 'network', 'account'];

@@ -1,7 +1,6 @@
 import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
 import { nanoid } from '@reduxjs/toolkit';
 
-import { NOTIFICATION_CATEGORIES } from './constants';
 import { ANDROID_NOTIFICATION_OPTIONS, escapeNotificationText } from './notificationContent';
 import { withPlatformErrors } from './PlatformError';
 import { getInstallationId } from './storage';
@@ -57,9 +56,9 @@ export function createNotifications() {
 
     async createChannels(names) {
       await notifee.createChannels(
-        NOTIFICATION_CATEGORIES.map(category => ({
+        Object.entries(names).map(([category, name]) => ({
           id: category,
-          name: names[category],
+          name,
           importance: AndroidImportance.HIGH,
           // An incoming call plays the ringtone instead.
           ...(category !== 'calls' && { sound: 'default' }),

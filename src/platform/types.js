@@ -114,7 +114,7 @@
  */
 
 /**
- * @typedef {'trade' | 'messages' | 'calls' | 'network' | 'account'} NotificationCategory
+ * @typedef {import('../api/generated/types').Notification['category']} NotificationCategory
  * @typedef {object} LocalNotification
  * @property {string} id A notification replaces an earlier one with the same id.
  * @property {NotificationCategory} category

@@ -10,7 +10,7 @@ jest.mock('react-native-mmkv', () => require('./support/mmkvMock'));
 
 const OFFER = {
   id: 'offer-1',
-  category: 'trade',
+  category: 'offers',
   title: 'New offer',
   data: { offerId: '1', senderId: null },
 };
@@ -38,10 +38,10 @@ beforeEach(() => {
 
 test('creates a channel for each category under its translated name', async () => {
   const names = {
-    trade: 'Ticaret',
+    offers: 'Teklifler',
     messages: 'Mesajlar',
     calls: 'Aramalar',
-    network: 'Ağ',
+    connections: 'Bağlantılar',
     account: 'Hesap',
   };
   await notifications.createChannels(names);
@@ -53,7 +53,7 @@ test("displays a notification in its category's channel", async () => {
   expect(await displayOffer()).toMatchObject({
     id: 'offer-1',
     title: 'New offer',
-    android: { channelId: 'trade', smallIcon: 'ic_notification' },
+    android: { channelId: 'offers', smallIcon: 'ic_notification' },
   });
 });
 

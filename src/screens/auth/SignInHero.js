@@ -1,20 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COUNTRIES } from '../../api/generated/reference';
-import { BrandPattern, FlagRow, Logo, Text } from '../../components';
+import { BrandPattern, FlagRow, LightStatusBar, Logo, Text } from '../../components';
 import { radii, spacing } from '../../theme';
 
 /** The brand above the sign-in form. It takes the height that the form leaves. */
 export function SignInHero() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   return (
     <BrandPattern style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <LightStatusBar />
       <Logo size="large" inverted />
       <Text variant="title" weight="bold" color="white" style={styles.tagline}>
         {t('auth.tagline')}

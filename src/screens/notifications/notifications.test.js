@@ -7,6 +7,7 @@ import {
   renderScreen,
 } from '../../../dev/testing';
 import { usersApi } from '../../api/account';
+import { NOTIFICATION_CATEGORIES } from '../../api/generated/reference';
 
 const LINK = 'ortak://notifications';
 const PUSH = { id: LINK, category: 'offers', title: 'New offer', body: 'Denim', link: LINK };
@@ -82,6 +83,15 @@ describe('pushes', () => {
     await waitFor(() =>
       expect(getBodies(server, 'registerPushToken')).toEqual([{ token: 'test-device-token' }]),
     );
+  });
+
+  test('every category of the server gets a translated channel', async () => {
+    const { platform } = await renderApp();
+
+    const [channelNames] = platform.notifications.createChannels.mock.lastCall;
+
+    expect(Object.keys(channelNames)).toEqual(NOTIFICATION_CATEGORIES);
+    expect(Object.values(channelNames).join()).not.toContain('notifications.categories');
   });
 
   test('a push is shown with its link', async () => {

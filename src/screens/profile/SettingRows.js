@@ -33,7 +33,7 @@ export function LanguageRow() {
   useAppliedLanguage(language);
   return (
     <ChoiceRow
-      icon="web"
+      icon="earth"
       title={t('profile.language')}
       options={useReferenceOptions('languages')}
       value={language}
