@@ -6,6 +6,7 @@ from flask import Blueprint, request
 
 from dev.fakes.recorder import Recorder
 from dev.seed.members import DEMO_MEMBERS
+from dev.seed.rates import store_rate_history
 from ortak.auth.recipients import parse_recipient
 from ortak.auth.schemas import SignInSchema
 from ortak.auth.services import start_session
@@ -46,6 +47,12 @@ def create_dev_blueprint(recorder: Recorder) -> Blueprint:
     def appoint_moderator() -> tuple[str, int]:
         with transaction():
             get_record(User, int(request.json["userId"])).is_moderator = True
+        return "", 204
+
+    @blueprint.post("/rates")
+    def create_rate_history() -> tuple[str, int]:
+        with transaction():
+            store_rate_history()
         return "", 204
 
     @blueprint.get("/pages/<any(terms, privacy):page_name>")

@@ -37,6 +37,7 @@ class Config:
 
     turn_urls: str = ""
     turn_secret: str = ""
+    rates_url: str = ""
 
     mail_server: str = ""
     mail_port: int = 587

@@ -2,6 +2,7 @@ import { authRoutes, webPageRoute } from '../screens/auth/routes';
 import { catalogueRoutes } from '../screens/catalogue/routes';
 import { companyRoutes } from '../screens/companies/routes';
 import { messagingRoutes } from '../screens/messaging/routes';
+import { marketRoutes } from '../screens/markets/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
 import { companyPromptRoute, onboardingRoutes } from '../screens/onboarding/routes';
 import { productRoutes } from '../screens/products/routes';
@@ -34,6 +35,7 @@ export const MEMBER_ROUTES = [
   ...verificationRoutes,
   ...tradeRoutes,
   ...messagingRoutes,
+  ...marketRoutes,
   ...notificationRoutes,
   ...profileRoutes,
 ];

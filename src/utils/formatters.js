@@ -1,5 +1,6 @@
 import { formatDuration, formatTime, getDaysUntil, toDate } from './dates';
 import { formatMoney, formatNumber, formatPercent, formatPriceRange } from './numberFormat';
+import { formatRate } from './rates';
 import { joinParts } from './text';
 
 const BYTES_PER_KILOBYTE = 1024;
@@ -11,6 +12,7 @@ function createNumberFormatters(t, language) {
   return {
     formatNumber: (value, options) => formatNumber(value, language, options),
     formatPercent: (value, options) => formatPercent(value, language, options),
+    formatRate: (rate, decimals) => formatRate(rate, language, decimals),
     formatMoney: (amount, currency, options) => formatMoney(amount, currency, language, options),
     formatPriceRange: (minimum, maximum, currency, options) =>
       formatPriceRange(minimum, maximum, currency, language, options),
@@ -40,10 +42,10 @@ function createNumberFormatters(t, language) {
 function createDateFormatters(t, language) {
   const relativeTimeFormat = new Intl.RelativeTimeFormat(language, { style: 'short' });
 
-  /** `16 Jan`, with the year when it is not the current one or `withYear` is set. */
-  function formatDate(value, { withYear = false } = {}) {
+  /** `16 Jan`, with the year when it is not the current one unless `withYear` decides. */
+  function formatDate(value, { withYear } = {}) {
     const date = toDate(value);
-    const showsYear = withYear || date.getFullYear() !== new Date().getFullYear();
+    const showsYear = withYear ?? date.getFullYear() !== new Date().getFullYear();
     const month = t(`common.dates.months.${date.getMonth() + 1}`);
     return joinParts([date.getDate(), month, showsYear && date.getFullYear()], ' ');
   }

@@ -1,4 +1,5 @@
 from dev.fakes.push import FakePushGateway
+from dev.fakes.rates import FakeRateProvider
 from dev.fakes.recorder import Recorder
 from dev.fakes.sms import FakeSmsSender
 from dev.fakes.translator import FakeTranslator
@@ -10,4 +11,5 @@ def create_fake_gateways(recorder: Recorder) -> Gateways:
         sms_sender=FakeSmsSender(recorder),
         push_gateway=FakePushGateway(recorder),
         translator=FakeTranslator(recorder),
+        rate_provider=FakeRateProvider(recorder),
     )

@@ -46,6 +46,14 @@ def upgrade() -> None:
     op.create_index(op.f("ix_media_delete_after"), "media", ["delete_after"], unique=False)
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
+        "rate_snapshots",
+        sa.Column("timestamp", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("rates", sa.JSON(), nullable=False),
+        sa.PrimaryKeyConstraint("timestamp"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "search_documents",
         sa.Column("index_name", sa.String(length=16, collation="ascii_bin"), nullable=False),
         sa.Column("record_id", sa.BigInteger(), autoincrement=False, nullable=False),
@@ -872,5 +880,6 @@ def downgrade() -> None:
     op.drop_table("translations")
     op.drop_table("search_postings")
     op.drop_table("search_documents")
+    op.drop_table("rate_snapshots")
     op.drop_table("media")
     op.drop_table("auth_codes")

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Flag, Photo, Row, Stack, Text, Touchable, VerifiedName } from '../../components';
 import { useFormatters } from '../../hooks';
 import { spacing } from '../../theme';
+import { ApproximatePrice } from '../markets/ApproximatePrice';
 import { ProductPrice } from './ProductPrice';
 
 /**
@@ -31,6 +32,11 @@ export function ProductCard({ product, action, style }) {
             {product.title}
           </Text>
           <ProductPrice product={product} />
+          <ApproximatePrice
+            minimum={product.priceMin}
+            maximum={product.priceMax}
+            currency={product.currency}
+          />
           <Text variant="caption" color="textMuted">
             {t('products.minimumOrder', { quantity: formatQuantity(product.moq, product.unit) })}
           </Text>

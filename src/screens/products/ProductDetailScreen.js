@@ -19,6 +19,7 @@ import { createThemedStyles, spacing } from '../../theme';
 import { formatHsCode } from '../../utils';
 import { CompanyRow } from '../companies/CompanyRow';
 import { CoverHeader, CoverScreen, useCoverScroll } from '../companies/CoverScreen';
+import { ApproximatePrice } from '../markets/ApproximatePrice';
 import { TranslatedText } from '../translation/TranslatedText';
 import { ProductActionBar, ProductHeaderActions } from './ProductActions';
 import { ProductPrice } from './ProductPrice';
@@ -72,6 +73,11 @@ function ProductSummary({ product }) {
     <Stack gap="sm" style={styles.summary}>
       <Stack gap="none">
         <ProductPrice product={product} large />
+        <ApproximatePrice
+          minimum={product.priceMin}
+          maximum={product.priceMax}
+          currency={product.currency}
+        />
       </Stack>
       <Text role="heading" variant="heading" selectable>
         {product.title}

@@ -1,0 +1,26 @@
+import { Text } from '../../components';
+import { useAccount, useFormatters } from '../../hooks';
+import { convertAmount } from '../../utils';
+import { useRates } from './useRates';
+
+/**
+ * An amount or a price range in the member's base currency. It renders nothing without rates, or
+ * for a price that is already in that currency.
+ *
+ * @param {{minimum: string | null, maximum?: string | null, currency: string}} props Also takes
+ *   the props of Text.
+ */
+export function ApproximatePrice({ minimum, maximum = null, currency, ...textProps }) {
+  const { baseCurrency } = useAccount();
+  const { formatPriceRange } = useFormatters();
+  const snapshot = useRates();
+  if (!snapshot || currency === baseCurrency || !(minimum || maximum)) {
+    return null;
+  }
+  const convert = amount => amount && convertAmount(amount, snapshot.rates, currency, baseCurrency);
+  return (
+    <Text variant="caption" color="textMuted" tabular {...textProps}>
+      {formatPriceRange(convert(minimum), convert(maximum), baseCurrency, { approximate: true })}
+    </Text>
+  );
+}

@@ -1,0 +1,7 @@
+export const marketRoutes = [
+  {
+    name: 'Markets',
+    path: 'markets',
+    getComponent: () => require('./MarketsScreen').MarketsScreen,
+  },
+];
