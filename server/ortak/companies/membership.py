@@ -70,3 +70,5 @@ def delete_invitations(condition: ColumnElement[bool]) -> None:
 
 def _emit_team_changed(company: Company, member: User) -> None:
     emit_records_changed({member.id, *list_team_ids(company.id)}, ("company", company.id), ("team_member", None))
+    # The member's role decides which requests and offers they see, and their allowed actions.
+    emit_records_changed([member.id], ("request", None), ("offer", None))

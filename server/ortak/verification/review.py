@@ -1,6 +1,6 @@
 """The moderator's side of verification. Callers check that `moderator` is one, and log the decision."""
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from ortak.clock import get_utc_now
@@ -11,7 +11,7 @@ from ortak.database import db, get_record
 from ortak.errors import ConflictError, ForbiddenError
 from ortak.notifications.kinds import NotificationKind
 from ortak.notifications.services import notify_users
-from ortak.pagination import Page, paginate
+from ortak.pagination import Page, count_rows, paginate
 from ortak.users.models import User
 from ortak.verification import notifications
 from ortak.verification.models import VerificationCase
@@ -31,8 +31,7 @@ def list_pending_cases(*, cursor: str | None, limit: int) -> Page[VerificationCa
 
 
 def count_pending_cases(max_count: int) -> int:
-    pending_cases = select(VerificationCase.company_id).where(IS_PENDING_CASE).limit(max_count).subquery()
-    return db.session.execute(select(func.count()).select_from(pending_cases)).scalar_one()
+    return count_rows(select(VerificationCase.company_id).where(IS_PENDING_CASE), max_count)
 
 
 def list_companies_with_same_tax_number(company: Company) -> list[Company]:

@@ -12,6 +12,7 @@ export function ProductPrice({ product, large = false }) {
   const { t } = useTranslation();
   const { formatPriceRange } = useFormatters();
   const priceRange = formatPriceRange(product.priceMin, product.priceMax, product.currency);
+  const unit = t(`reference.${large ? 'units' : 'unitSymbols'}.${product.unit}`);
 
   if (!priceRange) {
     return (
@@ -24,7 +25,7 @@ export function ProductPrice({ product, large = false }) {
     <Text variant={large ? 'title' : 'body'} weight="bold" color="primary">
       {priceRange}
       <Text variant={large ? 'secondary' : 'caption'} color="textMuted">
-        {` /\u00a0${t(`reference.unitSymbols.${product.unit}`)}`}
+        {` /\u00a0${unit}`}
       </Text>
     </Text>
   );

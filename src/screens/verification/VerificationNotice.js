@@ -18,6 +18,7 @@ export function VerificationNotice({ company }) {
       message={t(`verification.statuses.${status}.title`)}
       action={{
         label: status === 'none' ? t('verification.submitDocuments') : t('verification.details'),
+        icon: status === 'none' ? 'file-upload-outline' : 'arrow-right',
         onPress: () => navigation.navigate('Verification', { companyId: company.id }),
       }}
     />
