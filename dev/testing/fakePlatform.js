@@ -29,6 +29,10 @@ export function createFakeStream({ video = false } = {}) {
   };
 }
 
+function createFakeSender() {
+  return { replaceTrack: jest.fn(async () => {}) };
+}
+
 /** `emit(type, fields)` delivers an event, and `setConnectionState(state)` a state change. */
 function createFakePeerConnection(configuration) {
   const listeners = [];
@@ -38,7 +42,8 @@ function createFakePeerConnection(configuration) {
     localDescription: null,
     remoteDescription: null,
     addEventListener: (type, listener) => listeners.push({ type, listener }),
-    addTrack: jest.fn(),
+    addTrack: jest.fn(createFakeSender),
+    addTransceiver: jest.fn(() => ({ sender: createFakeSender() })),
     addIceCandidate: jest.fn(async () => {}),
     createOffer: jest.fn(async () => ({ type: 'offer', sdp: 'offer-sdp' })),
     createAnswer: jest.fn(async () => ({ type: 'answer', sdp: 'answer-sdp' })),
@@ -48,7 +53,6 @@ function createFakePeerConnection(configuration) {
     setRemoteDescription: jest.fn(async description => {
       connection.remoteDescription = description;
     }),
-    restartIce: jest.fn(),
     close: jest.fn(),
     emit(type, fields = {}) {
       listeners.filter(entry => entry.type === type).forEach(entry => entry.listener(fields));

@@ -1,3 +1,4 @@
+import { CallHost } from '../screens/calls/CallHost';
 import { MessageDelivery } from '../realtime/MessageDelivery';
 import { PushNotifications } from '../screens/notifications/PushNotifications';
 
@@ -8,4 +9,5 @@ import { PushNotifications } from '../screens/notifications/PushNotifications';
 export const SESSION_COMPONENTS = {
   MessageDelivery,
   PushNotifications,
+  CallHost,
 };

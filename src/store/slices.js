@@ -1,6 +1,7 @@
 import { offlineCacheSlice } from '../api/offlineCache';
 import { authSlice, sessionExpired, signedOut } from './authSlice';
 import { draftsSlice } from './draftsSlice';
+import { callSlice } from './callSlice';
 import { outboxSlice } from './outboxSlice';
 import { recentSearchesSlice } from './recentSearchesSlice';
 import { settingsSlice } from './settingsSlice';
@@ -18,6 +19,7 @@ import { translationSlice } from './translationSlice';
 export const SLICES = [
   { slice: authSlice, persist: { version: 1 }, keptOn: [sessionExpired] },
   { slice: draftsSlice, persist: { version: 1, throttle: 250 }, keptOn: [sessionExpired] },
+  { slice: callSlice },
   { slice: offlineCacheSlice, persist: { version: 1, throttle: 250 } },
   { slice: outboxSlice, persist: { version: 1 }, keptOn: [sessionExpired] },
   { slice: recentSearchesSlice, persist: { version: 1 } },

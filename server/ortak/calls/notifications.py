@@ -32,14 +32,14 @@ MISSED_BY_CALL_KIND = {
     "voice": _define_call_kind(
         "missed_voice_call",
         tr="Cevapsız sesli arama",
-        az="Cavabsız səsli zəng",
+        az="Buraxılmış səsli zəng",
         ru="Пропущенный аудиозвонок",
         en="Missed voice call",
     ),
     "video": _define_call_kind(
         "missed_video_call",
         tr="Cevapsız görüntülü arama",
-        az="Cavabsız video zəng",
+        az="Buraxılmış video zəng",
         ru="Пропущенный видеозвонок",
         en="Missed video call",
     ),

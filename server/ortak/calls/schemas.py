@@ -60,6 +60,8 @@ class CallReferenceSchema(RequestSchema):
 class DescriptionSchema(RequestSchema):
     type = Choice(("offer", "answer"), required=True)
     sdp = fields.String(required=True, validate=validate.Length(max=MAX_SDP_LENGTH))
+    # Counts the caller's offers. An answer repeats the number of its offer.
+    offer_number = BoundedInteger(1, 1_000_000, required=True)
 
 
 class CandidateSchema(RequestSchema):

@@ -4,7 +4,7 @@ import pytest
 
 from ortak.calls.ice import compute_credential
 
-OFFER = {"description": {"type": "offer", "sdp": "v=0\r\n"}}
+OFFER = {"description": {"type": "offer", "sdp": "v=0\r\n", "offerNumber": 1}}
 CANDIDATE = {"candidate": {"candidate": "candidate:1 1 udp 1 127.0.0.1 9 typ host", "sdpMid": "0", "sdpMLineIndex": 0}}
 
 
@@ -49,7 +49,7 @@ def test_signal_is_refused_after_the_end(caller, active_call):
     assert caller.send("signal", active_call, **CANDIDATE)["error"]["code"] == "call_not_active"
 
 
-@pytest.mark.parametrize("signal", [{}, OFFER | CANDIDATE, {"description": {"type": "offer", "sdp": "a" * 70_000}}])
+@pytest.mark.parametrize("signal", [{}, OFFER | CANDIDATE, {"description": OFFER["description"] | {"sdp": "a" * 70_000}}])
 def test_malformed_signal_is_refused(caller, active_call, signal):
     assert caller.send("signal", active_call, **signal)["error"]["code"] == "validation_failed"
 
