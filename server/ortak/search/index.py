@@ -20,6 +20,8 @@ class SearchIndex:
     """The searchable records of one kind. `name` is unique and has at most 16 ASCII characters."""
 
     name: str
+    # Suits goods, where трубы must find труба, but not people, where Алиева must not find Алиев.
+    matches_inflections: bool = False
 
     def update(self, documents: Mapping[int, Document | None]) -> set[str]:
         """Store the documents by record id, removing those that are None. Return the terms that changed."""
@@ -41,7 +43,8 @@ class SearchIndex:
         The conditions of `statement` apply to the page after it is found, so they suit rare exclusions such as
         blocks. A page may be short or empty: only a null cursor ends the list.
         """
-        page = scan_index(self.name, build_criteria(q, filters, hs_code), cursor=cursor, limit=limit)
+        criteria = build_criteria(q, filters, hs_code, matches_inflections=self.matches_inflections)
+        page = scan_index(self.name, criteria, cursor=cursor, limit=limit)
         if not page.items:
             return page
         rows = db.session.execute(statement.add_columns(id_column).where(id_column.in_(page.items))).all()
@@ -54,7 +57,8 @@ class SearchIndex:
 
         It costs one key lookup per row tested, so it suits bounded lists such as one member's conversations.
         """
-        conditions = [build_criterion_condition(SearchDocument.terms, each) for each in build_criteria(q, {}, None)]
+        criteria = build_criteria(q, {}, None, matches_inflections=self.matches_inflections)
+        conditions = [build_criterion_condition(SearchDocument.terms, criterion) for criterion in criteria]
         # Unlike EXISTS, a scalar subquery cannot become a join that starts from the whole index.
         matching_id = (
             select(SearchDocument.record_id)
@@ -68,4 +72,4 @@ class SearchIndex:
 # The catalogue domain writes these three. Any domain may read them.
 MEMBER_INDEX = SearchIndex("members")
 COMPANY_INDEX = SearchIndex("companies")
-PRODUCT_INDEX = SearchIndex("products")
+PRODUCT_INDEX = SearchIndex("products", matches_inflections=True)

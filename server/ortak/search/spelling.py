@@ -33,6 +33,9 @@ RULES: tuple[tuple[str, tuple[str, ...]], ...] = (
     ("dj|дж", ("dc", "c")),
     ("ц", ("ts", "s")),
     ("^г(?=ас[ае]н|усейн|ейдар|аджи|амид|абиб|ашим|умбат)", ("g", "h")),  # Гасанов: Həsənov
+    # A final k softens before a suffix: iplik, ipliği, ipliyi.
+    (f"(?<=..[{VOWELS}])ğ(?=[ıiuü])", ("g", "k")),
+    ("(?<=..[iəü])y(?=[iü])", ("i", "k")),
     ("shch|sh|[шщ]", ("s",)),
     ("ch|[jžчжҗҹ]", ("c",)),  # Turkish c is дж, and ç is typed as c
     ("gh|[ғҝ]", ("g",)),
@@ -63,6 +66,10 @@ RULES: tuple[tuple[str, tuple[str, ...]], ...] = (
 )
 RULE_PATTERN = re.compile("|".join(f"({pattern})" for pattern, _ in RULES))
 
+MIN_STEM_LENGTH = 4
+# Russian noun and adjective endings, the vowel that drops out of хлопок, and Turkic and English plurals.
+INFLECTION_PATTERN = re.compile(r"(?:[аяоеыи]е|[ая]я|[ыио]й|[аеиоыя]|l[aeə]r|(?<!s)s)$|[ое](?=к$)")
+
 
 def split_words(text: str) -> list[str]:
     """Return the distinct lower-case words of `text`. Text without letters or digits is split at white space."""
@@ -72,6 +79,12 @@ def split_words(text: str) -> list[str]:
         character for character in unicodedata.normalize("NFC", text) if not unicodedata.combining(character)
     )
     return list(dict.fromkeys(WORD_PATTERN.findall(text) or text.split()))
+
+
+def remove_inflection(word: str) -> str:
+    """Return the stem that the other forms of `word` start with, or `word` if that stem would be short."""
+    stem = INFLECTION_PATTERN.sub("", word)
+    return stem if len(stem) >= MIN_STEM_LENGTH else word
 
 
 @lru_cache(maxsize=20_000)

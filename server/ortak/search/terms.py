@@ -10,7 +10,7 @@ from dataclasses import dataclass, field
 from functools import cache
 
 from ortak.search.labels import COUNTRY_NAMES, SECTOR_NAMES
-from ortak.search.spelling import list_spellings, split_words
+from ortak.search.spelling import list_spellings, remove_inflection, split_words
 
 PRIMARY_NAMESPACE = "1"
 SECONDARY_NAMESPACE = "2"
@@ -51,7 +51,7 @@ def build_terms(document: Document) -> set[str]:
     return terms
 
 
-def build_criteria(text: str, filters: Mapping[str, FilterValue], hs_code: str | None) -> list[Criterion]:
+def build_criteria(text: str, filters: Mapping[str, FilterValue], hs_code: str | None, *, matches_inflections: bool = False) -> list[Criterion]:
     """Return one criterion per filter that has a value and per word of `text`, longest word first."""
     hs_code_by_word = {
         word: re.sub("[. ]", "", typed_code)
@@ -59,7 +59,7 @@ def build_criteria(text: str, filters: Mapping[str, FilterValue], hs_code: str |
         for word in split_words(typed_code)
     }
     words = sorted(split_words(text), key=len, reverse=True)
-    criteria = [_build_word_criterion(word, hs_code_by_word.get(word)) for word in words]
+    criteria = [_build_word_criterion(word, hs_code_by_word.get(word), matches_inflections) for word in words]
     criteria += [(build_filter_term(name, value),) for name, value in filters.items() if value]
     if hs_code:
         criteria.append((_build_hs_code_term(hs_code),))
@@ -83,10 +83,11 @@ def _collect_spellings(words: Iterable[str]) -> set[str]:
     return {spelling for word in words for spelling in list_spellings(word)}
 
 
-def _build_word_criterion(word: str, hs_code: str | None) -> Criterion:
+def _build_word_criterion(word: str, hs_code: str | None, matches_inflections: bool) -> Criterion:
     prefixes = {_build_hs_code_term(hs_code)} if hs_code else set()
-    for spelling in list_spellings(word):
+    for spelling in _collect_spellings([word, remove_inflection(word)] if matches_inflections else [word]):
         prefixes.update((f"{PRIMARY_NAMESPACE}:{spelling}", f"{SECONDARY_NAMESPACE}:{spelling}"))
+    for spelling in list_spellings(word):
         prefixes.update(_get_filter_terms_by_label_prefix().get(spelling, ()))
     return tuple(sorted(prefixes))
 

@@ -26,6 +26,12 @@ def test_word_prefixes_match_in_any_order(client):
     assert list_names(client, "/users", q="yil elif") == ["Elif Yılmaz"]
 
 
+def test_surname_does_not_find_its_shorter_form(client):
+    create_user(name="Рашад Алиев")
+
+    assert list_names(client, "/users", q="Алиева") == []
+
+
 @seed(2027)
 @settings(max_examples=100, deadline=None, database=None, suppress_health_check=list(HealthCheck))
 @given(name=NAMES)

@@ -30,6 +30,23 @@ def test_query_finds_title(client, company, q, title):
     assert list_names(client, "/products", q=q) == [title]
 
 
+@pytest.mark.parametrize(
+    ("q", "title"),
+    [
+        ("iplik", "Pamuk ipliği"),
+        ("iplik", "Pambıq ipliyi"),
+        ("хлопок", "Хлопковая пряжа"),
+        ("трубы стальные", "Стальная труба"),
+        ("towels", "Bath towel"),
+        ("borular", "Çelik boru"),
+    ],
+)
+def test_query_finds_another_form_of_its_words(client, company, q, title):
+    create_product(company, title=title)
+
+    assert list_names(client, "/products", q=q) == [title]
+
+
 @pytest.mark.parametrize("q", ["100%", "a_b", "a@b", '"', "%", "_", "\\", "*", "'"])
 def test_punctuation_is_no_wildcard(client, company, q):
     create_product(company, title="axb", hs_code="100199")

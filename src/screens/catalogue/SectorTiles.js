@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SECTORS } from '../../api/generated/reference';
 import { Card, IconTile, Row, SectionHeader, Text } from '../../components';
@@ -8,6 +8,8 @@ import { useAccount } from '../../hooks';
 import { spacing } from '../../theme';
 
 const COLLAPSED_TILE_COUNT = 6;
+/** Fits the longest word of any label. Two fit on the narrowest phone, and one at large text. */
+const TILE_WIDTH = 156;
 
 const TILE_BY_SECTOR = {
   textiles: { icon: 'rug', tone: 'primary' },
@@ -37,6 +39,7 @@ const TILE_BY_SECTOR = {
 /** The sectors to browse by, the member's own first. */
 export function SectorTiles({ onSelect }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const sectors = [...new Set([...useAccount().sectors, ...SECTORS])];
   const toggleLabel = isExpanded
@@ -54,7 +57,7 @@ export function SectorTiles({ onSelect }) {
             key={sector}
             aria-label={t(`reference.sectors.${sector}`)}
             onPress={() => onSelect(sector)}
-            style={styles.tile}
+            style={[styles.tile, { flexBasis: TILE_WIDTH * fontScale }]}
           >
             <IconTile {...TILE_BY_SECTOR[sector]} />
             <Text variant="label" style={styles.label}>
@@ -69,11 +72,10 @@ export function SectorTiles({ onSelect }) {
 
 const styles = StyleSheet.create({
   tile: {
-    flexBasis: '45%',
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     padding: spacing.sm,
     paddingRight: spacing.xs,
   },
