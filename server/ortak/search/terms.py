@@ -51,7 +51,9 @@ def build_terms(document: Document) -> set[str]:
     return terms
 
 
-def build_criteria(text: str, filters: Mapping[str, FilterValue], hs_code: str | None, *, matches_inflections: bool = False) -> list[Criterion]:
+def build_criteria(
+    text: str, filters: Mapping[str, FilterValue], hs_code: str | None, *, matches_inflections: bool = False
+) -> list[Criterion]:
     """Return one criterion per filter that has a value and per word of `text`, longest word first."""
     hs_code_by_word = {
         word: re.sub("[. ]", "", typed_code)
