@@ -12,6 +12,7 @@ import {
   test,
 } from './support';
 import { enterWrongCode, requestCodeByPhone } from './support/auth';
+import { createCompany } from './support/companies';
 
 const t = getTranslator('en');
 
@@ -170,4 +171,43 @@ test('a session revoked on the server returns the app to sign-in', async ({ open
   await createApiClient(accessToken).post('/auth/sign-out');
 
   await expect(page.getByText(t('auth.sessionExpired'))).toBeVisible();
+});
+
+test('the socket renews a token that is about to expire, without reconnecting', async ({
+  openApp,
+}) => {
+  const sentFrames = [];
+  const receivedFrames = [];
+  await openApp(await createMember(), {
+    async beforeLoad(page) {
+      await page.clock.setSystemTime(Date.now() + 14.5 * 60_000);
+      page.on('websocket', socket => {
+        socket.on('framesent', ({ payload }) => sentFrames.push(payload));
+        socket.on('framereceived', ({ payload }) => receivedFrames.push(payload));
+      });
+    },
+  });
+
+  await expect.poll(() => receivedFrames.join()).toMatch(/\[\{"data":\s?null\}\]/);
+
+  expect(sentFrames.filter(frame => frame.includes('"token"'))).toEqual([
+    expect.stringMatching(/^40\{/),
+    expect.stringContaining('session:renew'),
+  ]);
+});
+
+test('a push is shown, and pressing it opens its screen and marks it read', async ({ openApp }) => {
+  const [admin, member] = await Promise.all([createMember(), createMember()]);
+  const company = await createCompany(admin);
+  const page = await openProfile(openApp, member);
+
+  await admin.api.post(`/companies/${company.id}/invitations`, {
+    userId: member.id,
+    role: 'member',
+  });
+  await page.getByTestId('system-notification').click();
+
+  await expect(getButton(page, 'Back')).toBeVisible();
+  await expect(getVisibleText(page, company.name, { exact: true })).toBeVisible();
+  await expect.poll(() => member.api.get('/notifications/unread-count')).toEqual({ count: 0 });
 });

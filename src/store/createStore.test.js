@@ -8,7 +8,7 @@ import { messageQueued, selectUnsentMessageCount } from './outboxSlice';
 
 test('the outbox survives a restart', async () => {
   const { platform, stop, store } = await startRuntime();
-  store.dispatch(messageQueued({ id: 'a' }));
+  store.dispatch(messageQueued({ clientId: 'a', recipient: { id: '2' } }));
   await stop();
 
   const restarted = await startRuntime({ account: null, platform });
@@ -20,7 +20,7 @@ test.each(['auth', 'offlineCache', 'settings'])(
   'a corrupt %s slice neither stops start-up nor loses the outbox',
   async sliceName => {
     const { account, platform, stop, store } = await startRuntime();
-    store.dispatch(messageQueued({ id: 'a' }));
+    store.dispatch(messageQueued({ clientId: 'a', recipient: { id: '2' } }));
     await stop();
     await platform.storage.setItem(`persist:${sliceName}`, '{"truncated');
 

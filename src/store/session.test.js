@@ -9,7 +9,9 @@ import { languageChanged, selectLanguage } from './settingsSlice';
 async function startWithData() {
   const runtime = await startRuntime();
   await runtime.store.dispatch(usersApi.endpoints.getAccount.initiate());
-  runtime.store.dispatch(messageQueued({ id: 'a', text: 'Numune yarın hazır' }));
+  runtime.store.dispatch(
+    messageQueued({ clientId: 'a', recipient: { id: '2' }, text: 'Numune yarın hazır' }),
+  );
   return runtime;
 }
 

@@ -221,7 +221,7 @@ describe('settings', () => {
   test('sign-out warns about unsent messages', async () => {
     const app = await renderScreen('Profile');
     await app.setOnline(false);
-    act(() => void app.store.dispatch(messageQueued({ id: 'a' })));
+    act(() => void app.store.dispatch(messageQueued({ clientId: 'a', recipient: { id: '2' } })));
 
     await press('button', 'Sign out');
 
