@@ -58,6 +58,7 @@ def _build_reference() -> dict[str, Any]:
             "textLength": reference.MAX_TEXT_LENGTH,
             "attachmentCount": reference.MAX_ATTACHMENT_COUNT,
             "sectorCount": reference.MAX_SECTOR_COUNT,
+            "certificateCount": reference.MAX_CERTIFICATE_COUNT,
             "verificationDocumentCount": reference.MAX_VERIFICATION_DOCUMENT_COUNT,
             "deadlineDays": reference.MAX_DEADLINE_DAYS,
             "leadTimeDays": reference.MAX_LEAD_TIME_DAYS,

@@ -4,7 +4,16 @@ import { usersApi } from './generated/users';
 import { keepOffline } from './offlineCache';
 
 /** A block hides each of the two members from the other in all of these. */
-const TYPES_CHANGED_BY_BLOCK = ['block', 'user', 'connection', 'conversation', 'post', 'story'];
+const TYPES_CHANGED_BY_BLOCK = [
+  'block',
+  'user',
+  'connection',
+  'conversation',
+  'expert',
+  'organisation',
+  'post',
+  'story',
+];
 
 const invalidateAfterBlock = invalidateOnChange(() => TYPES_CHANGED_BY_BLOCK);
 

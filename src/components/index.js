@@ -56,6 +56,7 @@ export { OptionSheet } from './overlays/OptionSheet';
 export { OverlayProvider, useOverlay, useSheetResult } from './overlays/OverlayProvider';
 export { Sheet } from './overlays/Sheet';
 export { showErrorToast, showToast } from './overlays/toasts';
+export { useAction } from './overlays/useAction';
 export { useActionMenu } from './overlays/useActionMenu';
 export { useConfirm } from './overlays/useConfirm';
 export { EmptyState, ErrorState, UnavailableState } from './states/EmptyState';

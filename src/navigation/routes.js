@@ -1,10 +1,13 @@
 import { authRoutes, webPageRoute } from '../screens/auth/routes';
 import { catalogueRoutes } from '../screens/catalogue/routes';
 import { companyRoutes } from '../screens/companies/routes';
+import { expertRoutes } from '../screens/experts/routes';
 import { messagingRoutes } from '../screens/messaging/routes';
 import { marketRoutes } from '../screens/markets/routes';
+import { networkRoutes } from '../screens/network/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
 import { companyPromptRoute, onboardingRoutes } from '../screens/onboarding/routes';
+import { organisationRoutes } from '../screens/organisations/routes';
 import { productRoutes } from '../screens/products/routes';
 import { profileRoutes } from '../screens/profile/routes';
 import { tradeRoutes } from '../screens/trade/routes';
@@ -36,6 +39,9 @@ export const MEMBER_ROUTES = [
   ...tradeRoutes,
   ...messagingRoutes,
   ...marketRoutes,
+  ...networkRoutes,
+  ...expertRoutes,
+  ...organisationRoutes,
   ...notificationRoutes,
   ...profileRoutes,
 ];

@@ -1,4 +1,5 @@
 import { useUnreadMessageCount } from '../api/messaging';
+import { useInvitationCount } from '../screens/network/useInvitationCount';
 import { useTradeBadgeCount } from '../screens/trade/usePendingCounts';
 
 /**
@@ -32,6 +33,7 @@ export const TABS = [
     name: 'Network',
     icon: 'account-group',
     getComponent: () => require('../screens/network/NetworkScreen').NetworkScreen,
+    useBadgeCount: useInvitationCount,
   },
   {
     name: 'Profile',

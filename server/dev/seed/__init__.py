@@ -4,9 +4,12 @@ from flask import current_app
 
 from dev.seed.catalogue import seed_catalogue
 from dev.seed.companies import seed_companies
+from dev.seed.connections import seed_connections
 from dev.seed.context import SeedContext
+from dev.seed.experts import seed_experts
 from dev.seed.members import seed_members
 from dev.seed.messaging import seed_messaging
+from dev.seed.organisations import seed_organisations
 from dev.seed.products import seed_products
 from dev.seed.trade import seed_trade
 from dev.seed.rates import seed_rates
@@ -20,6 +23,9 @@ SEEDERS = [
     seed_products,
     seed_verification,
     seed_catalogue,
+    seed_connections,
+    seed_experts,
+    seed_organisations,
     seed_trade,
     seed_messaging,
 ]

@@ -11,6 +11,7 @@ from dev.config import PROJECT_DIRECTORY
 from ortak.companies.models import Company
 from ortak.database import commit
 from ortak.media.uploads import store_upload
+from ortak.organisations.models import Organisation
 from ortak.products.models import Product
 from ortak.trade.models import Offer
 from ortak.users.models import User
@@ -25,6 +26,7 @@ class SeedContext:
     members: dict[str, User] = field(default_factory=dict)
     companies: dict[str, Company] = field(default_factory=dict)
     products: dict[str, Product] = field(default_factory=dict)
+    organisations: dict[str, Organisation] = field(default_factory=dict)
     # By "<request key>/<supplier key>", such as "denim/elif".
     offers: dict[str, Offer] = field(default_factory=dict)
 

@@ -34,7 +34,7 @@ def get_business_card(viewer: User, member_id: int) -> BusinessCard:
     statement = (
         select(User, Company, Connection, viewer_has_blocked)
         .outerjoin(Company, Company.id == User.company_id)
-        .outerjoin_from(User, Connection, build_pair_condition(viewer.id, member_id))
+        .outerjoin_from(User, Connection, build_pair_condition(viewer.id, User.id))
         .where(User.id == member_id, IS_VISIBLE_USER, viewer_has_blocked | ~member_has_blocked)
         .options(joinedload(User.sector_rows), load_only(*COMPANY_CARD_COLUMNS))
     )

@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from sqlalchemy import ColumnElement, Select, and_, exists, select
+from sqlalchemy import ColumnElement, Select, and_, exists, func, select
 from sqlalchemy.orm import load_only
 
 from ortak.connections.models import Connection, Contact
@@ -26,8 +26,9 @@ def are_connected(first_id: int, second_id: int) -> bool:
     return bool(db.session.scalar(select(build_connected_condition(first_id, second_id))))
 
 
-def build_pair_condition(first_id: int, second_id: int) -> ColumnElement[bool]:
-    return and_(Connection.lower_id == min(first_id, second_id), Connection.higher_id == max(first_id, second_id))
+def build_pair_condition(first_id: UserIdExpression, second_id: UserIdExpression) -> ColumnElement[bool]:
+    lower_id, higher_id = func.least(first_id, second_id), func.greatest(first_id, second_id)
+    return and_(Connection.lower_id == lower_id, Connection.higher_id == higher_id)
 
 
 def get_connection_state(viewer_id: int, connection: Connection | None) -> str:

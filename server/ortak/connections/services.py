@@ -102,7 +102,7 @@ def _check_may_invite_again(declined_connection: Connection, user: User) -> None
     if declined_connection.from_id == user.id and remaining_time > timedelta(0):
         day_count = math.ceil(remaining_time / timedelta(days=1))
         message = f"The invitation was declined and can be repeated in {day_count} days."
-        raise ConflictError("invitation_declined", message, details={"count": day_count})
+        raise ConflictError("invitation_declined", message, details={"dayCount": day_count})
 
 
 def _send_invitation(connection: Connection, inviter: User, invitee_id: int) -> None:

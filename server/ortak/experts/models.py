@@ -11,7 +11,6 @@ from ortak.review import Reviewable
 from ortak.users.models import User, UserId
 
 CERTIFICATION_STATUSES = ("pending", "certified", "rejected")
-MAX_CERTIFICATE_COUNT = 5
 
 ExpertId = Annotated[int, mapped_column(BigInteger, ForeignKey("expert_profiles.user_id"), primary_key=True)]
 

@@ -1,9 +1,9 @@
 from marshmallow import fields
 
-from ortak.experts.models import CERTIFICATION_STATUSES, MAX_CERTIFICATE_COUNT
+from ortak.experts.models import CERTIFICATION_STATUSES
 from ortak.fields import Choice, Id, Timestamp, UniqueList
 from ortak.media.schemas import MediaIdField, MediaSchema
-from ortak.reference import COUNTRIES, EXPERT_LANGUAGES, EXPERT_TYPES
+from ortak.reference import COUNTRIES, EXPERT_LANGUAGES, EXPERT_TYPES, MAX_CERTIFICATE_COUNT
 from ortak.schemas import RequestSchema, ResponseSchema
 from ortak.search.schemas import SearchQuerySchema
 from ortak.users.schemas import MemberSummarySchema

@@ -105,7 +105,7 @@ def test_declined_invitation_cannot_be_repeated_at_once(sign_in, inviter, invite
 
     error = send_invitation(sign_in(inviter), invitee).json
 
-    assert (error["code"], error["details"]) == ("invitation_declined", {"count": 7})
+    assert (error["code"], error["details"]) == ("invitation_declined", {"dayCount": 7})
 
 
 def test_declined_invitation_can_be_repeated_after_seven_days(sign_in, clock, inviter, invitee):

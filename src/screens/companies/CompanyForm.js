@@ -82,7 +82,7 @@ export function CompanyForm({ company, notice, onSave, ...screenProps }) {
 }
 
 /** A component of its own, so that typing the name re-renders only the initials. */
-function LogoField() {
+export function LogoField() {
   const { t } = useTranslation();
   const name = useWatch({ name: 'name' });
   return (

@@ -1,18 +1,58 @@
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, ScreenHeader } from '../../components';
-import { NotificationBell } from '../notifications/NotificationBell';
+import { IconButton, PagedList, Screen, ScreenHeader } from '../../components';
+import { useMemberSearch } from '../catalogue/useMemberSearch';
+import { LinkedMemberRow } from './memberRows';
+import { NetworkOverview } from './NetworkOverview';
+import { SearchControls, useNoResultsState } from './SearchControls';
 
-export function NetworkScreen() {
+const FILTER_FIELDS = ['sector', 'country', 'verified'];
+
+function renderMember({ item }) {
+  return <LinkedMemberRow member={item} />;
+}
+
+export function NetworkScreen({ navigation }) {
   const { t } = useTranslation();
+  const searchFieldRef = useRef(null);
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState({});
+  const { query, isSearching } = useMemberSearch({ q: searchText, ...filters });
+  const noResultsState = useNoResultsState(filters, () => setFilters({}));
+
   return (
-    <Screen>
-      <ScreenHeader large title={t('navigation.tabs.Network')} actions={<NotificationBell />} />
-      <EmptyState
-        icon="account-group-outline"
-        title={t('network.empty.title')}
-        message={t('network.empty.message')}
-      />
+    <Screen background={isSearching ? 'surface' : 'background'}>
+      <ScreenHeader
+        large
+        title={t('navigation.tabs.Network')}
+        actions={
+          <IconButton
+            icon="qrcode-scan"
+            label={t('network.scan.title')}
+            onPress={() => navigation.navigate('ScanCard')}
+          />
+        }
+      >
+        <SearchControls
+          ref={searchFieldRef}
+          placeholder={t('network.searchPlaceholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+          filterProps={{ fields: FILTER_FIELDS, value: filters, onChange: setFilters }}
+        />
+      </ScreenHeader>
+      {isSearching ? (
+        <PagedList
+          query={query}
+          layout="rows"
+          renderItem={renderMember}
+          empty={noResultsState}
+          keepPreviousItems
+        />
+      ) : (
+        <NetworkOverview searchFieldRef={searchFieldRef} />
+      )}
     </Screen>
   );
 }

@@ -1,34 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useListBlockedMembersInfiniteQuery, useUnblockMemberMutation } from '../../api/account';
-import {
-  Button,
-  MemberRow,
-  PagedList,
-  Screen,
-  ScreenHeader,
-  showErrorToast,
-  useConfirm,
-} from '../../components';
-import { useFormatters } from '../../hooks';
+import { useListBlockedMembersInfiniteQuery } from '../../api/account';
+import { Button, MemberRow, PagedList, Screen, ScreenHeader } from '../../components';
+import { useBlockActions } from '../network/useBlockActions';
 
 function BlockedMemberRow({ member }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const name = useFormatters().formatMemberName(member);
-  const [unblockMember, { isLoading }] = useUnblockMemberMutation();
-
-  async function requestUnblock() {
-    const isConfirmed = await confirm({
-      title: t('profile.blocked.confirmTitle', { name }),
-      message: t('profile.blocked.confirmMessage'),
-      confirmLabel: t('profile.blocked.unblock'),
-    });
-    if (isConfirmed) {
-      await unblockMember({ userId: member.id }).unwrap().catch(showErrorToast);
-    }
-  }
-
+  const { unblock, isLoading } = useBlockActions();
   return (
     <MemberRow
       member={member}
@@ -38,7 +16,7 @@ function BlockedMemberRow({ member }) {
           variant="outline"
           size="small"
           loading={isLoading}
-          onPress={requestUnblock}
+          onPress={() => unblock(member)}
         />
       }
     />

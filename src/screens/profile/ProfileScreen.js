@@ -12,6 +12,7 @@ import {
 import { useAccount } from '../../hooks';
 import { useSignOut } from '../../hooks/useSignOut';
 import { TeamInvitationsRow } from '../companies/team/InvitationLinks';
+import { ExpertProfileRow } from '../experts/ExpertProfileRow';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { AutomaticTranslationRow } from '../translation/AutomaticTranslationRow';
 import { ProfileCard } from './ProfileCard';
@@ -56,6 +57,7 @@ export function ProfileScreen({ navigation }) {
               onPress={() => navigation.navigate('Verification', { companyId })}
             />
           )}
+          <ExpertProfileRow />
           <ListRow
             icon="heart-outline"
             tone="primary"

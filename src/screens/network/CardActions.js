@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar, Button, Notice } from '../../components';
+import { useBlockActions } from './useBlockActions';
+import { useConnectionActions } from './useConnectionActions';
+
+export function MessageButton({ userId, ...buttonProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      grow
+      icon="message-text-outline"
+      label={t('network.message')}
+      onPress={() => navigation.navigate('Chat', { userId })}
+      {...buttonProps}
+    />
+  );
+}
+
+export function OwnCardActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ActionBar>
+      <Button
+        grow
+        variant="outline"
+        icon="pencil-outline"
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+      <Button
+        grow
+        icon="qrcode-scan"
+        label={t('network.scan.action')}
+        onPress={() => navigation.navigate('ScanCard')}
+      />
+    </ActionBar>
+  );
+}
+
+function BlockedCardActions({ card }) {
+  const { t } = useTranslation();
+  const { unblock, isLoading } = useBlockActions();
+  return (
+    <ActionBar
+      summary={
+        <Notice tone="neutral" icon="account-cancel-outline" message={t('network.block.notice')} />
+      }
+    >
+      <Button
+        grow
+        variant="outline"
+        label={t('profile.blocked.unblock')}
+        loading={isLoading}
+        onPress={() => unblock(card)}
+      />
+    </ActionBar>
+  );
+}
+
+function ConnectionButton({ card }) {
+  const { t } = useTranslation();
+  const { invite, cancel, accept, isLoading } = useConnectionActions();
+  const { action, ...buttonProps } = {
+    none: { label: t('network.connect'), icon: 'account-plus-outline', action: invite },
+    sent: { label: t('network.invited'), icon: 'clock-outline', variant: 'tonal', action: cancel },
+    received: { label: t('network.accept'), icon: 'check', action: accept },
+  }[card.connectionState];
+  return <Button grow loading={isLoading} onPress={() => action(card)} {...buttonProps} />;
+}
+
+function InvitationNotice({ card }) {
+  const { t } = useTranslation();
+  const { decline, isLoading } = useConnectionActions();
+  return (
+    <Notice
+      icon="account-plus-outline"
+      message={t('network.card.invitation', { name: card.name })}
+      action={{ label: t('network.decline'), disabled: isLoading, onPress: () => decline(card) }}
+    />
+  );
+}
+
+/** The action bar of another member's card. */
+export function CardActions({ card }) {
+  if (card.isBlocked) {
+    return <BlockedCardActions card={card} />;
+  }
+  const isConnected = card.connectionState === 'connected';
+  return (
+    <ActionBar summary={card.connectionState === 'received' && <InvitationNotice card={card} />}>
+      {!isConnected && <ConnectionButton card={card} />}
+      <MessageButton userId={card.id} variant={isConnected ? 'primary' : 'outline'} />
+    </ActionBar>
+  );
+}
