@@ -35,7 +35,7 @@ export function RequestForm({ title, requestId, initialValues }) {
 
   /** The company's form opens above this one, which therefore keeps its values. */
   function openCompanyEditor() {
-    navigation.navigate('CompanyEditor', { returnsToCaller: true });
+    navigation.navigate('CompanyEditor');
     return false;
   }
 

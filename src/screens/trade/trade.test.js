@@ -1,0 +1,228 @@
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+import { createFakeServer, renderScreen } from '../../../dev/testing';
+
+const ADMIN = { companyId: '5', companyRole: 'admin' };
+const REQUEST = {
+  id: '3',
+  title: 'Denim fabric',
+  status: 'open',
+  sector: 'textiles',
+  quantity: '12000',
+  unit: 'metre',
+  currency: 'USD',
+  deliveryCountry: 'KZ',
+  deadline: '2030-03-10',
+  sourceLang: 'en',
+};
+const TERMS = {
+  n: 1,
+  unitPrice: '3.35',
+  currency: 'USD',
+  quantity: '12000',
+  total: '40200',
+  leadTimeDays: 28,
+  incoterm: 'FCA',
+  incotermLocation: '',
+  paymentTerms: '',
+  sourceLang: 'en',
+};
+const COUNTER_TERMS = { ...TERMS, n: 2, unitPrice: '2.95', total: '35400', leadTimeDays: 21 };
+
+function buildOffer(termsList, overrides) {
+  return {
+    id: '7',
+    status: 'sent',
+    side: 'buyer',
+    isYourTurn: true,
+    allowedActions: ['accept', 'counter', 'reject'],
+    request: { status: 'negotiating', unit: 'metre' },
+    revisionCount: termsList.length,
+    latestRevision: termsList.at(-1),
+    revisions: termsList.map(terms => ({ ...terms, author: { name: 'Elif' }, note: '' })),
+    ...overrides,
+  };
+}
+
+function renderWithReplies(routeName, params, replies = {}, account = ADMIN) {
+  const server = createFakeServer();
+  Object.entries(replies).forEach(([operationId, reply]) => server.on(operationId, reply));
+  return renderScreen(routeName, { params, account, server });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function pressConfirmation() {
+  await userEvent.press(await screen.findByTestId('confirm-button'));
+}
+
+async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function waitForBodies(server, operationId, count = 1) {
+  await waitFor(() => expect(server.getRequests(operationId)).toHaveLength(count));
+  return server.getRequests(operationId).map(request => request.body);
+}
+
+describe('the Trade tab', () => {
+  test('a request without matches says so', async () => {
+    const items = [{ ...REQUEST, progress: { matchCount: 0 } }];
+    await renderWithReplies('Trade', undefined, { listOwnRequests: { items } });
+
+    expect(await screen.findByText('No suppliers matched yet')).toBeOnTheScreen();
+  });
+
+  test('a filter loads its stage', async () => {
+    const { server } = await renderWithReplies('Trade', undefined, { listOwnRequests: {} });
+
+    await pressButton('Drafts');
+
+    expect(await screen.findByText('No drafts')).toBeOnTheScreen();
+    expect(server.getRequests('listOwnRequests').at(-1).query).toEqual({ stage: 'draft' });
+  });
+
+  test('a team member cannot start a request', async () => {
+    const account = { ...ADMIN, companyRole: 'member' };
+    await renderWithReplies('Trade', undefined, { listOwnRequests: {} }, account);
+
+    await screen.findByText('No active requests');
+
+    expect(screen.queryByRole('button', { name: 'New request' })).toBeNull();
+  });
+});
+
+describe('the request form', () => {
+  test('a draft is saved with only a title', async () => {
+    const { server } = await renderWithReplies('RequestEditor', undefined, { createRequest: {} });
+
+    await enterText('Title', 'Yarn');
+    await pressButton('Save draft');
+
+    const [body] = await waitForBodies(server, 'createRequest');
+    expect(body).toMatchObject({ title: 'Yarn', quantity: null, publish: false });
+  });
+
+  test('a draft with an unreadable quantity is not saved', async () => {
+    const { server } = await renderWithReplies('RequestEditor');
+
+    await enterText('Title', 'Yarn');
+    await enterText('Quantity', '1e9');
+    await pressButton('Save draft');
+
+    expect(await screen.findByText('Enter a number, such as 4.75')).toBeOnTheScreen();
+    expect(server.getRequests('createRequest')).toEqual([]);
+  });
+
+  test('a save after a lost reply repeats the same client id', async () => {
+    const { server } = await renderWithReplies('RequestEditor');
+    server.fail('createRequest');
+    await enterText('Title', 'Yarn');
+
+    await pressButton('Save draft');
+    await screen.findByText('Check your connection and try again.');
+    await pressButton('Save draft');
+
+    const [first, second] = await waitForBodies(server, 'createRequest', 2);
+    expect(second).toEqual(first);
+  });
+});
+
+describe('an incoming request', () => {
+  const incoming = {
+    ...REQUEST,
+    side: 'supplier',
+    allowedActions: ['offer', 'dismiss'],
+    match: {},
+  };
+
+  test('opening a new one marks it seen', async () => {
+    const replies = { getRequest: { ...incoming, match: { isNew: true } } };
+
+    const { server } = await renderWithReplies('RequestDetail', { requestId: '3' }, replies);
+
+    await waitFor(() => expect(server.getRequests('markRequestSeen')).toHaveLength(1));
+  });
+
+  test('it can be dismissed', async () => {
+    await renderWithReplies('RequestDetail', { requestId: '3' }, { getRequest: incoming });
+
+    await pressButton('Dismiss');
+
+    expect(await screen.findByText('Moved to Dismissed')).toBeOnTheScreen();
+  });
+
+  test('the offer form shows the exact total while typing', async () => {
+    await renderWithReplies('OfferEditor', { requestId: '3' }, { getRequest: incoming });
+
+    await enterText('Quantity', '3');
+    await enterText('Unit price', '0,10');
+
+    expect(await screen.findByText('$0.30')).toBeOnTheScreen();
+  });
+});
+
+describe('the offer thread', () => {
+  const renderThread = (offer, replies) =>
+    renderWithReplies('OfferThread', { offerId: '7' }, { getOffer: offer, ...replies });
+
+  test('a revision marks what it changed', async () => {
+    await renderThread(buildOffer([TERMS, COUNTER_TERMS]));
+
+    const revision = within(await screen.findByTestId('revision-2'));
+
+    expect(revision.getByLabelText('Price down by 11.9%')).toBeOnTheScreen();
+    expect(revision.getAllByLabelText(/^was /)).toHaveLength(1);
+    expect(revision.getByLabelText('was 28 days')).toBeOnTheScreen();
+  });
+
+  test('a price in another currency gets no percentage', async () => {
+    await renderThread(buildOffer([TERMS, { ...COUNTER_TERMS, currency: 'EUR' }]));
+
+    expect(await screen.findByLabelText('was $3.35')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Price down/)).toBeNull();
+  });
+
+  test('a deleted author is named as such', async () => {
+    const revisions = [{ ...TERMS, author: { name: null, isDeleted: true } }];
+    await renderThread(buildOffer([TERMS], { revisions }));
+
+    expect(await screen.findByText('1 · Deleted member')).toBeOnTheScreen();
+  });
+
+  test('only the allowed actions have buttons, and the restriction is explained', async () => {
+    await renderThread(buildOffer([TERMS], { allowedActions: ['reject'], restriction: 'blocked' }));
+
+    expect(await screen.findByText(/There is a block/)).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: /^(Accept|Counter|Reject)$/ })).toHaveLength(1);
+  });
+
+  test('accepting names the revision that was confirmed', async () => {
+    const { server } = await renderThread(buildOffer([TERMS, COUNTER_TERMS]), { acceptOffer: {} });
+
+    await pressButton('Accept');
+    await pressConfirmation();
+
+    expect(await waitForBodies(server, 'acceptOffer')).toEqual([{ revisionNumber: 2 }]);
+  });
+
+  test('a stale counter keeps the input and shows the new terms before it is sent', async () => {
+    const replies = { getOffer: buildOffer([TERMS]) };
+    const { server } = await renderWithReplies('OfferEditor', { offerId: '7' }, replies);
+    await enterText('Unit price', '3');
+    server.on('getOffer', buildOffer([TERMS, COUNTER_TERMS]));
+    server.fail('counterOffer', { status: 409, code: 'stale_revision' });
+
+    await pressButton('Send new terms');
+    await screen.findByText('New terms have just arrived: $2.95 / m');
+    await pressButton('Send new terms');
+    await pressConfirmation();
+
+    expect(await waitForBodies(server, 'counterOffer', 2)).toMatchObject([
+      { unitPrice: '3', revisionNumber: 1 },
+      { unitPrice: '3', revisionNumber: 2 },
+    ]);
+  });
+});
