@@ -1,5 +1,6 @@
 """A local SMTP server that records the sign-in codes it receives: `python -m dev.mail_server`."""
 
+import contextlib
 import email
 import email.policy
 import threading
@@ -29,4 +30,5 @@ def create_mail_server(recorder: Recorder, port: int) -> Controller:
 if __name__ == "__main__":
     config = load_dev_config()
     create_mail_server(Recorder(config.redis_url), config.mail_port).start()
-    threading.Event().wait()
+    with contextlib.suppress(KeyboardInterrupt):
+        threading.Event().wait()
