@@ -1,5 +1,6 @@
-import { addDays, toDate } from '../src/utils/dates';
+import { addDays } from '../src/utils/dates';
 import { createMember, createUniqueName, expect, getVisibleText, pickFiles, test } from './support';
+import { chooseDay } from './support/calendar';
 import {
   buildTerms,
   createBuyer,
@@ -22,15 +23,6 @@ async function chooseOption(page, label, option) {
   await getControl(page, 'button', new RegExp(`^${label}(:|$)`)).click();
   await page.getByRole('radio', { name: option }).click();
   await expect(page.getByRole('radio')).toHaveCount(0);
-}
-
-async function chooseDay(page, daysFromNow) {
-  const date = toDate(addDays(Date.now(), daysFromNow));
-  if (date.getMonth() !== new Date().getMonth()) {
-    await getButton(page, 'Next month').click();
-  }
-  const day = [date.getFullYear(), date.getMonth(), date.getDate()].join('-');
-  await page.getByTestId(`react-native-paper-dates-day-${day}`).click();
 }
 
 async function openSegment(page, name) {

@@ -62,6 +62,7 @@ export { useConfirm } from './overlays/useConfirm';
 export { EmptyState, ErrorState, UnavailableState } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';
 export { isUnavailable, QueryView } from './states/QueryView';
+export { RecordScreen } from './states/RecordScreen';
 export { Skeleton, SkeletonBlock, SkeletonGroup } from './states/Skeleton';
 export { DocumentsField } from './uploads/DocumentsField';
 export { ImageField } from './uploads/ImageField';

@@ -820,6 +820,7 @@ def upgrade() -> None:
         sa.Column("incoterm", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
         sa.Column("incoterm_location", sa.String(length=120), nullable=False),
         sa.Column("payment_terms", sa.String(length=300), nullable=False),
+        sa.Column("has_own_payment_terms", sa.Boolean(), nullable=False),
         sa.Column("valid_until", sa.Date(), nullable=True),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("note", sa.Text(), nullable=False),

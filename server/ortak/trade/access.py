@@ -43,9 +43,14 @@ def get_readable_offer(user: User, offer_id: int) -> Offer:
 
 def lock_offer(user: User, offer_id: int) -> Offer:
     """Lock the offer's request, and return the offer as the previous holder of that lock left it."""
-    offer = get_readable_offer(user, offer_id)
-    request = get_record(TradeRequest, offer.request_id, lock=True)
-    db.session.refresh(offer)
+    readable_offer = select(Offer).where(Offer.id == offer_id, build_offer_reader_condition(user))
+    request_id = readable_offer.with_only_columns(Offer.request_id).scalar_subquery()
+    locked_request = select(TradeRequest).where(TradeRequest.id == request_id).with_for_update()
+    request = db.session.scalar(locked_request.execution_options(populate_existing=True))
+    if request is None:
+        raise NotFoundError("Offer", offer_id)
+    statement = readable_offer.options(joinedload(Offer.latest_revision, innerjoin=True))
+    offer = db.session.scalars(statement.execution_options(populate_existing=True)).one()
     offer.request = request
     return offer
 

@@ -143,6 +143,8 @@ class Revision(Model):
     incoterm: Mapped[Code]
     incoterm_location: Mapped[Name] = mapped_column(default="")
     payment_terms: Mapped[str] = mapped_column(String(MAX_PAYMENT_TERMS_LENGTH), default="")
+    # False when they are copied from the previous revision, whose author may write another language.
+    has_own_payment_terms: Mapped[bool] = mapped_column(default=True)
     valid_until: Mapped[date | None]
     # The end of the day `valid_until` in the buyer's country.
     expires_at: Mapped[datetime | None]
@@ -151,6 +153,11 @@ class Revision(Model):
     created_at: Mapped[CreationTime]
 
     author: Mapped[User] = relationship()
+
+    @property
+    def texts(self) -> dict[str, str]:
+        """What the author wrote, which is in `source_lang`."""
+        return {"paymentTerms": self.payment_terms if self.has_own_payment_terms else "", "note": self.note}
 
     @property
     def total(self) -> Decimal:

@@ -38,7 +38,7 @@ def submit_offer(user: User, request_id: int, *, client_id: str, **terms: Any) -
     db.session.add(offer)
     db.session.flush()
     db.session.expire(match, ["offer"])
-    _insert_revision(user, offer, client_id, terms)
+    _insert_revision(user, offer, client_id, terms, previous=None)
     finish_offer_change(offer, notifications.OFFER_RECEIVED, "supplier", user)
     return offer
 
@@ -57,7 +57,7 @@ def counter_offer(user: User, offer_id: int, *, client_id: str, revision_number:
     offer.updated_at = get_utc_now()
     if side == "supplier":
         offer.supplier_contact_id = user.id
-    _insert_revision(user, offer, client_id, terms)
+    _insert_revision(user, offer, client_id, terms, previous=offer.latest_revision)
     finish_offer_change(offer, notifications.OFFER_REVISED, side, user)
     return offer
 
@@ -125,7 +125,9 @@ def _check_latest_revision(offer: Offer, revision_number: int) -> None:
         )
 
 
-def _insert_revision(user: User, offer: Offer, client_id: str, terms: dict[str, Any]) -> None:
+def _insert_revision(
+    user: User, offer: Offer, client_id: str, terms: dict[str, Any], *, previous: Revision | None
+) -> None:
     valid_until = terms["valid_until"]
     revision = Revision(
         offer_id=offer.id,
@@ -134,7 +136,8 @@ def _insert_revision(user: User, offer: Offer, client_id: str, terms: dict[str, 
         author_id=user.id,
         side=get_side(user, offer.request),
         expires_at=valid_until and calculate_expiry(valid_until, offer.request.company.country, "validUntil"),
-        source_lang=detect_language(f"{terms['note']}\n{terms['payment_terms']}", user.language),
+        has_own_payment_terms=previous is None or previous.payment_terms != terms["payment_terms"],
         **terms,
     )
+    revision.source_lang = detect_language("\n".join(revision.texts.values()), user.language)
     db.session.add(revision)

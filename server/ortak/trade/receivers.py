@@ -1,11 +1,10 @@
 from ortak.companies.models import Company
 from ortak.companies.signals import company_changed, company_hidden
 from ortak.database import db, get_record
-from ortak.errors import NotFoundError
 from ortak.tasks import enqueue_task
-from ortak.trade.access import get_readable_request
+from ortak.trade.access import get_readable_offer, get_readable_request
 from ortak.trade.listings import update_listings
-from ortak.trade.models import NewSupplier, Offer, Revision
+from ortak.trade.models import NewSupplier, Revision
 from ortak.trade.removal import end_company_trade
 from ortak.trade.tasks import match_new_supplier
 from ortak.translation.sources import Source, register_source
@@ -33,6 +32,5 @@ def load_request_source(reader: User, request_id: int) -> Source:
 @register_source("revision")
 def load_revision_source(reader: User, revision_id: int) -> Source:
     revision = get_record(Revision, revision_id)
-    if reader.company_id not in get_record(Offer, revision.offer_id).company_ids:
-        raise NotFoundError("Revision", revision_id)
-    return Source(revision.source_lang, {"paymentTerms": revision.payment_terms, "note": revision.note})
+    get_readable_offer(reader, revision.offer_id)
+    return Source(revision.source_lang, revision.texts)

@@ -159,6 +159,7 @@ class TermsSchema(ResponseSchema):
 class RevisionSchema(TermsSchema):
     author = fields.Nested(MemberSummarySchema)
     note = fields.String()
+    has_own_payment_terms = fields.Boolean()
 
 
 class DecisionSchema(ResponseSchema):

@@ -227,3 +227,13 @@ def test_other_partys_socket_hears_of_a_revision(sign_in, buyer, supplier, offer
     counter_offer(sign_in(buyer), offer.id)
 
     assert {"type": "offer", "id": str(offer.id)} in socket.list_events("records:changed")[0]["records"]
+
+
+def test_payment_terms_copied_from_the_other_side_do_not_decide_the_language(sign_in, buyer, supplier, trade_request):
+    payment_terms = "Предоплата 30%, остаток после отгрузки со склада"
+    offer = create_offer(trade_request, supplier, paymentTerms=payment_terms)
+    create_revision(offer, buyer, paymentTerms=payment_terms, note="Please send a sample")
+
+    revisions = sign_in(buyer).get(f"/offers/{offer.id}").json["revisions"]
+
+    assert [(item["sourceLang"], item["hasOwnPaymentTerms"]) for item in revisions] == [("ru", True), ("en", False)]

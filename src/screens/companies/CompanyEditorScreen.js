@@ -5,10 +5,9 @@ import {
   useGetCompanyQuery,
   useUpdateCompanyMutation,
 } from '../../api/companies';
-import { showToast, useConfirm } from '../../components';
+import { RecordScreen, showToast, useConfirm } from '../../components';
 import { useAccount, useClientId } from '../../hooks';
 import { CompanyForm } from './CompanyForm';
-import { EditorLoader } from './EditorLoader';
 import { InvitationNotice } from './team/InvitationLinks';
 
 /** Edits the company `companyId`, or without it creates one. Either way it returns to its caller. */
@@ -70,7 +69,7 @@ function ExistingCompanyEditor({ companyId, onSaved }) {
   }
 
   return (
-    <EditorLoader query={companyQuery} title={title}>
+    <RecordScreen isForm query={companyQuery} title={title}>
       {company => (
         <CompanyForm
           title={title}
@@ -79,6 +78,6 @@ function ExistingCompanyEditor({ companyId, onSaved }) {
           onSave={body => saveCompany(company, body)}
         />
       )}
-    </EditorLoader>
+    </RecordScreen>
   );
 }

@@ -15,13 +15,13 @@ import {
   FormScreen,
   FormSection,
   Notice,
+  RecordScreen,
   SelectField,
   showToast,
   useAction,
   useConfirm,
 } from '../../components';
 import { useAccount } from '../../hooks';
-import { EditorLoader } from '../companies/EditorLoader';
 import { useExpertOptions } from './useExpertOptions';
 
 const APPEARANCE_BY_STATUS = {
@@ -152,10 +152,10 @@ export function ExpertApplicationScreen({ navigation }) {
   // The certificates' links expire, so an entry cached by the Profile tab may be too old.
   const query = useGetOwnExpertProfileQuery(undefined, { refetchOnMountOrArgChange: true });
   return (
-    <EditorLoader query={query} title={t('experts.profile')}>
+    <RecordScreen isForm query={query} title={t('experts.profile')}>
       {({ profile }) => (
         <ApplicationForm key={Boolean(profile)} profile={profile} onDone={navigation.goBack} />
       )}
-    </EditorLoader>
+    </RecordScreen>
   );
 }

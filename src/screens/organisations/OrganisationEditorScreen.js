@@ -11,6 +11,7 @@ import {
   FormScreen,
   FormSection,
   Notice,
+  RecordScreen,
   SelectField,
   showToast,
   TextField,
@@ -18,7 +19,6 @@ import {
 } from '../../components';
 import { useAccount, useClientId } from '../../hooks';
 import { LogoField } from '../companies/CompanyForm';
-import { EditorLoader } from '../companies/EditorLoader';
 import { useKindOptions } from './useKindOptions';
 
 /** Returns whether saving `body` takes a listed organisation out of the directory for review. */
@@ -135,7 +135,7 @@ function ExistingOrganisationEditor({ organisationId, navigation }) {
   }
 
   return (
-    <EditorLoader query={query} title={title}>
+    <RecordScreen isForm query={query} title={title}>
       {organisation => (
         <OrganisationForm
           title={title}
@@ -146,7 +146,7 @@ function ExistingOrganisationEditor({ organisationId, navigation }) {
           onSave={body => saveOrganisation(organisation, body)}
         />
       )}
-    </EditorLoader>
+    </RecordScreen>
   );
 }
 

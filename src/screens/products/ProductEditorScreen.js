@@ -6,9 +6,8 @@ import {
   useGetProductQuery,
   useUpdateProductMutation,
 } from '../../api/products';
-import { showToast } from '../../components';
+import { RecordScreen, showToast } from '../../components';
 import { useAccount, useClientId } from '../../hooks';
-import { EditorLoader } from '../companies/EditorLoader';
 import { ProductForm } from './ProductForm';
 
 /** Edits the product `productId`, or without it adds a product to the member's company. */
@@ -36,7 +35,7 @@ function NewProductEditor({ onSaved }) {
   }
 
   return (
-    <EditorLoader query={companyQuery} title={title}>
+    <RecordScreen isForm query={companyQuery} title={title}>
       {company => (
         <ProductForm
           title={title}
@@ -48,7 +47,7 @@ function NewProductEditor({ onSaved }) {
           onSave={saveProduct}
         />
       )}
-    </EditorLoader>
+    </RecordScreen>
   );
 }
 
@@ -65,8 +64,8 @@ function ExistingProductEditor({ productId, onSaved }) {
   }
 
   return (
-    <EditorLoader query={productQuery} title={title}>
+    <RecordScreen isForm query={productQuery} title={title}>
       {product => <ProductForm title={title} product={product} onSave={saveProduct} />}
-    </EditorLoader>
+    </RecordScreen>
   );
 }

@@ -8,12 +8,11 @@ import {
   useGetRequestQuery,
   useSubmitOfferMutation,
 } from '../../api/trade';
-import { FormSection, Notice, showToast, Text, useConfirm } from '../../components';
+import { FormSection, Notice, RecordScreen, showToast, Text, useConfirm } from '../../components';
 import { useClientId, useFormatters } from '../../hooks';
 import { createClientId } from '../../utils';
 import { getOtherCompany } from './OfferButtons';
 import { OfferForm } from './OfferForm';
-import { RecordScreen } from './RecordScreen';
 import { RequestFacts } from './RequestParts';
 import { TermsFacts } from './TermsFacts';
 
@@ -24,11 +23,11 @@ export function OfferEditorScreen({ route }) {
   const requestQuery = useGetRequestQuery({ requestId }, { skip: !requestId });
   const offerQuery = useGetOfferQuery({ offerId, isForForm: true }, { skip: !offerId });
   return offerId ? (
-    <RecordScreen query={offerQuery} title={t('trade.offerForm.counterTitle')}>
+    <RecordScreen isForm query={offerQuery} title={t('trade.offerForm.counterTitle')}>
       {offer => <CounterForm offer={offer} />}
     </RecordScreen>
   ) : (
-    <RecordScreen query={requestQuery} title={t('trade.offerForm.offerTitle')}>
+    <RecordScreen isForm query={requestQuery} title={t('trade.offerForm.offerTitle')}>
       {request => <FirstOfferForm request={request} />}
     </RecordScreen>
   );

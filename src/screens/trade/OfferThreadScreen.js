@@ -8,6 +8,7 @@ import {
   IconButton,
   MetaText,
   Notice,
+  RecordScreen,
   Row,
   Screen,
   ScreenContent,
@@ -16,7 +17,6 @@ import {
 } from '../../components';
 import { DecisionItem } from './DecisionItem';
 import { getOtherCompany, OfferButtons } from './OfferButtons';
-import { RecordScreen } from './RecordScreen';
 import { RestrictionNotice } from './RestrictionNotice';
 import { RevisionItem } from './RevisionItem';
 import { isRequestActive } from './StatusBadges';

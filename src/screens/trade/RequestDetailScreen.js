@@ -7,12 +7,12 @@ import {
   Button,
   IconButton,
   Notice,
+  RecordScreen,
   Screen,
   ScreenContent,
   ScreenHeader,
   useActionMenu,
 } from '../../components';
-import { RecordScreen } from './RecordScreen';
 import { RequestOffers } from './RequestOffers';
 import { RequestOverview } from './RequestOverview';
 import { RestrictionNotice } from './RestrictionNotice';

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useGetCompanyQuery } from '../../api/companies';
 import { useGetProductQuery } from '../../api/products';
 import { useGetRequestQuery } from '../../api/trade';
-import { EmptyState, Screen, ScreenHeader } from '../../components';
+import { EmptyState, RecordScreen, Screen, ScreenHeader } from '../../components';
 import { useAccount } from '../../hooks';
-import { RecordScreen } from './RecordScreen';
 import { RequestForm } from './RequestForm';
 import { getCompanyValues, getDraftValues, getProductValues } from './requestValues';
 
@@ -39,7 +38,7 @@ export function RequestEditorScreen({ route }) {
   ].find(({ query }) => !query.isUninitialized);
 
   return prefill ? (
-    <RecordScreen query={prefill.query} title={title}>
+    <RecordScreen isForm query={prefill.query} title={title}>
       {record => (
         <RequestForm
           title={title}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateRequestMutation, useUpdateRequestMutation } from '../../api/trade';
@@ -22,6 +22,18 @@ import { useAccount, useClientId } from '../../hooks';
 import { ReachNotice } from './ReachNotice';
 import { createRequestBody, getEmptyValues } from './requestValues';
 import { getDeadlineRange } from './useRequestActions';
+
+function TargetPriceField() {
+  const { t } = useTranslation();
+  const unit = useWatch({ name: 'unit' });
+  return (
+    <DecimalField
+      name="targetPrice"
+      label={t('trade.fields.targetPrice')}
+      suffix={unit ? `/ ${t(`reference.unitSymbols.${unit}`)}` : undefined}
+    />
+  );
+}
 
 /** The form of a new request, or with `requestId` of a draft. */
 export function RequestForm({ title, requestId, initialValues }) {
@@ -104,7 +116,7 @@ export function RequestForm({ title, requestId, initialValues }) {
           <UnitField name="unit" label={t('trade.fields.unit')} required />
         </FieldRow>
         <FieldRow>
-          <DecimalField name="targetPrice" label={t('trade.fields.targetPrice')} />
+          <TargetPriceField />
           <CurrencyField name="currency" label={t('trade.fields.currency')} required />
         </FieldRow>
       </FormSection>

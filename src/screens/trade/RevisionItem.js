@@ -98,9 +98,8 @@ export function RevisionItem({ offer, revision, previous }) {
   const { t } = useTranslation();
   const formatAuthor = useAuthorFormatter();
   const terms = compareTerms(revision, previous, offer.request.unit, useFormatters());
-  const { author, note, paymentTerms } = revision;
+  const { author, note, paymentTerms, hasOwnPaymentTerms } = revision;
   const isLatest = revision.n === offer.revisionCount;
-  const hasOwnPaymentTerms = !previous || terms.paymentTerms.previousText !== null;
 
   return (
     <TimelineItem

@@ -9,11 +9,11 @@ import {
   FormScreen,
   FormSection,
   Notice,
+  RecordScreen,
   showToast,
   TextField,
   useConfirm,
 } from '../../components';
-import { EditorLoader } from '../companies/EditorLoader';
 
 export function VerificationEditorScreen({ route, navigation }) {
   const { companyId } = route.params;
@@ -21,7 +21,7 @@ export function VerificationEditorScreen({ route, navigation }) {
   const verificationQuery = useGetVerificationQuery({ companyId });
   const { data: company } = useGetCompanyQuery({ companyId });
   return (
-    <EditorLoader query={verificationQuery} title={t('verification.editorTitle')}>
+    <RecordScreen isForm query={verificationQuery} title={t('verification.editorTitle')}>
       {verification => (
         <VerificationForm
           verification={verification}
@@ -29,7 +29,7 @@ export function VerificationEditorScreen({ route, navigation }) {
           onSubmitted={navigation.goBack}
         />
       )}
-    </EditorLoader>
+    </RecordScreen>
   );
 }
 
