@@ -1,3 +1,4 @@
+export { createFakeChat } from './fakeChat';
 export { createFakeFile, createFakePlatform } from './fakePlatform';
 export { createFakeServer, createTokens } from './fakeServer';
 export { buildRecord } from './records';

@@ -53,7 +53,7 @@ export function OfferSummary({ offer }) {
       }
       details={joinParts([
         formatQuantity(offer.quantity, offer.unit),
-        t(`messaging.offerStatuses.${offer.status}`),
+        t(`trade.offerStatus.${offer.status}`),
       ])}
     />
   );

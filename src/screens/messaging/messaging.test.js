@@ -1,0 +1,248 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import {
+  createFakeChat,
+  createFakeFile,
+  createFakeServer,
+  renderScreen,
+} from '../../../dev/testing';
+import * as bubbleModule from './bubbles/useMessageMenu';
+import * as messageDetails from './messageDetails';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('the list', () => {
+  async function renderList() {
+    const server = createFakeServer();
+    const chat = createFakeChat(server);
+    const { id, sequence, senderId, text } = chat.add({ text: 'Merhaba' });
+    server.add('Conversation', {
+      peer: { id: '3', name: 'Zeynep Işık' },
+      lastMessage: { senderId: '3', type: 'call', call: { kind: 'voice', outcome: 'missed' } },
+    });
+    server.add('Conversation', { peer: chat.peer, lastMessage: { id, sequence, senderId, text } });
+    const app = await renderScreen('Messages', { server });
+    await screen.findByText('Merhaba');
+    await waitFor(() => expect(server.socket.isConnected()).toBe(true));
+    return { ...app, chat };
+  }
+
+  test('a new message updates its row without a request for the list', async () => {
+    const { chat, server } = await renderList();
+    server.fail('listConversations');
+
+    await chat.deliver({ text: 'Numune hazır' });
+
+    expect(await screen.findByText('Numune hazır')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 unread message')).toBeOnTheScreen();
+  });
+
+  test('reading on another device clears the unread count', async () => {
+    const { chat, server } = await renderList();
+    await chat.deliver({ text: 'Numune hazır' });
+    await screen.findByLabelText('1 unread message');
+
+    const status = { readSequence: 2, lastSequence: 2, unreadCount: 0 };
+    await server.socket.emit('message:status', { readerId: '1', senderId: '2', ...status });
+
+    await waitFor(() => expect(screen.queryByLabelText('1 unread message')).toBeNull());
+  });
+
+  test('typing in a chat re-renders no row of the list', async () => {
+    await renderList();
+    await userEvent.press(screen.getByText('Merhaba'));
+    const composer = await screen.findByLabelText('Message');
+    // Each render of a row's preview calls this function.
+    const renderPreview = jest.spyOn(messageDetails, 'getDeliveryStatus');
+
+    fireEvent.changeText(composer, 'Teşekkürler');
+
+    expect(renderPreview).not.toHaveBeenCalled();
+  });
+
+  test('Unread asks the server for unread conversations', async () => {
+    const { server } = await renderList();
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Unread' }));
+
+    expect(server.getRequests('listConversations').at(-1).query.isUnread).toBe(true);
+  });
+
+  test('the list is readable offline after a restart', async () => {
+    const app = await renderList();
+    await app.setOnline(false);
+
+    await app.restart();
+
+    expect(await screen.findByText('Missed voice call')).toBeOnTheScreen();
+  });
+});
+
+describe('the chat', () => {
+  async function renderChat(messages = [{ text: 'Merhaba' }], chatValues = {}) {
+    const server = createFakeServer();
+    const chat = createFakeChat(server);
+    messages.forEach(chat.add);
+    server.on('getChat', { peer: chat.peer, ...chatValues });
+    const app = await renderScreen('Chat', { params: { userId: chat.peer.id }, server });
+    await screen.findAllByTestId('message-bubble');
+    return { ...app, chat };
+  }
+
+  async function sendText(text) {
+    fireEvent.changeText(await screen.findByLabelText('Message'), text);
+    await pressButton('Send');
+  }
+
+  /** Each render of a bubble calls the hook once, with the bubble's message. */
+  async function spyOnBubbleRenders(server) {
+    await waitFor(() => expect(server.getRequests('markConversationRead')).not.toEqual([]));
+    await act(async () => {});
+    return jest.spyOn(bubbleModule, 'useMessageMenu');
+  }
+
+  test('typing re-renders no bubble', async () => {
+    const { server } = await renderChat();
+    const renderBubble = await spyOnBubbleRenders(server);
+
+    await userEvent.type(screen.getByLabelText('Message'), 'Salam');
+    await server.socket.emit('message:typing', { senderId: '2' });
+
+    expect(screen.getByText('typing…')).toBeOnTheScreen();
+    expect(renderBubble).not.toHaveBeenCalled();
+  });
+
+  test('an incoming message renders one bubble', async () => {
+    const { chat, server } = await renderChat([{ text: 'Bir' }, { text: 'İki' }]);
+    const renderBubble = await spyOnBubbleRenders(server);
+
+    await chat.deliver({ text: 'Üç' });
+    await screen.findByText('Üç');
+
+    expect(renderBubble.mock.calls.map(([message]) => message.text)).toEqual(['Üç']);
+  });
+
+  test('opening the chat marks it read up to its last message', async () => {
+    const { server } = await renderChat([{ text: 'Bir' }, { text: 'İki' }], { readSequence: 1 });
+
+    expect(await screen.findByText('Unread messages')).toBeOnTheScreen();
+    expect(server.getRequests('markConversationRead')[0].body).toEqual({ sequence: 2 });
+  });
+
+  test('a refused message shows the reason, and Retry sends it', async () => {
+    const { chat, server } = await renderChat();
+    server.socket.on('message:send', () => ({ error: { code: 'blocked' } }));
+    await sendText('Salam');
+    await screen.findByText('You cannot contact this member.');
+    server.socket.on('message:send', chat.store);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
+  });
+
+  test('a text past the limit is kept and cannot be sent', async () => {
+    await renderChat();
+
+    fireEvent.changeText(await screen.findByLabelText('Message'), 'a'.repeat(5001));
+
+    expect(screen.getByText('Use at most 5000 characters')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('the chat and its draft open offline after a restart', async () => {
+    const app = await renderChat();
+    fireEvent.changeText(await screen.findByLabelText('Message'), 'Yarın');
+    await app.setOnline(false);
+
+    await app.restart();
+
+    expect(await screen.findByText('Merhaba')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Yarın');
+  });
+
+  test('a long press copies the text', async () => {
+    const { platform } = await renderChat();
+
+    await userEvent.longPress(screen.getByText('Merhaba'));
+    await userEvent.press(await screen.findByRole('menuitem', { name: 'Copy text' }));
+
+    await waitFor(() => expect(platform.clipboard.copyText).toHaveBeenCalledWith('Merhaba'));
+  });
+
+  test('a removed message loses its text', async () => {
+    const { chat } = await renderChat();
+
+    await chat.emit('message:removed', { ...chat.messages[0], text: null, isRemoved: true });
+
+    expect(await screen.findByText('This message was removed')).toBeOnTheScreen();
+    expect(screen.queryByText('Merhaba')).toBeNull();
+  });
+
+  test('a block replaces the composer with a notice that can lift it', async () => {
+    const { server } = await renderChat(undefined, { restriction: 'blocked_by_caller' });
+    expect(screen.queryByLabelText('Message')).toBeNull();
+
+    await pressButton('Unblock');
+
+    expect(Object.values(server.getRequests('unblockMember')[0].params)).toEqual(['2']);
+  });
+
+  test('a deleted member is shown as such', async () => {
+    const peer = { id: '2', name: null, isDeleted: true };
+    await renderChat(undefined, { peer, restriction: 'recipient_unavailable' });
+
+    expect(await screen.findByRole('heading', { name: 'Deleted member' })).toBeOnTheScreen();
+  });
+
+  test('an offer card without terms says who can see them', async () => {
+    await renderChat([{ type: 'offer' }]);
+
+    expect(screen.getByText('Only its two companies can see the terms')).toBeOnTheScreen();
+  });
+
+  test('a document whose URL has expired is downloaded from a new one', async () => {
+    const attachment = { fileName: 'Устав.pdf', mimeType: 'application/pdf', url: '/a?expires=1' };
+    const { platform, server } = await renderChat([{ type: 'file', attachment }]);
+    server.on('getMessage', { attachment: { ...attachment, url: '/a?expires=9999999999' } });
+
+    await userEvent.press(screen.getByText('Устав.pdf'));
+
+    const expected = { name: 'Устав.pdf', url: '/a?expires=9999999999' };
+    await waitFor(() => expect(platform.files.download).toHaveBeenCalledWith(expected));
+  });
+
+  test('an oversize document is refused before it is attached', async () => {
+    const { platform } = await renderChat();
+    const file = createFakeFile({ mimeType: 'application/pdf', size: 11 * 1024 * 1024 });
+    platform.pickers.pickDocuments.mockResolvedValue([file]);
+
+    await pressButton('Attach');
+    await userEvent.press(await screen.findByRole('menuitem', { name: 'Document' }));
+
+    expect(await screen.findByText('The file is larger than 10 MB.')).toBeOnTheScreen();
+  });
+
+  test('a denied microphone leads to the settings', async () => {
+    const { platform } = await renderChat();
+    platform.simulate.denyPermission('microphone');
+
+    await pressButton('Record a voice note');
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
+  test('leaving the chat during a recording releases the microphone', async () => {
+    const { navigation, platform } = await renderChat();
+    await pressButton('Record a voice note');
+    await screen.findByLabelText('Recording');
+
+    act(() => navigation.goBack());
+
+    await waitFor(() => expect(platform.voiceRecorder.cancel).toHaveBeenCalled());
+  });
+});
