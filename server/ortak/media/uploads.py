@@ -4,7 +4,6 @@ from pathlib import Path, PureWindowsPath
 from tempfile import TemporaryDirectory
 from urllib.parse import unquote
 
-import gevent.util
 from werkzeug.datastructures import FileStorage
 
 from ortak.clock import get_utc_now
@@ -13,9 +12,9 @@ from ortak.errors import InvalidInputError
 from ortak.fields import clean_line
 from ortak.media.models import MAX_FILE_NAME_LENGTH, Media
 from ortak.media.processing import process_upload
-from ortak.media.processing.result import ProcessedFile
 from ortak.media.purposes import EXTENSIONS_BY_MIME_TYPE, MEGABYTE, PURPOSES, Purpose
 from ortak.media.storage import get_storage
+from ortak.threads import run_in_thread
 
 UNATTACHED_LIFETIME = timedelta(days=1)
 KNOWN_EXTENSIONS = {extension for extensions in EXTENSIONS_BY_MIME_TYPE.values() for extension in extensions}
@@ -35,7 +34,7 @@ def store_upload(uploader_id: int, purpose_name: str, file: FileStorage) -> Medi
         path = Path(temporary_directory, "upload")
         file.save(path)
         _check_size(path.stat().st_size, purpose)
-        processed = _process_in_thread(path, purpose)
+        processed = run_in_thread(process_upload, path, purpose)
         media = Media(
             id=secrets.token_hex(16),
             uploader_id=uploader_id,
@@ -64,16 +63,6 @@ def _check_size(size: int, purpose: Purpose) -> None:
         raise InvalidInputError("empty_file", "The file has 0 bytes.")
     if size > purpose.max_bytes:
         raise FileTooLargeError(purpose.max_bytes)
-
-
-def _process_in_thread(path: Path, purpose: Purpose) -> ProcessedFile:
-    """Decode in a native thread, so that the worker's other requests keep running."""
-    # The pool prints the traceback of any exception that escapes, so a refusal is returned as a value.
-    process = gevent.util.wrap_errors(InvalidInputError, process_upload)
-    result: ProcessedFile | InvalidInputError = gevent.get_hub().threadpool.apply(process, (path, purpose))
-    if isinstance(result, InvalidInputError):
-        raise result
-    return result
 
 
 def _build_display_name(original_name: str, mime_type: str) -> str:
