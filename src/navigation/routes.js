@@ -1,6 +1,7 @@
 import { authRoutes, webPageRoute } from '../screens/auth/routes';
 import { catalogueRoutes } from '../screens/catalogue/routes';
 import { companyRoutes } from '../screens/companies/routes';
+import { dealRoutes } from '../screens/deals/routes';
 import { expertRoutes } from '../screens/experts/routes';
 import { messagingRoutes } from '../screens/messaging/routes';
 import { marketRoutes } from '../screens/markets/routes';
@@ -37,6 +38,7 @@ export const MEMBER_ROUTES = [
   ...productRoutes,
   ...verificationRoutes,
   ...tradeRoutes,
+  ...dealRoutes,
   ...messagingRoutes,
   ...marketRoutes,
   ...networkRoutes,

@@ -33,7 +33,8 @@ function TargetDifference({ difference }) {
   if (difference === null) {
     return <Text variant="label">—</Text>;
   }
-  const label = difference === 0 ? t('deals.atTarget') : formatPercent(difference, { signed: true });
+  const label =
+    difference === 0 ? t('deals.atTarget') : formatPercent(difference, { signed: true });
   return <Badge label={label} tone={difference > 0 ? 'warning' : 'success'} />;
 }
 
@@ -47,7 +48,9 @@ function useRows({ currency, targetPrice, unit }) {
     { render: entry => <SupplierCell entry={entry} /> },
     {
       label: t('trade.fields.unitPrice'),
-      render: entry => <ConvertedAmount entry={entry} name="unitPrice" currency={currency} caption={perUnit} />,
+      render: entry => (
+        <ConvertedAmount entry={entry} name="unitPrice" currency={currency} caption={perUnit} />
+      ),
     },
     {
       label: t('trade.facts.total'),
@@ -57,7 +60,10 @@ function useRows({ currency, targetPrice, unit }) {
       label: `${t('deals.target')} ${formatUnitPrice(targetPrice, currency, unit)}`,
       render: entry => <TargetDifference difference={entry.targetDifference} />,
     },
-    { label: t('trade.fields.quantity'), render: (_, terms) => formatQuantity(terms.quantity, unit) },
+    {
+      label: t('trade.fields.quantity'),
+      render: (_, terms) => formatQuantity(terms.quantity, unit),
+    },
     { label: t('trade.facts.leadTime'), render: (_, terms) => formatDayCount(terms.leadTimeDays) },
     { label: t('trade.fields.incoterm'), render: (_, terms) => formatDelivery(terms) },
     { label: t('trade.fields.paymentTerms'), render: (_, terms) => terms.paymentTerms || '—' },

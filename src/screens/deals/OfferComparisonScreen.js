@@ -2,10 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetRequestQuery } from '../../api/trade';
-import { EmptyState, Notice, Screen, ScreenContent, ScreenHeader, SegmentedControl } from '../../components';
+import {
+  EmptyState,
+  Notice,
+  RecordScreen,
+  Screen,
+  ScreenContent,
+  ScreenHeader,
+  SegmentedControl,
+} from '../../components';
 import { joinParts } from '../../utils';
 import { useRates } from '../markets/useRates';
-import { RecordScreen } from '../trade/RecordScreen';
 import { compareOffers, sortEntries } from './comparison';
 import { RateNote } from './ComparisonParts';
 import { ComparisonTable } from './ComparisonTable';

@@ -24,6 +24,11 @@ export function ShareRecordButton({ offerId }) {
   }
 
   return (
-    <IconButton icon="file-export-outline" label={t('deals.shareRecord')} loading={isLoading} onPress={shareRecord} />
+    <IconButton
+      icon="file-export-outline"
+      label={t('deals.shareRecord')}
+      loading={isLoading}
+      onPress={shareRecord}
+    />
   );
 }

@@ -48,7 +48,9 @@ function getRankValue(entry, key) {
 /** Returns the entries with the smallest `key`, or none if all are equal. */
 function findBest(entries, key) {
   const best = entries.filter(entry =>
-    entries.every(other => compareDecimals(getRankValue(entry, key), getRankValue(other, key)) <= 0),
+    entries.every(
+      other => compareDecimals(getRankValue(entry, key), getRankValue(other, key)) <= 0,
+    ),
   );
   return best.length < entries.length ? best : [];
 }
@@ -63,7 +65,8 @@ export function compareOffers(request, snapshot) {
   const converted = request.offers.map(offer => convertOffer(offer, request, snapshot));
   const standing = converted.filter(({ offer }) => !DECLINED_STATUSES.includes(offer.status));
   const terms = standing.map(({ offer }) => offer.latestRevision);
-  const canRankPrices = Boolean(snapshot) || countDistinct(terms.map(({ currency }) => currency)) <= 1;
+  const canRankPrices =
+    Boolean(snapshot) || countDistinct(terms.map(({ currency }) => currency)) <= 1;
   const lowest = canRankPrices ? findBest(standing, 'unitPrice') : [];
   const fastest = findBest(standing, 'leadTimeDays');
   const markEntry = entry => ({

@@ -1,7 +1,15 @@
 import { compareOffers, sortEntries } from './comparison';
 
 const SNAPSHOT = { rates: { USD: 1, KZT: 500, TRY: 40 } };
-const TERMS = { unitPrice: '5', currency: 'USD', total: '50', quantity: '10', leadTimeDays: 10, incoterm: 'FCA', incotermLocation: '' };
+const TERMS = {
+  unitPrice: '5',
+  currency: 'USD',
+  total: '50',
+  quantity: '10',
+  leadTimeDays: 10,
+  incoterm: 'FCA',
+  incotermLocation: '',
+};
 
 function createRequest(...offerTerms) {
   const offers = offerTerms.map(({ status = 'sent', ...terms }, index) => ({
@@ -31,13 +39,20 @@ test('without rates nothing is ranked across currencies', () => {
 });
 
 test('without rates offers in one foreign currency are still ranked', () => {
-  const request = createRequest({ unitPrice: '100', currency: 'TRY' }, { unitPrice: '90', currency: 'TRY' });
+  const request = createRequest(
+    { unitPrice: '100', currency: 'TRY' },
+    { unitPrice: '90', currency: 'TRY' },
+  );
 
   expect(getMarks(compareOffers(request, undefined), 'isLowest')).toEqual([false, true]);
 });
 
 test('a withdrawn offer is not the lowest', () => {
-  const request = createRequest({ unitPrice: '1', status: 'withdrawn' }, { unitPrice: '2' }, { unitPrice: '3' });
+  const request = createRequest(
+    { unitPrice: '1', status: 'withdrawn' },
+    { unitPrice: '2' },
+    { unitPrice: '3' },
+  );
 
   expect(getMarks(compareOffers(request, SNAPSHOT), 'isLowest')).toEqual([false, true, false]);
 });
@@ -49,7 +64,10 @@ test('the shortest lead time is the fastest', () => {
 });
 
 test('equal offers get no mark', () => {
-  expect(getMarks(compareOffers(createRequest({}, {}), SNAPSHOT), 'isLowest')).toEqual([false, false]);
+  expect(getMarks(compareOffers(createRequest({}, {}), SNAPSHOT), 'isLowest')).toEqual([
+    false,
+    false,
+  ]);
 });
 
 test.each([

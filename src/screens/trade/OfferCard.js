@@ -8,33 +8,25 @@ import {
   MetaText,
   Row,
   Stack,
-  Text,
   Touchable,
   VerifiedName,
 } from '../../components';
 import { useFormatters } from '../../hooks';
 import { joinParts } from '../../utils';
+import { ConvertedAmount, RankBadges } from '../deals/ComparisonParts';
 import { OfferButtons } from './OfferButtons';
 import { isOfferUndecided, OfferStatusBadge } from './StatusBadges';
 
-function OfferPrice({ terms, unit }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  return (
-    <Stack gap="none" align="flex-end">
-      <Text variant="subheading" weight="extraBold" tabular>
-        {formatMoney(terms.unitPrice, terms.currency)}
-      </Text>
-      <MetaText>{t('trade.offer.perUnit', { unit: t(`reference.unitSymbols.${unit}`) })}</MetaText>
-    </Stack>
-  );
-}
-
-/** An offer on its request's screen. It has buttons while the reader has to answer it. */
-export function OfferCard({ offer, request }) {
+/**
+ * An offer on its request's screen. It has buttons while the reader has to answer it.
+ *
+ * @param {{entry: import('../deals/comparison').ComparedOffer, request: object}} props
+ */
+export function OfferCard({ entry, request }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayCount, formatQuantity } = useFormatters();
+  const { offer } = entry;
   const { supplier, latestRevision: terms } = offer;
   const canAnswer = offer.isYourTurn && offer.allowedActions.length > 0;
 
@@ -50,10 +42,19 @@ export function OfferCard({ offer, request }) {
                 {joinParts([supplier.city, t('trade.offer.revision', { n: terms.n })])}
               </MetaText>
             </Stack>
-            <OfferPrice terms={terms} unit={request.unit} />
+            <ConvertedAmount
+              entry={entry}
+              name="unitPrice"
+              currency={request.currency}
+              caption={t('trade.offer.perUnit', {
+                unit: t(`reference.unitSymbols.${request.unit}`),
+              })}
+              align="flex-end"
+            />
           </Row>
           <Row align="flex-start">
             <Row grow wrap gap="xs">
+              <RankBadges entry={entry} />
               <Badge label={terms.incoterm} />
               <Badge label={formatDayCount(terms.leadTimeDays)} />
               {terms.quantity !== request.quantity && (

@@ -13,8 +13,11 @@ import {
   Screen,
   ScreenContent,
   ScreenHeader,
+  Stack,
   useActionMenu,
 } from '../../components';
+import { ShareRecordButton } from '../deals/ShareRecordButton';
+import { ApproximatePrice } from '../markets/ApproximatePrice';
 import { DecisionItem } from './DecisionItem';
 import { getOtherCompany, OfferButtons } from './OfferButtons';
 import { RestrictionNotice } from './RestrictionNotice';
@@ -98,13 +101,18 @@ function OfferThread({ offer, onRefresh }) {
         subtitle={request.title}
         onTitlePress={showMenu}
         actions={
-          contact && (
-            <IconButton
-              icon="message-text-outline"
-              label={t('trade.thread.message', { name: contact.name })}
-              onPress={() => navigation.navigate('Chat', { userId: contact.id, offerId: offer.id })}
-            />
-          )
+          <>
+            {contact && (
+              <IconButton
+                icon="message-text-outline"
+                label={t('trade.thread.message', { name: contact.name })}
+                onPress={() =>
+                  navigation.navigate('Chat', { userId: contact.id, offerId: offer.id })
+                }
+              />
+            )}
+            <ShareRecordButton offerId={offer.id} />
+          </>
         }
       />
       <ScreenContent onRefresh={onRefresh} {...scrollProps}>
@@ -122,7 +130,14 @@ function OfferThread({ offer, onRefresh }) {
           />
         ))}
         {decision && <DecisionItem offer={offer} />}
-        <TotalRow total={latestRevision.total} currency={latestRevision.currency} />
+        <Stack gap="none">
+          <TotalRow total={latestRevision.total} currency={latestRevision.currency} />
+          <ApproximatePrice
+            minimum={latestRevision.total}
+            currency={latestRevision.currency}
+            align="right"
+          />
+        </Stack>
         <WaitingNotice offer={offer} />
         <RestrictionNotice restriction={offer.restriction} />
       </ScreenContent>

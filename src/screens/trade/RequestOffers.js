@@ -1,6 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, SectionHeader } from '../../components';
+import { compareOffers } from '../deals/comparison';
+import { RateNote } from '../deals/ComparisonParts';
+import { useRates } from '../markets/useRates';
 import { OfferCard } from './OfferCard';
 import { isRequestActive } from './StatusBadges';
 
@@ -29,6 +33,8 @@ function NoOffers({ request }) {
 /** All offers for the buyer, and its own for a supplier. */
 export function RequestOffers({ request }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const snapshot = useRates();
   const { offers } = request;
   const isBuyer = request.side === 'buyer';
   if (offers.length === 0) {
@@ -37,11 +43,21 @@ export function RequestOffers({ request }) {
   const title = isBuyer
     ? t('trade.progress.offerCount', { count: offers.length })
     : t('trade.request.yourOffer');
+  const comparison = compareOffers(request, snapshot);
+  const compareAction = {
+    icon: 'table-large',
+    label: t('deals.compare'),
+    onPress: () => navigation.navigate('OfferComparison', { requestId: request.id }),
+  };
   return (
     <>
-      <SectionHeader title={title} />
-      {offers.map(offer => (
-        <OfferCard key={offer.id} offer={offer} request={request} />
+      <SectionHeader
+        title={title}
+        action={comparison.standingEntries.length > 1 && compareAction}
+      />
+      <RateNote comparison={comparison} currency={request.currency} snapshot={snapshot} />
+      {comparison.allEntries.map(entry => (
+        <OfferCard key={entry.offer.id} entry={entry} request={request} />
       ))}
     </>
   );
