@@ -51,5 +51,5 @@ export default [
   },
   { ...CATALOGUE, name: 'not-found', prepare: ({ page }) => searchFor(page, 'Vanadium') },
   { name: 'saved', member: 'aigerim@example.com', link: 'ortak://saved-products' },
-  { name: 'saved-empty', member: 'Kerem Demir', link: 'ortak://saved-products' },
+  { name: 'saved-empty', member: 'Selin Aydın', link: 'ortak://saved-products' },
 ];
