@@ -12,6 +12,6 @@ callsApi.enhanceEndpoints({
   },
 });
 
-keepOffline(callsApi.endpoints.listCalls);
+keepOffline(callsApi.endpoints.listCalls, { isKept: query => !query.q });
 
 export { callsApi, useGetCallPermissionQuery, useListCallsInfiniteQuery } from './generated/calls';

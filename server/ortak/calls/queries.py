@@ -6,6 +6,7 @@ from ortak.calls.views import CallView, build_call_view
 from ortak.database import db
 from ortak.errors import NotFoundError
 from ortak.pagination import Page, paginate
+from ortak.search.index import MEMBER_INDEX
 from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
 
 SELECT_WITH_CALL = select(CallParticipant).options(joinedload(CallParticipant.call, innerjoin=True))
@@ -25,9 +26,11 @@ def find_live_participant(user_id: int) -> CallParticipant | None:
     return db.session.scalar(SELECT_LIVE_PARTICIPANT, {"user_id": user_id})
 
 
-def list_calls(user: User, *, cursor: str | None, limit: int) -> Page[CallView]:
+def list_calls(user: User, *, q: str, cursor: str | None, limit: int) -> Page[CallView]:
     statement = SELECT_WITH_CALL.filter_by(user_id=user.id, is_live=None).options(
         joinedload(CallParticipant.peer, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS)
     )
+    if q:
+        statement = statement.where(MEMBER_INDEX.build_match_condition(CallParticipant.peer_id, q))
     page = paginate(statement, CallParticipant.call_id, cursor=cursor, limit=limit)
     return Page([build_call_view(participant) for participant in page.items], page.next_cursor)

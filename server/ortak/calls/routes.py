@@ -3,16 +3,17 @@ from ortak.calls import permissions, queries
 from ortak.calls.schemas import CallPermissionSchema, CallSchema
 from ortak.calls.views import CallView
 from ortak.database import get_record
-from ortak.pagination import Page, PageQuerySchema, create_page_schema
+from ortak.pagination import Page, create_page_schema
+from ortak.search.schemas import SearchQuerySchema
 from ortak.users.current import get_current_user
 from ortak.users.models import User
 
 blueprint = Blueprint("calls", __name__)
 
 
-@blueprint.operation("GET", "/calls", query=PageQuerySchema, response=create_page_schema(CallSchema))
+@blueprint.operation("GET", "/calls", query=SearchQuerySchema, response=create_page_schema(CallSchema))
 def list_calls(query: Query) -> Page[CallView]:
-    """The caller's finished calls, newest first."""
+    """The caller's finished calls, newest first. `q` searches the other member's card."""
     return queries.list_calls(get_current_user(), **query)
 
 

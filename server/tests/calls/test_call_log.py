@@ -25,3 +25,10 @@ def test_log_pages_newest_first_with_one_query(caller, callee):
 
     assert [call["id"] for call in first_page.json["items"] + second_page.json["items"]] == call_ids[::-1]
     assert first_page.query_count == 2
+
+
+def test_log_is_searched_by_the_other_members_name(caller, callee, third_member):
+    for device in (caller, third_member):
+        callee.send("decline", device.place_call(callee))
+
+    assert [call["peer"]["name"] for call in callee.api.get("/calls", q="yilmaz").json["items"]] == ["Elif Yılmaz"]
