@@ -78,7 +78,9 @@ test('acceptance 08: the call log shows a declined call, and a missed one after 
   await expect(getCallScreen(calleePage)).toBeHidden({ timeout: RING_TIMEOUT_MS + 15_000 });
   expect(Date.now() - startTime).toBeGreaterThanOrEqual(RING_TIMEOUT_MS);
   await expect(calleePage.getByTestId('system-notification')).toContainText('Missed video call');
-  await expect(calleePage.getByRole('button', { name: /Missed video call.*Incoming/ })).toBeVisible();
+  await expect(
+    calleePage.getByRole('button', { name: /Missed video call.*Incoming/ }),
+  ).toBeVisible();
   await pressCallControl(callerPage, 'Close');
   await expect(getVisibleText(callerPage, 'Unanswered video call')).toBeVisible();
   expect(await listLiveTrackKinds(callerPage)).toEqual([]);

@@ -1,13 +1,12 @@
 import { createMember } from './members';
+import { connectMembers } from './network';
 
 export const CALL_PERMISSIONS = ['camera', 'microphone'];
 
 /** Creates a member with `values` who has an accepted connection with the owner of `api`. */
 export async function createContact(api, values) {
   const contact = await createMember(values);
-  const { id } = await api.get('/users/me');
-  await api.post('/connections', { userId: contact.id });
-  await contact.api.post(`/connections/${id}/accept`);
+  await connectMembers({ ...(await api.get('/users/me')), api }, contact);
   return contact;
 }
 

@@ -63,7 +63,14 @@ export const callSlice = createSlice({
     },
     callReceived: {
       prepare: ({ id, peer, kind }) => ({
-        payload: { clientId: createClientId(), id, peer, kind, isOutgoing: false, phase: 'incoming' },
+        payload: {
+          clientId: createClientId(),
+          id,
+          peer,
+          kind,
+          isOutgoing: false,
+          phase: 'incoming',
+        },
       }),
       reducer: beginCall,
     },

@@ -6,7 +6,7 @@ const translateForPeer = getTranslator(PEER.language);
 
 async function openCallLog({ page, t }) {
   await page.getByRole('tab', { name: t('navigation.tabs.Messages') }).click();
-  await page.getByText(t('calls.log.segment'), { exact: true }).click();
+  await page.getByText(t('messaging.segments.calls'), { exact: true }).click();
 }
 
 function pressCallButton(page, t, kind) {

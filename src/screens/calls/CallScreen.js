@@ -2,15 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  IconButton,
-  MetaText,
-  Row,
-  Screen,
-  Stack,
-  Text,
-  VerifiedName,
-} from '../../components';
+import { IconButton, MetaText, Row, Screen, Stack, Text, VerifiedName } from '../../components';
 import { usePlatform } from '../../platform/PlatformContext';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { joinParts } from '../../utils';

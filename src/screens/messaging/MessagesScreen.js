@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen, ScreenHeader, SearchField, SegmentedControl } from '../../components';
 import { useDebouncedValue } from '../../hooks';
+import { CallList } from '../calls/CallList';
 import { ConversationList } from './list/ConversationList';
 
-const SEGMENTS = ['all', 'unread'];
+const SEGMENTS = ['all', 'unread', 'calls'];
 
 export function MessagesScreen({ navigation }) {
   const { t } = useTranslation();
@@ -37,7 +38,11 @@ export function MessagesScreen({ navigation }) {
           onChange={setSegment}
         />
       </ScreenHeader>
-      <ConversationList q={q} isUnread={segment === 'unread'} />
+      {segment === 'calls' ? (
+        <CallList q={q} />
+      ) : (
+        <ConversationList q={q} isUnread={segment === 'unread'} />
+      )}
     </Screen>
   );
 }

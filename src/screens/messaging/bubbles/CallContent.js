@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { IconTile, Row, Stack, Text } from '../../../components';
 import { useFormatters } from '../../../hooks';
 import { joinParts } from '../../../utils';
+import { CallBackArea } from '../../calls/CallBackArea';
 import { describeCall } from '../messageDetails';
 
 export function CallContent({ message: { call, sentAt }, isOwn }) {
@@ -13,15 +14,17 @@ export function CallContent({ message: { call, sentAt }, isOwn }) {
   const wasConnected = call.outcome === 'ended';
   const unconnectedTone = isMissed ? 'error' : 'neutral';
   return (
-    <Row gap="md">
-      <IconTile icon={icon} tone={wasConnected ? 'success' : unconnectedTone} />
-      <Stack gap="none" style={styles.shrink}>
-        <Text variant="label">{t(labelKey)}</Text>
-        <Text variant="caption" color="textMuted" tabular>
-          {joinParts([formatTime(sentAt), wasConnected && formatDuration(call.durationSeconds)])}
-        </Text>
-      </Stack>
-    </Row>
+    <CallBackArea kind={call.kind}>
+      <Row gap="md">
+        <IconTile icon={icon} tone={wasConnected ? 'success' : unconnectedTone} />
+        <Stack gap="none" style={styles.shrink}>
+          <Text variant="label">{t(labelKey)}</Text>
+          <Text variant="caption" color="textMuted" tabular>
+            {joinParts([formatTime(sentAt), wasConnected && formatDuration(call.durationSeconds)])}
+          </Text>
+        </Stack>
+      </Row>
+    </CallBackArea>
   );
 }
 

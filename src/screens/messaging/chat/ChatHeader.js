@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ScreenHeader } from '../../../components';
 import { useFormatters } from '../../../hooks';
 import { useOpenLink } from '../../../navigation/links';
+import { CallButton } from '../../calls/CallButton';
 import { useIsPeerTyping } from './typing';
 
 /** `peer` is undefined until the chat has loaded. */
@@ -20,6 +21,15 @@ export function ChatHeader({ peer, restriction }) {
       verified={peer?.verified}
       leading={<Avatar name={peer?.name} uri={peer?.photoUrl} />}
       onTitlePress={hasCard ? () => openLink(`ortak://users/${peer.id}`) : undefined}
+      actions={
+        peer &&
+        !restriction && (
+          <>
+            <CallButton member={peer} kind="voice" />
+            <CallButton member={peer} kind="video" />
+          </>
+        )
+      }
       offlineMessage={t('messaging.offline')}
     />
   );
