@@ -2,6 +2,7 @@
 
 from flask import current_app
 
+from dev.seed.calls import seed_earlier_calls, seed_recent_calls
 from dev.seed.catalogue import seed_catalogue
 from dev.seed.companies import seed_companies
 from dev.seed.connections import seed_connections
@@ -27,7 +28,9 @@ SEEDERS = [
     seed_experts,
     seed_organisations,
     seed_trade,
+    seed_earlier_calls,
     seed_messaging,
+    seed_recent_calls,
 ]
 
 

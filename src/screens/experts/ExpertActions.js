@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button } from '../../components';
 import { useAccount } from '../../hooks';
+import { CallButton } from '../calls/CallButton';
 import { MessageButton } from '../network/CardActions';
 
 export function ExpertActions({ member }) {
@@ -24,6 +25,8 @@ export function ExpertActions({ member }) {
   return (
     <ActionBar>
       <MessageButton userId={member.id} />
+      <CallButton member={member} kind="voice" size="large" />
+      <CallButton member={member} kind="video" size="large" />
     </ActionBar>
   );
 }

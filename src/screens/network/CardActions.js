@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, Notice } from '../../components';
+import { CallButton } from '../calls/CallButton';
 import { useBlockActions } from './useBlockActions';
 import { useConnectionActions } from './useConnectionActions';
 
@@ -94,6 +95,8 @@ export function CardActions({ card }) {
     <ActionBar summary={card.connectionState === 'received' && <InvitationNotice card={card} />}>
       {!isConnected && <ConnectionButton card={card} />}
       <MessageButton userId={card.id} variant={isConnected ? 'primary' : 'outline'} />
+      <CallButton member={card} kind="voice" size="large" />
+      {isConnected && <CallButton member={card} kind="video" size="large" />}
     </ActionBar>
   );
 }
