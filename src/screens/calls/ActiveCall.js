@@ -67,7 +67,10 @@ export function ActiveCall({ call }) {
   const waitsForMember = call.phase === 'ended' && dismissalDelay === null;
 
   useEffect(() => {
-    if (dismissalDelay === null) {
+    if (dismissalDelay === 0) {
+      dispatch(callDismissed());
+    }
+    if (!dismissalDelay) {
       return undefined;
     }
     const timer = setTimeout(() => dispatch(callDismissed()), dismissalDelay);
