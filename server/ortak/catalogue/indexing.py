@@ -28,9 +28,8 @@ def index_companies(companies: Sequence[Company]) -> set[str]:
 
 
 def index_products(products: Sequence[Product]) -> None:
-    titles.track_titles(products)
-    titles_by_id = titles.load_translated_titles([product.id for product in products])
-    PRODUCT_INDEX.update({each.id: build_product_document(each, titles_by_id[each.id]) for each in products})
+    titles_by_id = titles.synchronise_titles(products)
+    PRODUCT_INDEX.update({each.id: build_product_document(each, titles_by_id.get(each.id, [])) for each in products})
 
 
 # Each model's function, and the relationships that it reads.

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import and_, delete, select
 
 from ortak.catalogue.models import IndexedTitle
 from ortak.clock import get_utc_now
@@ -20,31 +20,35 @@ SOURCE_TYPE = "product_title"
 RETRY_DELAY = timedelta(minutes=1)
 
 
-def track_titles(products: Sequence[Product]) -> None:
-    """Schedule the translation of new titles, and drop the translations of former and removed ones."""
-    statement = select(IndexedTitle.product_id, IndexedTitle.title, IndexedTitle.source_lang).where(
-        IndexedTitle.product_id.in_([product.id for product in products])
-    )
-    stored = {(product_id, title, source_lang) for product_id, title, source_lang in db.session.execute(statement)}
+def synchronise_titles(products: Sequence[Product]) -> dict[int, list[str]]:
+    """Return the translations of each current title by product id, and schedule the translation of new titles.
+
+    The translations of a former title, or of a removed product's, are deleted.
+    """
+    stored = _load_titles([product.id for product in products])
     current = {(product.id, product.title, product.source_lang) for product in products if product.status != "removed"}
-    if outdated_ids := [product_id for product_id, _, _ in stored - current]:
+    if outdated_ids := [product_id for product_id, _, _ in stored.keys() - current]:
         db.session.execute(delete(IndexedTitle).where(IndexedTitle.product_id.in_(outdated_ids)))
         delete_translations(SOURCE_TYPE, outdated_ids)
     db.session.add_all(
         IndexedTitle(product_id=product_id, title=title, source_lang=source_lang, translate_at=get_utc_now())
-        for product_id, title, source_lang in current - stored
+        for product_id, title, source_lang in current - stored.keys()
     )
+    return {key[0]: stored[key] for key in current & stored.keys()}
 
 
-def load_translated_titles(product_ids: list[int]) -> dict[int, list[str]]:
-    """Return the stored translations by product id, with an empty list for any other id."""
-    statement = select(Translation.source_id, Translation.texts).where(
-        Translation.source_type == SOURCE_TYPE, Translation.source_id.in_(product_ids)
+def _load_titles(product_ids: list[int]) -> dict[tuple[int, str, str], list[str]]:
+    """Return the stored translations by product id, title and source language."""
+    is_translation = and_(Translation.source_type == SOURCE_TYPE, Translation.source_id == IndexedTitle.product_id)
+    statement = (
+        select(IndexedTitle.product_id, IndexedTitle.title, IndexedTitle.source_lang, Translation.texts)
+        .outerjoin(Translation, is_translation)
+        .where(IndexedTitle.product_id.in_(product_ids))
     )
-    titles_by_id = defaultdict(list)
-    for product_id, texts in db.session.execute(statement):
-        titles_by_id[product_id].append(texts["title"])
-    return titles_by_id
+    translations_by_title: dict[tuple[int, str, str], list[str]] = defaultdict(list)
+    for product_id, title, source_lang, texts in db.session.execute(statement):
+        translations_by_title[product_id, title, source_lang] += [texts["title"]] if texts else []
+    return translations_by_title
 
 
 def claim_due_title() -> int | None:
@@ -73,5 +77,5 @@ def translate_title(product_id: int) -> None:
 
 def finish_title(product_id: int) -> None:
     """End the retries, unless an edit has dropped some of the translations in the meantime."""
-    if len(load_translated_titles([product_id])[product_id]) >= len(LANGUAGES) - 1:
+    if any(len(translations) >= len(LANGUAGES) - 1 for translations in _load_titles([product_id]).values()):
         get_record(IndexedTitle, product_id, lock=True).translate_at = None

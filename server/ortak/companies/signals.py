@@ -1,7 +1,7 @@
 from blinker import Signal
 
-# Sender: the Company that was created, or whose profile, verification, visibility, active product count or
-# export countries changed.
+# Sender: the Company that was created, or whose profile, verification, visibility or export countries changed,
+# or that got its first active product or lost its last.
 company_changed = Signal()
 
 # Sender: the Company whose name or country changed, before `company_changed`. Argument: `editor`, a User.

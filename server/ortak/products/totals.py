@@ -26,13 +26,20 @@ def update_company_totals(company: Company, previous: Contribution, current: Con
     """Replace one product's `previous` contribution to the locked `company` with its `current` one."""
     if previous == current:
         return
+    previous_reach = _get_reach(company)
     company.active_product_count += current.product_count - previous.product_count
     for country in current.countries - previous.countries:
         _adjust_country_count(company, country, 1)
     for country in previous.countries - current.countries:
         _adjust_country_count(company, country, -1)
     db.session.flush()
-    company_changed.send(company)
+    if _get_reach(company) != previous_reach:
+        company_changed.send(company)
+
+
+def _get_reach(company: Company) -> tuple[bool, set[str]]:
+    """Return what search and matching read of the totals: whether the company has products, and where they go."""
+    return company.active_product_count > 0, set(company.export_countries)
 
 
 def _adjust_country_count(company: Company, country: str, difference: int) -> None:
