@@ -49,12 +49,24 @@ def paginate(
 
     `sort_columns` are non-null integer or datetime columns that are unique together and end an index.
     """
+    statement = restrict_to_page(statement, *sort_columns, cursor=cursor, limit=limit, descending=descending)
+    rows = db.session.execute(statement.add_columns(*sort_columns)).all()
+    next_cursor = _encode_cursor(rows[limit - 1][-len(sort_columns) :]) if len(rows) > limit else None
+    return Page([row[0] for row in rows[:limit]], next_cursor)
+
+
+def restrict_to_page(
+    statement: Select[*tuple[Any, ...]],
+    *sort_columns: SQLColumnExpression[Any],
+    cursor: str | None,
+    limit: int,
+    descending: bool = True,
+) -> Select[*tuple[Any, ...]]:
+    """Return `statement` for the `limit` rows after `cursor`, and one more that shows whether a next page exists."""
     if cursor:
         statement = statement.where(_build_cursor_filter(sort_columns, cursor, descending))
     ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    rows = db.session.execute(statement.add_columns(*sort_columns).order_by(*ordering).limit(limit + 1)).all()
-    next_cursor = _encode_cursor(rows[limit - 1][-len(sort_columns) :]) if len(rows) > limit else None
-    return Page([row[0] for row in rows[:limit]], next_cursor)
+    return statement.order_by(*ordering).limit(limit + 1)
 
 
 def build_capped_count(statement: Select[*tuple[Any, ...]], max_count: int) -> Select[int]:

@@ -432,6 +432,29 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "posts",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("author_id", sa.BigInteger(), nullable=False),
+        sa.Column("client_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("organisation_id", sa.BigInteger(), nullable=True),
+        sa.Column("is_public", sa.Boolean(), nullable=False),
+        sa.Column("kind", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("source_lang", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("sectors", sa.JSON(), nullable=False),
+        sa.Column("report_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.CheckConstraint("is_public OR organisation_id IS NOT NULL", name=op.f("ck_posts_audience")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id")),
+        sa.ForeignKeyConstraint(["organisation_id"], ["organisations.id"], name=op.f("fk_posts_organisation_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_posts_author_id_client_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_posts_expires_at"), "posts", ["expires_at"], unique=False)
+    op.create_table(
         "product_export_countries",
         sa.Column("product_id", sa.BigInteger(), nullable=False),
         sa.Column("country", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
@@ -673,6 +696,16 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
+        "feed_entries",
+        sa.Column("feed", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("stream", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("post_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_feed_entries_post_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("feed", "stream", "post_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("conversation_id", sa.BigInteger(), nullable=False),
@@ -739,6 +772,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "post_attachments",
+        sa.Column("post_id", sa.BigInteger(), nullable=False),
+        sa.Column("position", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("media_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_post_attachments_media_id")),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_attachments_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "position"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "request_attachments",
         sa.Column("request_id", sa.BigInteger(), nullable=False),
         sa.Column("position", sa.Integer(), autoincrement=False, nullable=False),
@@ -773,6 +819,16 @@ def upgrade() -> None:
         "request_matches",
         ["company_id", "stage", "matched_at"],
         unique=False,
+    )
+    op.create_table(
+        "story_views",
+        sa.Column("viewer_id", sa.BigInteger(), nullable=False),
+        sa.Column("post_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_story_views_post_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["viewer_id"], ["users.id"], name=op.f("fk_story_views_viewer_id")),
+        sa.PrimaryKeyConstraint("viewer_id", "post_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
         "verification_documents",
@@ -843,10 +899,13 @@ def downgrade() -> None:
     op.drop_table("revisions")
     op.drop_table("call_participants")
     op.drop_table("verification_documents")
+    op.drop_table("story_views")
     op.drop_table("request_matches")
     op.drop_table("request_attachments")
+    op.drop_table("post_attachments")
     op.drop_table("offers")
     op.drop_table("messages")
+    op.drop_table("feed_entries")
     op.drop_table("expert_languages")
     op.drop_table("expert_countries")
     op.drop_table("expert_certificates")
@@ -860,6 +919,7 @@ def downgrade() -> None:
     op.drop_table("requests")
     op.drop_table("product_photos")
     op.drop_table("product_export_countries")
+    op.drop_table("posts")
     op.drop_table("organisation_memberships")
     op.drop_table("organisation_join_requests")
     op.drop_table("notifications")

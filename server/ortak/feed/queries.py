@@ -1,0 +1,58 @@
+"""The pages of Discover and of an organisation."""
+
+from ortak.database import db
+from ortak.feed.access import load_readable_posts
+from ortak.feed.models import Post
+from ortak.feed.streams import (
+    AUTHOR_STREAM,
+    ORGANISATION_PUBLIC_STREAM,
+    ORGANISATION_SECTOR_STREAM,
+    ORGANISATION_STREAM,
+    SECTOR_STREAM,
+    read_streams,
+)
+from ortak.organisations.access import get_role, get_visible_organisation, select_organisation_ids
+from ortak.pagination import Page
+from ortak.users.models import User
+
+
+def list_posts(
+    reader: User,
+    *,
+    sector: str | None,
+    organisation_id: int | None,
+    only_videos: bool,
+    before_id: int | None,
+    cursor: str | None,
+    limit: int,
+) -> Page[Post]:
+    """Return a page of posts. Those that `reader` may not read are dropped, so it can be short and have a cursor."""
+    if organisation_id is not None:
+        streams = [_get_organisation_stream(reader, organisation_id)]
+    elif sector is not None:
+        streams = _list_sector_streams(reader, sector)
+    else:
+        streams = [AUTHOR_STREAM.format(author_id=reader.id), *list_followed_streams(reader)]
+    page = read_streams("videos" if only_videos else "posts", streams, limit=limit, cursor=cursor, before_id=before_id)
+    return Page(load_readable_posts(reader, page.items), page.next_cursor)
+
+
+def list_followed_streams(reader: User) -> list[str]:
+    return [SECTOR_STREAM.format(sector=sector) for sector in reader.sectors] + [
+        ORGANISATION_STREAM.format(organisation_id=organisation_id)
+        for organisation_id in db.session.scalars(select_organisation_ids(reader.id))
+    ]
+
+
+def _list_sector_streams(reader: User, sector: str) -> list[str]:
+    return [SECTOR_STREAM.format(sector=sector)] + [
+        ORGANISATION_SECTOR_STREAM.format(organisation_id=organisation_id, sector=sector)
+        for organisation_id in db.session.scalars(select_organisation_ids(reader.id))
+    ]
+
+
+def _get_organisation_stream(reader: User, organisation_id: int) -> str:
+    if get_role(organisation_id, reader.id):
+        return ORGANISATION_STREAM.format(organisation_id=organisation_id)
+    get_visible_organisation(reader, organisation_id)
+    return ORGANISATION_PUBLIC_STREAM.format(organisation_id=organisation_id)

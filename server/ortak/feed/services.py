@@ -1,0 +1,94 @@
+"""Publishing and deleting a post."""
+
+from datetime import timedelta
+
+from limits import RateLimitItemPerDay
+from sqlalchemy import select
+
+from ortak.clock import get_utc_now
+from ortak.database import db, get_record
+from ortak.errors import ForbiddenError, InvalidInputError
+from ortak.feed.access import get_readable_post
+from ortak.feed.models import Post, PostAttachment
+from ortak.feed.removal import emit_post_changed, remove_post
+from ortak.feed.streams import index_post
+from ortak.media.services import attach_media
+from ortak.organisations.access import get_administered_organisation
+from ortak.rate_limits import consume_rate_limit
+from ortak.translation.detection import detect_language
+from ortak.users.models import User
+
+POST_LIMIT = RateLimitItemPerDay(50)
+STORY_LIFETIME = timedelta(hours=24)
+
+
+def create_post(
+    author: User,
+    *,
+    client_id: str,
+    sectors: list[str],
+    text: str = "",
+    photo_ids: list[str] | None = None,
+    video_id: str | None = None,
+    is_story: bool = False,
+    organisation_id: int | None = None,
+    is_public: bool = False,
+) -> int:
+    """Publish a post and return its id. A retry with the same `client_id` returns the first result.
+
+    `is_public` applies to an organisation's post; a member's own post is always public.
+    """
+    if not author.is_onboarded:
+        raise ForbiddenError("onboarding_required", f"Member {author.id} has not completed onboarding.")
+    if organisation_id is not None:
+        get_administered_organisation(author, organisation_id, lock=True)
+    # Orders simultaneous retries, of which the later one must find the first one's post.
+    get_record(User, author.id, lock=True)
+    if existing_id := db.session.scalar(select(Post.id).filter_by(author_id=author.id, client_id=client_id)):
+        return existing_id
+
+    post = Post(
+        author_id=author.id,
+        client_id=client_id,
+        organisation_id=organisation_id,
+        is_public=is_public or organisation_id is None,
+        kind=_get_kind(is_story=is_story, has_video=video_id is not None),
+        text=text,
+        source_lang=detect_language(text, author.language),
+        sectors=sectors,
+        expires_at=get_utc_now() + STORY_LIFETIME if is_story else None,
+    )
+    if video_id:
+        _attach_files(post, [video_id], "post_video")
+    else:
+        _attach_files(post, photo_ids or [], "post_photo")
+    consume_rate_limit(POST_LIMIT, "post", author.id)
+    db.session.add(post)
+    db.session.flush()
+    index_post(post)
+    emit_post_changed(post)
+    # The response must load the post afresh, with the attributes that depend on the reader.
+    db.session.expunge(post)
+    return post.id
+
+
+def delete_post(user: User, post_id: int) -> None:
+    if not get_readable_post(user, post_id).can_delete:
+        message = f"Member {user.id} is neither the author of post {post_id} nor an admin of its organisation."
+        raise ForbiddenError("post_author_required", message)
+    remove_post(post_id)
+
+
+def _get_kind(*, is_story: bool, has_video: bool) -> str:
+    if is_story:
+        return "story"
+    return "video" if has_video else "post"
+
+
+def _attach_files(post: Post, media_ids: list[str], purpose: str) -> None:
+    for position, media in enumerate(attach_media(post.author_id, media_ids, purpose)):
+        # A file has one kind of URL, so posts with different audiences cannot share it.
+        if media.reference_count > 1:
+            raise InvalidInputError("media_not_found", f"Media {media.id} is already attached to another record.")
+        media.is_public = post.is_public and post.kind != "story"
+        post.attachments.append(PostAttachment(position=position, media=media))

@@ -1,0 +1,15 @@
+from typing import Any
+from uuid import uuid4
+
+from ortak.database import db, get_record
+from ortak.feed import services
+from ortak.feed.models import Post
+from ortak.users.models import User
+
+
+def create_post(author: User, **values: Any) -> Post:
+    """Publish a textiles post. `values` are arguments of `services.create_post`, such as `is_story`."""
+    defaults = {"client_id": str(uuid4()), "sectors": ["textiles"], "text": "The spring collection is ready."}
+    post_id = services.create_post(author, **(defaults | values))
+    db.session.commit()
+    return get_record(Post, post_id)
