@@ -28,6 +28,16 @@ STATEMENT_CACHE_SIZE = 200
 
 Shape = tuple[int, ...]
 
+# MySQL turns these forms into index ranges, but neither a row comparison nor the negation of the other.
+IS_AFTER_START = or_(
+    SearchPosting.term > bindparam("start_term"),
+    and_(SearchPosting.term == bindparam("start_term"), SearchPosting.negated_id > bindparam("start_id")),
+)
+IS_UP_TO_END = or_(
+    SearchPosting.term < bindparam("end_term"),
+    and_(SearchPosting.term == bindparam("end_term"), SearchPosting.negated_id <= bindparam("end_id")),
+)
+
 
 class PostingKey(NamedTuple):
     term: str
@@ -64,7 +74,7 @@ def select_matches(shape: Shape, scanned_index: int) -> Select[Any, Any]:
         _select_postings(shape, scanned_index)
         .prefix_with("STRAIGHT_JOIN")
         .join(SearchDocument, SearchDocument.record_id == -SearchPosting.negated_id)
-        .where(SearchDocument.index_name == bindparam("index_name"), ~_build_after_condition("end"))
+        .where(SearchDocument.index_name == bindparam("index_name"), IS_UP_TO_END)
         .where(*(build_criterion_condition(SearchDocument.terms, prefixes) for prefixes in other_criteria))
         .where(~build_criterion_condition(earlier_terms, _bind_prefixes(shape, scanned_index)))
         .limit(bindparam("limit"))
@@ -86,13 +96,7 @@ def _select_postings(shape: Shape, criterion_index: int) -> Select[Any, Any]:
     prefixes = _bind_prefixes(shape, criterion_index)
     return (
         select(SearchPosting.term, SearchPosting.negated_id)
-        .where(SearchPosting.index_name == bindparam("index_name"), _build_after_condition("start"))
+        .where(SearchPosting.index_name == bindparam("index_name"), IS_AFTER_START)
         .where(or_(*(SearchPosting.term.between(prefix, func.concat(prefix, "~")) for prefix in prefixes)))
         .order_by(SearchPosting.term, SearchPosting.negated_id)
     )
-
-
-def _build_after_condition(key_name: str) -> ColumnElement[bool]:
-    term: ColumnElement[str] = bindparam(f"{key_name}_term")
-    same_term = and_(SearchPosting.term == term, SearchPosting.negated_id > bindparam(f"{key_name}_id"))
-    return or_(SearchPosting.term > term, same_term)

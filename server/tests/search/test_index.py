@@ -1,13 +1,13 @@
 from random import Random
 
 import pytest
-from sqlalchemy import func, literal, select
+from sqlalchemy import func, literal, select, text
 
 from ortak.database import db
 from ortak.search import scanning
 from ortak.search.index import SearchIndex
 from ortak.search.models import SearchDocument, SearchPosting
-from ortak.search.terms import MAX_SECONDARY_WORD_COUNT, Document
+from ortak.search.terms import MAX_SECONDARY_WORD_COUNT, Document, build_criteria
 from tests.search.support import is_found, list_ids, list_pages
 
 INDEX = SearchIndex("test")
@@ -18,12 +18,16 @@ def short_scan(monkeypatch):
     monkeypatch.setattr(scanning, "SCAN_LIMIT", 5)
 
 
-def store_texts(*texts):
-    INDEX.update({record_id: Document([text]) for record_id, text in enumerate(texts, start=1)})
+def store_texts(*titles):
+    INDEX.update({record_id: Document([title]) for record_id, title in enumerate(titles, start=1)})
 
 
 def count_rows(model):
     return db.session.scalar(select(func.count()).select_from(model))
+
+
+def count_index_reads():
+    return sum(int(count) for _, count in db.session.execute(text("SHOW SESSION STATUS LIKE 'Handler_read%'")))
 
 
 def test_empty_query_lists_newest_first():
@@ -92,6 +96,17 @@ def test_match_beyond_scan_limit_follows_empty_pages():
 
 
 @pytest.mark.usefixtures("short_scan")
+def test_scan_does_not_read_past_its_limit():
+    INDEX.update({n: Document([], filters={"country": "TR", "verified": n % 2 == 0}) for n in range(1, 1000)})
+    criteria = build_criteria("", {"country": "TR", "verified": True}, None)
+    previous_read_count = count_index_reads()
+
+    scanning.scan_index(INDEX.name, criteria, cursor=None, limit=20)
+
+    assert count_index_reads() - previous_read_count < 100
+
+
+@pytest.mark.usefixtures("short_scan")
 def test_rare_word_is_scanned_before_frequent_word():
     store_texts("pamuklu ip", *["pamuklu"] * 20)
 
@@ -114,7 +129,7 @@ def test_pages_hold_each_match_exactly_once(q, limit):
     texts = [" ".join(random.sample(words, 4)) for _ in range(60)]
     store_texts(*texts)
 
-    expected_ids = [record_id for record_id, text in enumerate(texts, start=1) if is_found(q, text)]
+    expected_ids = [record_id for record_id, title in enumerate(texts, start=1) if is_found(q, title)]
     assert expected_ids
     assert sorted(list_ids(INDEX, q, limit=limit)) == expected_ids
 
