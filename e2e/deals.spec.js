@@ -60,11 +60,11 @@ test('a buyer who reads only Russian goes from a Turkish product to the PDF reco
   });
 
   await test.step('requests offers, and receives them in three currencies', async () => {
-    await getButton(page, 'Запросить предложение').click();
+    await getButton(page, t('companies.requestOffer')).click();
     await getButton(page, t('trade.fields.deadline')).click();
-    await chooseDay(page, 3, 'ru');
-    await getButton(page, 'Опубликовать').click();
-    await expect(getVisibleText(page, 'Запрос опубликован')).toBeVisible();
+    await chooseDay(page, 3, t);
+    await getButton(page, t('trade.actions.publish')).click();
+    await expect(getVisibleText(page, t('trade.done.publish'))).toBeVisible();
     const [request] = (await buyer.api.get('/requests', { stage: 'active' })).items;
     for (const [index, supplier] of suppliers.entries()) {
       await submitOffer(supplier, request, TERMS_IN_THREE_CURRENCIES[index]);
