@@ -8,6 +8,7 @@ from ortak.companies.access import get_visible_company, list_admin_ids, lock_adm
 from ortak.companies.membership import delete_invitations, lock_team, remove_from_team, set_team_role
 from ortak.companies.models import Company, TeamInvitation
 from ortak.companies.services import hide_company
+from ortak.database import get_record
 from ortak.errors import ConflictError, NotFoundError
 from ortak.notifications.kinds import NotificationKind
 from ortak.notifications.services import notify_users
@@ -71,12 +72,16 @@ def remove_deleted_member(user: User) -> None:
     delete_invitations(or_(TeamInvitation.invitee_id == user.id, TeamInvitation.inviter_id == user.id))
     if user.company_id is None:
         return
-    company = get_visible_company(user.company_id, lock=True)
-    member, colleagues = _lock_member_and_colleagues(company, user.id)
+    company = get_record(Company, user.company_id, lock=True)
+    colleagues = lock_team(company)
+    if user not in colleagues:
+        # The lock's previous holder removed the member or closed the company.
+        return
+    colleagues.remove(user)
     if not colleagues:
         hide_company(company.id)
         return
-    remove_from_team(company, member)
+    remove_from_team(company, user)
     if not any(colleague.is_company_admin for colleague in colleagues):
         successor = next((colleague for colleague in colleagues if colleague.is_visible), colleagues[0])
         set_team_role(company, successor, "admin")

@@ -75,10 +75,12 @@ def purge_products(batch_size: int) -> int:
 def _lock_own_product(user: User, product_id: int) -> Product:
     product = get_record(Product, product_id)
     check_product_visible(user, product)
-    lock_administered_company(user, product.company_id)
+    company = lock_administered_company(user, product.company_id)
     # The lock's previous holder may have changed or removed the product.
     db.session.refresh(product, with_for_update=True)
     check_product_visible(user, product)
+    # The session holds rows weakly, and would otherwise read the company again.
+    product.company = company
     return product
 
 
@@ -111,13 +113,15 @@ def _mark_removed(product: Product) -> None:
     previous_contribution = get_contribution(product)
     release_media([row.media_id for row in product.photo_rows])
     _set_photos(product, [])
-    delete_translations("product", [product.id])
     product.status = "removed"
+    delete_translations("product", [product.id])
     _publish_change(product, previous_contribution)
 
 
 def _publish_change(product: Product, previous_contribution: Contribution) -> None:
     db.session.flush()
+    # New photo rows would load their media one by one. Reloaded, they take one statement.
+    db.session.expire(product, ["photo_rows"])
     update_company_totals(product.company, previous_contribution, get_contribution(product))
     product_changed.send(product)
     emit_records_changed(list_team_ids(product.company_id), ("product", product.id), ("company", product.company_id))

@@ -209,3 +209,12 @@ def test_outsider_cannot_translate_a_hidden_product(sign_in):
     response = sign_in(create_user()).get("/translations", sourceType="product", sourceId=product.id, language="ru")
 
     assert response.status_code == 404
+
+
+def test_statement_count_of_a_create_does_not_grow_with_its_photos(sign_in):
+    def count_statements(photo_count):
+        admin = create_admin()
+        body = build_body(photoIds=[photo.id for photo in create_photos(admin, photo_count)])
+        return sign_in(admin).post("/products", body).query_count
+
+    assert count_statements(8) == count_statements(1)

@@ -2,15 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteProductMutation, useUpdateProductMutation } from '../../api/products';
-import {
-  ActionBar,
-  Button,
-  IconButton,
-  showErrorToast,
-  showToast,
-  useActionMenu,
-  useConfirm,
-} from '../../components';
+import { ActionBar, Button, IconButton, useAction, useActionMenu } from '../../components';
 import { SaveProductButton } from '../catalogue/SaveProductButton';
 import { ShareLinkButton } from '../companies/ShareLinkButton';
 
@@ -83,13 +75,15 @@ function BuyerActionBar({ product }) {
 function AdminActionBar({ product }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [updateProduct, { isLoading }] = useUpdateProductMutation();
+  const { runAction, isLoading } = useAction();
+  const [updateProduct] = useUpdateProductMutation();
   const isHidden = product.status === 'hidden';
 
   function toggleVisibility() {
-    updateProduct({ productId: product.id, body: { status: isHidden ? 'active' : 'hidden' } })
-      .unwrap()
-      .then(() => showToast(isHidden ? t('products.shown') : t('products.hidden')), showErrorToast);
+    const body = { status: isHidden ? 'active' : 'hidden' };
+    runAction(() => updateProduct({ productId: product.id, body }), {
+      successMessage: isHidden ? t('products.shown') : t('products.hidden'),
+    });
   }
 
   return (
@@ -115,25 +109,21 @@ function AdminActionBar({ product }) {
 function useProductDeletion(product) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const { runAction } = useAction();
   const [deleteProduct] = useDeleteProductMutation();
 
   return async function requestDeletion() {
-    const isConfirmed = await confirm({
-      title: t('products.deletion.title'),
-      message: t('products.deletion.message', { title: product.title }),
-      confirmLabel: t('common.delete'),
-      destructive: true,
+    const isDeleted = await runAction(() => deleteProduct({ productId: product.id }), {
+      confirmation: {
+        title: t('products.deletion.title'),
+        message: t('products.deletion.message', { title: product.title }),
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      },
+      successMessage: t('products.deletion.done'),
     });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await deleteProduct({ productId: product.id }).unwrap();
-      showToast(t('products.deletion.done'));
+    if (isDeleted) {
       navigation.goBack();
-    } catch (error) {
-      showErrorToast(error);
     }
   };
 }

@@ -8,8 +8,7 @@ import {
   Screen,
   ScreenHeader,
   SearchField,
-  showErrorToast,
-  showToast,
+  useAction,
   useActionMenu,
 } from '../../../components';
 import { useMemberSearch } from '../../catalogue/useMemberSearch';
@@ -20,15 +19,18 @@ const ROLES = ['member', 'admin'];
 export function InviteTeamMemberScreen({ route, navigation }) {
   const { companyId } = route.params;
   const { t } = useTranslation();
+  const { runAction } = useAction();
   const showActionMenu = useActionMenu();
   const [text, setText] = useState('');
   const { query } = useMemberSearch({ q: text }, { listsAll: true });
   const [inviteTeamMember] = useInviteTeamMemberMutation();
 
   async function invite(member, role) {
-    await inviteTeamMember({ companyId, body: { userId: member.id, role } }).unwrap();
-    showToast(t('companies.invite.sent', { name: member.name }));
-    navigation.goBack();
+    const body = { userId: member.id, role };
+    const successMessage = t('companies.invite.sent', { name: member.name });
+    if (await runAction(() => inviteTeamMember({ companyId, body }), { successMessage })) {
+      navigation.goBack();
+    }
   }
 
   function chooseRole(member) {
@@ -38,7 +40,7 @@ export function InviteTeamMemberScreen({ route, navigation }) {
       icon: ROLE_ICONS[role],
       onPress: () => invite(member, role),
     }));
-    showActionMenu({ title: member.name, actions }).catch(showErrorToast);
+    showActionMenu({ title: member.name, actions });
   }
 
   const renderMember = ({ item: member }) =>

@@ -6,13 +6,7 @@ import {
   useListSentTeamInvitationsInfiniteQuery,
 } from '../../../api/companies';
 import { getItems } from '../../../api/paging';
-import {
-  IconButton,
-  SectionHeader,
-  showErrorToast,
-  showToast,
-  TextLink,
-} from '../../../components';
+import { IconButton, SectionHeader, TextLink, useAction } from '../../../components';
 import { spacing } from '../../../theme';
 import { TeamMemberRow } from './TeamMemberRow';
 
@@ -44,12 +38,13 @@ export function SentInvitations({ companyId }) {
 
 function SentInvitationRow({ invitation }) {
   const { t } = useTranslation();
-  const [cancelInvitation, { isLoading }] = useCancelTeamInvitationMutation();
+  const { runAction, isLoading } = useAction();
+  const [cancelInvitation] = useCancelTeamInvitationMutation();
 
   function handleCancel() {
-    cancelInvitation({ invitationId: invitation.id })
-      .unwrap()
-      .then(() => showToast(t('companies.invite.cancelled')), showErrorToast);
+    runAction(() => cancelInvitation({ invitationId: invitation.id }), {
+      successMessage: t('companies.invite.cancelled'),
+    });
   }
 
   return (

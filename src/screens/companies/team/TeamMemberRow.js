@@ -1,18 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { MemberRow } from '../../../components';
 import { joinParts } from '../../../utils';
+import { LinkedMemberRow } from '../../network/memberRows';
 
-/** A member with their role. It opens their card. Also takes the props of MemberRow. */
+/** A LinkedMemberRow that shows the member's role. */
 export function TeamMemberRow({ member, role = member.companyRole, ...rowProps }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <MemberRow
+    <LinkedMemberRow
       member={member}
       subtitle={joinParts([t(`companies.roles.${role}`), member.title])}
-      onPress={() => navigation.push('BusinessCard', { userId: member.id })}
       {...rowProps}
     />
   );

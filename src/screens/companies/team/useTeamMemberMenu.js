@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useChangeTeamRoleMutation, useRemoveTeamMemberMutation } from '../../../api/companies';
-import { showErrorToast, showToast, useActionMenu, useConfirm } from '../../../components';
+import { useAction, useActionMenu } from '../../../components';
 import { useAccount } from '../../../hooks';
 
 export const ROLE_ICONS = { admin: 'shield-account-outline', member: 'account-outline' };
@@ -10,35 +10,31 @@ export const ROLE_ICONS = { admin: 'shield-account-outline', member: 'account-ou
 export function useTeamMemberMenu(companyId) {
   const { t } = useTranslation();
   const account = useAccount();
-  const confirm = useConfirm();
+  const { runAction } = useAction();
   const showActionMenu = useActionMenu();
   const [changeTeamRole] = useChangeTeamRoleMutation();
   const [removeTeamMember] = useRemoveTeamMemberMutation();
 
-  async function requestRoleChange(member, role) {
-    const isConfirmed = await confirm({
-      title: member.name,
-      message: t(`companies.roleDescriptions.${role}`),
-      confirmLabel: t(`companies.team.assignRole.${role}`),
+  const requestRoleChange = (member, role) =>
+    runAction(() => changeTeamRole({ companyId, userId: member.id, body: { role } }), {
+      confirmation: {
+        title: member.name,
+        message: t(`companies.roleDescriptions.${role}`),
+        confirmLabel: t(`companies.team.assignRole.${role}`),
+      },
+      successMessage: t('companies.team.roleChanged'),
     });
-    if (isConfirmed) {
-      await changeTeamRole({ companyId, userId: member.id, body: { role } }).unwrap();
-      showToast(t('companies.team.roleChanged'));
-    }
-  }
 
-  async function requestRemoval(member) {
-    const isConfirmed = await confirm({
-      title: t('companies.team.removeTitle', { name: member.name }),
-      message: t('companies.team.removeMessage'),
-      confirmLabel: t('companies.team.remove'),
-      destructive: true,
+  const requestRemoval = member =>
+    runAction(() => removeTeamMember({ companyId, userId: member.id }), {
+      confirmation: {
+        title: t('companies.team.removeTitle', { name: member.name }),
+        message: t('companies.team.removeMessage'),
+        confirmLabel: t('companies.team.remove'),
+        destructive: true,
+      },
+      successMessage: t('companies.team.removed'),
     });
-    if (isConfirmed) {
-      await removeTeamMember({ companyId, userId: member.id }).unwrap();
-      showToast(t('companies.team.removed'));
-    }
-  }
 
   return function showMemberMenu(member) {
     const otherRole = member.companyRole === 'admin' ? 'member' : 'admin';
@@ -55,6 +51,6 @@ export function useTeamMemberMenu(companyId) {
         onPress: () => requestRemoval(member),
       },
     ];
-    showActionMenu({ title: member.name, actions }).catch(showErrorToast);
+    showActionMenu({ title: member.name, actions });
   };
 }
