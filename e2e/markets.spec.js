@@ -21,7 +21,7 @@ test('acceptance 10: Markets shows the cached snapshot offline, with its time', 
   await openLink(page, 'ortak://markets');
 
   await expect(getVisibleText(page, /^As of: /)).toBeVisible();
-  await expect(page.getByRole('button', { name: /^TRY Turkish lira/ })).toContainText(
+  await expect(page.getByRole('button', { name: /^TRY .*Turkish lira/ })).toContainText(
     (rates.AZN / rates.TRY).toPrecision(4),
   );
 });

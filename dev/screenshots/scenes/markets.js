@@ -7,8 +7,10 @@ export default [
     name: 'chart-touched',
     member: 'aigerim@example.com',
     async prepare({ page, t }) {
-      await page.getByRole('img', { name: t('markets.chart') }).hover();
-      await page.mouse.down();
+      const { x, y } = await page.getByRole('img', { name: t('markets.chart') }).boundingBox();
+      const session = await page.context().newCDPSession(page);
+      const touchPoints = [{ x: x + 120, y: y + 60 }];
+      await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
     },
   },
   {

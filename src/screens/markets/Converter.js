@@ -17,7 +17,7 @@ export function Converter({ rates, currency, baseCurrency }) {
 
   return (
     <Form form={form}>
-      <DecimalField name="amount" label={t('markets.converter')} suffix={from} allowZero />
+      <DecimalField name="amount" label={t('markets.converter')} suffix={from} allowZero required />
       <Row>
         <Stack grow>
           <Text variant="heading" tabular selectable aria-live="polite">

@@ -8,7 +8,7 @@ import { getTrend } from './DailyChange';
 
 const CHART_HEIGHT = 128;
 const CHART_INSET = 6;
-const SPARKLINE_BOX = { width: 56, height: 24, inset: 2 };
+const SPARKLINE_BOX = { width: 64, height: 20, inset: 2 };
 
 /**
  * An area chart of two or more `values`. While it is touched, it reports the nearest one's index.

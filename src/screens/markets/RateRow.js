@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Flag, Stack, Text, Touchable } from '../../components';
+import { Flag, Row, Stack, Text, Touchable } from '../../components';
 import { useFormatters } from '../../hooks';
 import { createThemedStyles, spacing } from '../../theme';
 import { getCrossRate, getDailyChange, joinParts } from '../../utils';
@@ -20,21 +20,25 @@ export function RateRow({ snapshot, history, currency, baseCurrency, isSelected,
     >
       <Flag currency={currency} size="large" round />
       <Stack gap="none" grow>
-        <Text weight="semiBold">{currency}</Text>
-        <Text variant="caption" color="textMuted">
-          {joinParts([name, currency === 'TMT' && t('markets.officialPeg')], ', ')}
-        </Text>
-      </Stack>
-      {history.length > 1 && (
-        <Sparkline
-          values={history.map(({ rates }) => getCrossRate(rates, currency, baseCurrency))}
-        />
-      )}
-      <Stack gap="none" align="flex-end" style={styles.figures}>
-        <Text weight="bold" tabular>
-          {formatRate(getCrossRate(snapshot.rates, currency, baseCurrency))}
-        </Text>
-        <DailyChange change={getDailyChange(snapshot, currency, baseCurrency)} />
+        <Row gap="md">
+          <Text weight="semiBold" style={styles.fill}>
+            {currency}
+          </Text>
+          {history.length > 1 && (
+            <Sparkline
+              values={history.map(({ rates }) => getCrossRate(rates, currency, baseCurrency))}
+            />
+          )}
+          <Text weight="bold" align="right" tabular style={styles.rate}>
+            {formatRate(getCrossRate(snapshot.rates, currency, baseCurrency))}
+          </Text>
+        </Row>
+        <Row align="flex-start">
+          <Text variant="caption" color="textMuted" style={styles.fill}>
+            {joinParts([name, currency === 'TMT' && t('markets.officialPeg')], ', ')}
+          </Text>
+          <DailyChange change={getDailyChange(snapshot, currency, baseCurrency)} />
+        </Row>
       </Stack>
     </Touchable>
   );
@@ -49,5 +53,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm + 2,
   },
   selected: { backgroundColor: colors.primaryContainer },
-  figures: { minWidth: 76 },
+  fill: { flex: 1 },
+  rate: { minWidth: 80 },
 }));
