@@ -5,11 +5,11 @@ from functools import wraps
 from typing import Any, Literal, NoReturn, TypeVar
 
 import flask_smorest
-from flask import Request
-from flask_jwt_extended import verify_jwt_in_request
+from flask import Request, current_app, request
 from marshmallow import Schema, ValidationError
 from webargs.flaskparser import FlaskParser
 
+from ortak.claims import verify_token
 from ortak.database import transaction
 from ortak.schemas import convert_to_camel_case
 
@@ -65,10 +65,16 @@ class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
             def handle_request(**path_arguments: Any) -> Any:
                 with transaction():
                     if token != "none":
-                        verify_jwt_in_request(refresh=token == "refresh")
+                        _authenticate_request(token)
                     return handler(**path_arguments)
 
             self.route(path, methods=[method])(handle_request)
             return view
 
         return register_view
+
+
+def _authenticate_request(token_type: str) -> None:
+    claims = verify_token(request.headers.get("Authorization", "").removeprefix("Bearer "), token_type)
+    # The auth domain provides this function, because its own routes are declared with this module.
+    current_app.extensions["authenticate_session"](claims["session_id"])

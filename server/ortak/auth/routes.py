@@ -1,7 +1,6 @@
 from typing import Any
 
 from flask import request
-from flask_jwt_extended import get_jwt
 from limits import RateLimitItemPerHour
 
 from ortak.api import Blueprint, Body
@@ -9,6 +8,7 @@ from ortak.auth import codes, services
 from ortak.auth.recipients import Recipient, parse_recipient
 from ortak.auth.schemas import CodeRequestSchema, CodeVerificationSchema, SentCodeSchema, SignInSchema, TokenPairSchema
 from ortak.auth.tokens import TokenPair
+from ortak.claims import get_claims
 from ortak.config import get_config
 from ortak.rate_limits import consume_rate_limit
 
@@ -35,14 +35,14 @@ def verify_code(body: Body) -> services.SignIn:
 @blueprint.operation("POST", "/auth/refresh", response=TokenPairSchema, token="refresh")
 def refresh_tokens() -> TokenPair:
     """Exchange the refresh token, sent as the bearer token, for a new pair."""
-    claims = get_jwt()
+    claims = get_claims()
     return services.rotate_tokens(claims["session_id"], claims["jti"], claims["parent"])
 
 
 @blueprint.operation("POST", "/auth/sign-out")
 def sign_out() -> None:
     """Revoke this device's tokens and push token, and close its sockets."""
-    services.revoke_session(get_jwt()["session_id"])
+    services.revoke_session(get_claims()["session_id"])
 
 
 def _read_recipient(body: Body) -> Recipient:

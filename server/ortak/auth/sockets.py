@@ -6,12 +6,10 @@ from dataclasses import dataclass
 from typing import Any, TypeVar, cast
 
 from flask import request
-from flask_jwt_extended import decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import ExpiredSignatureError, PyJWTError
 from marshmallow import Schema
 
 from ortak.auth.tokens import ACCESS_TOKEN_LIFETIME, authenticate_session
+from ortak.claims import verify_token
 from ortak.database import transaction
 from ortak.errors import UnauthorizedError, convert_exception
 from ortak.realtime import socketio
@@ -73,7 +71,7 @@ def get_socket_grant() -> SocketGrant:
 
 def authorize_socket(token: str) -> SocketGrant:
     """Let the current socket act for the access token's member until the token expires."""
-    claims = _decode_access_token(token)
+    claims = verify_token(token, "access")
     grant = SocketGrant(authenticate_session(claims["session_id"]).id, claims["session_id"], claims["exp"])
     previous_grant = grants.get(get_socket_id())
     if previous_grant and previous_grant.session_id != grant.session_id:
@@ -96,18 +94,6 @@ def close_session_sockets(session_id: int) -> None:
 def close_expired_sockets() -> None:
     for socket_id in [socket_id for socket_id, grant in grants.items() if grant.expires_at <= time.time()]:
         socketio.server.disconnect(socket_id, ignore_queue=True)
-
-
-def _decode_access_token(token: str) -> dict[str, Any]:
-    try:
-        claims = decode_token(token)
-    except ExpiredSignatureError as error:
-        raise UnauthorizedError("token_expired", "The token has expired.") from error
-    except (PyJWTError, JWTExtendedException) as error:
-        raise UnauthorizedError("unauthorized", "The token is invalid.") from error
-    if claims["type"] != "access":
-        raise UnauthorizedError("unauthorized", f"Expected an access token, got a {claims['type']} token.")
-    return claims
 
 
 def _get_sockets_key(session_id: int) -> str:

@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import Any
 
 from flask import Flask
 from flask_jwt_extended import JWTManager, create_access_token, create_refresh_token
@@ -33,10 +32,7 @@ def init_tokens(app: Flask) -> None:
     key = Key.load(app.config["SECRET_KEY"], "HS256")
     manager.encode_key_loader(lambda _identity: key)
     manager.decode_key_loader(lambda _header, _claims: key)
-    manager.user_lookup_loader(lambda _header, claims: authenticate_session(claims["session_id"]))
-    manager.expired_token_loader(lambda _header, _claims: _refuse_token("token_expired", "The token has expired."))
-    manager.invalid_token_loader(lambda _reason: _refuse_token("unauthorized", "The token is invalid."))
-    manager.unauthorized_loader(lambda _reason: _refuse_token("unauthorized", "A bearer token is required."))
+    app.extensions["authenticate_session"] = authenticate_session
 
 
 def issue_tokens(session: DeviceSession) -> TokenPair:
@@ -54,7 +50,3 @@ def authenticate_session(session_id: int) -> User:
         raise UnauthorizedError("session_revoked", f"Device session {session_id} was revoked.")
     set_current_user(user)
     return user
-
-
-def _refuse_token(code: str, message: str) -> tuple[dict[str, Any], int]:
-    return UnauthorizedError(code, message).to_dict(), UnauthorizedError.status

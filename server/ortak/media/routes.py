@@ -1,9 +1,9 @@
 from flask import Response, request
-from flask_jwt_extended import get_jwt_identity
 from limits import RateLimitItemPerMinute
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from ortak.api import FILE_RESPONSE, Blueprint, Query
+from ortak.claims import get_claims
 from ortak.database import commit
 from ortak.errors import InvalidFieldError, NotFoundError
 from ortak.media.models import Media
@@ -25,7 +25,7 @@ blueprint = Blueprint("media", __name__)
 @blueprint.operation("POST", "/media", response=MediaSchema, status=201, openapi=UPLOAD_BODY)
 def upload_media() -> Media:
     """Store a file. It is deleted after a day unless a record attaches it."""
-    uploader_id = int(get_jwt_identity())
+    uploader_id = int(get_claims()["sub"])
     consume_rate_limit(UPLOAD_LIMIT, "upload_media", uploader_id)
     # A slow upload must not hold a database connection.
     commit()

@@ -1,6 +1,5 @@
-from flask_jwt_extended import get_jwt
-
 from ortak.api import Blueprint, Body, Query
+from ortak.claims import get_claims
 from ortak.notifications import push, services
 from ortak.notifications.schemas import NotificationReadSchema, NotificationSchema, PushTokenSchema
 from ortak.pagination import Page, PageQuerySchema, create_page_schema
@@ -31,4 +30,4 @@ def mark_notifications_read(body: Body) -> None:
 @blueprint.operation("PUT", "/notifications/push-token", body=PushTokenSchema)
 def register_push_token(body: Body) -> None:
     """Register this device's push token. Sign-out removes it."""
-    push.register_push_token(get_jwt()["session_id"], body["token"])
+    push.register_push_token(get_claims()["session_id"], body["token"])

@@ -1,0 +1,39 @@
+"""Verification of bearer tokens, for routes and sockets alike."""
+
+import time
+from collections.abc import Mapping
+from functools import lru_cache
+from typing import Any, cast
+
+from flask import g
+from flask_jwt_extended import decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+
+from ortak.errors import UnauthorizedError
+
+Claims = Mapping[str, Any]
+
+
+def verify_token(token: str, expected_type: str) -> Claims:
+    """Return the claims of an unexpired `access` or `refresh` token, and keep them for `get_claims`."""
+    claims = _decode_signed_token(token)
+    if claims["type"] != expected_type:
+        raise UnauthorizedError("unauthorized", f"Expected a token of type {expected_type}, got {claims['type']}.")
+    if claims["exp"] <= time.time():
+        raise UnauthorizedError("token_expired", "The token has expired.")
+    g.claims = claims
+    return claims
+
+
+def get_claims() -> Claims:
+    return cast(Claims, g.claims)
+
+
+# A phone sends one token for 15 minutes, and decoding it costs about as much as a database query.
+@lru_cache(maxsize=4096)
+def _decode_signed_token(token: str) -> Claims:
+    try:
+        return decode_token(token, allow_expired=True)
+    except (PyJWTError, JWTExtendedException) as error:
+        raise UnauthorizedError("unauthorized", "The token is missing or invalid.") from error
