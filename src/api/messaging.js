@@ -9,8 +9,8 @@ import { getItems } from './paging';
 export const ALL_CONVERSATIONS = {};
 
 const LIST_TAG = createListTag('conversation');
-const SUMMARIES_TAG = { type: 'conversation', id: 'SUMMARIES' };
-const SUMMARY_ENDPOINTS = ['listConversations', 'countUnreadMessages'];
+const FILTERED_LISTS_TAG = { type: 'conversation', id: 'FILTERED_LISTS' };
+const UNREAD_COUNT_TAG = { type: 'conversation', id: 'UNREAD_COUNT' };
 
 function isUnfiltered({ q, isUnread }) {
   return !q && !isUnread;
@@ -24,9 +24,9 @@ messagingApi.enhanceEndpoints({
   addTagTypes: ['conversation', 'user'],
   endpoints: {
     listConversations: {
-      providesTags: (_data, _error, filters) => [isUnfiltered(filters) ? LIST_TAG : SUMMARIES_TAG],
+      providesTags: (_data, _error, filters) => [isUnfiltered(filters) ? LIST_TAG : FILTERED_LISTS_TAG],
     },
-    countUnreadMessages: { providesTags: [SUMMARIES_TAG] },
+    countUnreadMessages: { providesTags: [UNREAD_COUNT_TAG] },
     getChat: {
       providesTags: (_chat, _error, { userId }) => [
         createChatTag(userId),
@@ -53,8 +53,15 @@ function waitForQueries(endpointNames) {
 /** Refetches the list, the unread count and the open chats, which may have missed events. */
 export function resynchroniseConversations() {
   return async dispatch => {
-    await dispatch(waitForQueries([...SUMMARY_ENDPOINTS, 'getChat', 'getHistory']));
+    await dispatch(waitForQueries(['listConversations', 'countUnreadMessages', 'getChat', 'getHistory']));
     dispatch(api.util.invalidateTags(['conversation']));
+  };
+}
+
+export function refetchUnreadCount() {
+  return async dispatch => {
+    await dispatch(waitForQueries(['countUnreadMessages']));
+    dispatch(api.util.invalidateTags([UNREAD_COUNT_TAG]));
   };
 }
 
@@ -80,19 +87,19 @@ function replaceConversation(conversation, movesToTop) {
 
 /**
  * A thunk that applies `getChanges(conversation)` to the list's row for `peerId`, and refetches
- * the filtered lists and the unread count. The list is refetched only if it lacks the row, or if
- * `getChanges` returns null because the row has missed an event.
+ * the filtered lists. The full list is refetched only if it lacks the row, or if `getChanges`
+ * returns null because the row has missed an event.
  */
 export function updateConversation(peerId, getChanges) {
   return async (dispatch, getState) => {
-    await dispatch(waitForQueries(SUMMARY_ENDPOINTS));
+    await dispatch(waitForQueries(['listConversations']));
     const conversation = selectConversation(getState(), peerId);
     const changes = conversation && getChanges(conversation);
     if (changes) {
       const movesToTop = changes.lastMessage?.sequence > conversation.lastMessage.sequence;
       dispatch(replaceConversation({ ...conversation, ...changes }, movesToTop));
     }
-    dispatch(api.util.invalidateTags(changes ? [SUMMARIES_TAG] : [SUMMARIES_TAG, LIST_TAG]));
+    dispatch(api.util.invalidateTags(changes ? [FILTERED_LISTS_TAG] : [FILTERED_LISTS_TAG, LIST_TAG]));
   };
 }
 

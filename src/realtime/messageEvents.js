@@ -1,5 +1,5 @@
 import { cacheMessage } from '../api/messageHistory';
-import { advanceReadMark, updateConversation } from '../api/messaging';
+import { advanceReadMark, refetchUnreadCount, updateConversation } from '../api/messaging';
 import { selectUserId } from '../store/authSlice';
 import { dequeueMessage } from '../store/outbox';
 
@@ -31,6 +31,8 @@ export function receiveMessage({ message, memberIds }) {
     dispatch(updateConversation(peerId, row => getChangesForMessage(row, message, userId)));
     if (message.senderId === userId) {
       dispatch(dequeueMessage(message.clientId));
+    } else if (isUnreadBy(userId, message)) {
+      dispatch(refetchUnreadCount());
     }
   };
 }
@@ -40,6 +42,7 @@ export function receiveStatus({ readerId, senderId, readSequence, lastSequence, 
   return (dispatch, getState) => {
     if (readerId === selectUserId(getState())) {
       dispatch(advanceReadMark(senderId, 'readSequence', readSequence));
+      dispatch(refetchUnreadCount());
       dispatch(
         updateConversation(senderId, row =>
           row.lastMessage.sequence === lastSequence ? { unreadCount } : null,

@@ -9,14 +9,13 @@ from ortak.messaging.views import MESSAGE_ROW, MessageView, build_message_views
 from ortak.pagination import Page, paginate
 from ortak.users.models import User
 
+IS_IN_CONVERSATION = Message.conversation_id == Participant.conversation_id
+SELECT_MESSAGES = select(MESSAGE_ROW).join_from(Participant, Message, IS_IN_CONVERSATION)
+
 
 def list_messages(reader: User, peer_id: int, *, cursor: str | None, limit: int) -> Page[MessageView]:
     """Return a page of the messages between `reader` and `peer_id`, newest first."""
-    statement = (
-        select(MESSAGE_ROW)
-        .join_from(Participant, Message, Message.conversation_id == Participant.conversation_id)
-        .where(Participant.user_id == reader.id, Participant.peer_id == peer_id)
-    )
+    statement = SELECT_MESSAGES.where(Participant.user_id == reader.id, Participant.peer_id == peer_id)
     page = paginate(statement, Message.sequence, cursor=cursor, limit=limit)
     return Page(build_message_views(page.items, reader), page.next_cursor)
 
@@ -24,7 +23,7 @@ def list_messages(reader: User, peer_id: int, *, cursor: str | None, limit: int)
 def get_message_for_reader(reader: User, message_id: int) -> Message:
     statement = (
         select(Message)
-        .join(Participant, Participant.conversation_id == Message.conversation_id)
+        .join(Participant, IS_IN_CONVERSATION)
         .where(Message.id == message_id, Participant.user_id == reader.id)
     )
     message = db.session.scalar(statement)

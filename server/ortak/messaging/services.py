@@ -4,8 +4,9 @@ from dataclasses import dataclass
 
 from limits import RateLimitItemPerDay, RateLimitItemPerMinute
 from sqlalchemy import bindparam, case, exists, or_, select, update
+from sqlalchemy.orm import load_only
 
-from ortak.database import db
+from ortak.database import db, get_record
 from ortak.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from ortak.media.services import attach_media
 from ortak.messaging.cards import load_offer_cards, load_product_cards
@@ -24,8 +25,18 @@ NEW_CONVERSATION_LIMIT = RateLimitItemPerDay(100)
 TYPING_LIMIT = RateLimitItemPerMinute(60)
 
 IS_BLOCKED = build_block_condition(bindparam("sender_id"), bindparam("recipient_id"))
-SELECT_RECIPIENT = select(User, IS_BLOCKED).where(User.id == bindparam("recipient_id"))
-SELECT_SENT_MESSAGE = select(Message).filter_by(sender_id=bindparam("sender_id"), client_id=bindparam("client_id"))
+RECIPIENT_COLUMNS = (
+    User.name,
+    User.company_id,
+    User.language,
+    User.muted_categories,
+    User.suspended_at,
+    User.deletion_requested_at,
+)
+SELECT_RECIPIENT = (
+    select(User, IS_BLOCKED).where(User.id == bindparam("recipient_id")).options(load_only(*RECIPIENT_COLUMNS))
+)
+SELECT_SENT_MESSAGE_ID = select(Message.id).filter_by(sender_id=bindparam("sender_id"), client_id=bindparam("client_id"))
 SELECT_MAY_REPORT_TYPING = select(
     exists().where(
         Participant.user_id == bindparam("sender_id"),
@@ -63,11 +74,9 @@ def send_message(sender: User, new_message: NewMessage) -> Message:
     recipient, is_blocked = _load_recipient(sender, new_message.recipient_id)
     conversation = lock_conversation(sender.id, recipient.id)
     # This precedes every refusal: a message that was stored must be acknowledged, whatever has changed since.
-    stored_message = db.session.scalar(
-        SELECT_SENT_MESSAGE, {"sender_id": sender.id, "client_id": new_message.client_id}
-    )
-    if stored_message:
-        return stored_message
+    stored_id = db.session.scalar(SELECT_SENT_MESSAGE_ID, {"sender_id": sender.id, "client_id": new_message.client_id})
+    if stored_id:
+        return get_record(Message, stored_id)
 
     _check_may_send(sender, recipient, conversation, is_blocked=is_blocked)
     message = Message(

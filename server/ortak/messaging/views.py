@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import Row, select
-from sqlalchemy.orm import Bundle
+from sqlalchemy import Row, bindparam, select
+from sqlalchemy.orm import Bundle, load_only
 
 from ortak.database import db, get_record
 from ortak.media.models import Media
@@ -18,8 +18,19 @@ from ortak.users.models import User
 MessageView = dict[str, Any]
 MessageRecord = Message | Row[Any]
 
-# A page is read as plain rows, which cost about half of what mapped objects do.
+# A page is read as plain rows, which cost less than mapped objects.
 MESSAGE_ROW: Bundle[Any] = Bundle("message", *Message.__table__.columns)
+ATTACHMENT_COLUMNS = (
+    Media.is_public,
+    Media.file_name,
+    Media.mime_type,
+    Media.size,
+    Media.width,
+    Media.height,
+    Media.duration_seconds,
+    Media.thumbnail_mime_type,
+)
+SELECT_ATTACHMENTS = select(Media).where(Media.id.in_(bindparam("ids"))).options(load_only(*ATTACHMENT_COLUMNS))
 
 message_schema = MessageSchema()
 
@@ -81,4 +92,4 @@ def emit_message(event: str, message: Message, conversation: Conversation) -> No
 def _load_media(media_ids: list[str]) -> dict[str | None, Media]:
     if not media_ids:
         return {}
-    return {media.id: media for media in db.session.scalars(select(Media).where(Media.id.in_(media_ids)))}
+    return {media.id: media for media in db.session.scalars(SELECT_ATTACHMENTS, {"ids": media_ids})}

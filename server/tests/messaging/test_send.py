@@ -2,8 +2,10 @@ from functools import partial
 
 import pytest
 from limits import RateLimitItemPerDay, RateLimitItemPerMinute
+from sqlalchemy import event
 
 from ortak.clock import get_utc_now
+from ortak.database import commit, db
 from ortak.messaging import services
 from tests.messaging.factories import build_payload, create_message, list_conversations, list_history
 from tests.support.client import run_concurrently
@@ -17,6 +19,22 @@ def test_ack_holds_the_stored_message(socket, sign_in, sender, recipient):
     assert_matches_schema(ack["data"], "Message")
     assert ack["data"]["text"] == "Hazır 📦"
     assert list_history(sign_in(recipient), sender) == [ack["data"]]
+
+
+def test_send_costs_seven_statements(socket, sender, recipient):
+    create_message(sender, recipient)
+    commit()
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    payload = build_payload(recipient)
+    event.listen(db.engine, "before_cursor_execute", record_statement)
+    socket.emit("message:send", payload)
+    event.remove(db.engine, "before_cursor_execute", record_statement)
+
+    assert len(statements) == 7
 
 
 def test_message_reaches_every_device_of_both_members(socket, sign_in, sender, recipient):

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useUnblockMemberMutation } from '../../../api/account';
-import { ActionBar, Notice, showErrorToast } from '../../../components';
+import { ActionBar, Notice } from '../../../components';
+import { useBlockActions } from '../../network/useBlockActions';
 
 /** Stands in for the composer, and says why the member cannot write to `peer`. */
 export function RestrictionBar({ peer, restriction }) {
   const { t } = useTranslation();
-  const [unblockMember, { isLoading }] = useUnblockMemberMutation();
+  const { unblock, isLoading } = useBlockActions();
   const unblockAction = {
     label: t('messaging.unblock'),
     disabled: isLoading,
-    onPress: () => unblockMember({ userId: peer.id }).unwrap().catch(showErrorToast),
+    onPress: () => unblock(peer),
   };
 
   return (
