@@ -24,7 +24,9 @@ messagingApi.enhanceEndpoints({
   addTagTypes: ['conversation', 'user'],
   endpoints: {
     listConversations: {
-      providesTags: (_data, _error, filters) => [isUnfiltered(filters) ? LIST_TAG : FILTERED_LISTS_TAG],
+      providesTags: (_data, _error, filters) => [
+        isUnfiltered(filters) ? LIST_TAG : FILTERED_LISTS_TAG,
+      ],
     },
     countUnreadMessages: { providesTags: [UNREAD_COUNT_TAG] },
     getChat: {
@@ -53,7 +55,9 @@ function waitForQueries(endpointNames) {
 /** Refetches the list, the unread count and the open chats, which may have missed events. */
 export function resynchroniseConversations() {
   return async dispatch => {
-    await dispatch(waitForQueries(['listConversations', 'countUnreadMessages', 'getChat', 'getHistory']));
+    await dispatch(
+      waitForQueries(['listConversations', 'countUnreadMessages', 'getChat', 'getHistory']),
+    );
     dispatch(api.util.invalidateTags(['conversation']));
   };
 }
@@ -99,7 +103,9 @@ export function updateConversation(peerId, getChanges) {
       const movesToTop = changes.lastMessage?.sequence > conversation.lastMessage.sequence;
       dispatch(replaceConversation({ ...conversation, ...changes }, movesToTop));
     }
-    dispatch(api.util.invalidateTags(changes ? [FILTERED_LISTS_TAG] : [FILTERED_LISTS_TAG, LIST_TAG]));
+    dispatch(
+      api.util.invalidateTags(changes ? [FILTERED_LISTS_TAG] : [FILTERED_LISTS_TAG, LIST_TAG]),
+    );
   };
 }
 

@@ -26,6 +26,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline TextInput starts at one line and grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* A page cannot set env(safe-area-inset-*), so this pads the element that SafeAreaProvider measures. */
 body > [style*='safe-area-inset-top'] {
   padding: var(--top-inset) 0 var(--bottom-inset) !important;

@@ -15,6 +15,9 @@
     <div class="home-indicator" aria-hidden="true"></div>
     <script src="/settings.js"></script>
     <script>
+      // A phone has its fonts offline too, whereas a page loads each one on first use.
+      document.fonts.forEach(font => font.load());
+
       async function showBundleError(script) {
         const response = await fetch(script.src);
         document.getElementById('root').innerText = (await response.json()).message;

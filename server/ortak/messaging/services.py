@@ -36,7 +36,9 @@ RECIPIENT_COLUMNS = (
 SELECT_RECIPIENT = (
     select(User, IS_BLOCKED).where(User.id == bindparam("recipient_id")).options(load_only(*RECIPIENT_COLUMNS))
 )
-SELECT_SENT_MESSAGE_ID = select(Message.id).filter_by(sender_id=bindparam("sender_id"), client_id=bindparam("client_id"))
+SELECT_SENT_MESSAGE_ID = select(Message.id).filter_by(
+    sender_id=bindparam("sender_id"), client_id=bindparam("client_id")
+)
 SELECT_MAY_REPORT_TYPING = select(
     exists().where(
         Participant.user_id == bindparam("sender_id"),

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen, ScreenHeader, SearchField, SegmentedControl } from '../../components';
-import { useDebouncedValue } from '../../hooks';
 import { CallList } from '../calls/CallList';
+import { useSearchText } from '../catalogue/useSearchText';
 import { ConversationList } from './list/ConversationList';
 
 const SEGMENTS = ['all', 'unread', 'calls'];
@@ -12,7 +12,7 @@ export function MessagesScreen({ navigation }) {
   const { t } = useTranslation();
   const [segment, setSegment] = useState('all');
   const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(searchText.trim());
+  const q = useSearchText(searchText);
 
   return (
     <Screen background="surface">

@@ -2,14 +2,32 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { MemberRow, PagedList, Screen, ScreenHeader, SearchField } from '../../components';
+import { useListConnectionsInfiniteQuery } from '../../api/connections';
+import { getItems } from '../../api/paging';
+import {
+  MemberRow,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  SectionHeader,
+} from '../../components';
 import { selectUserId } from '../../store/authSlice';
 import { useMemberSearch } from '../catalogue/useMemberSearch';
+import { useNoResultsState } from '../network/SearchControls';
 
 export function NewConversationScreen({ navigation }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const { query } = useMemberSearch({ q: searchText }, { listsAll: true });
+  const { query: searchQuery, isSearching } = useMemberSearch({ q: searchText });
+  const connectionsQuery = useListConnectionsInfiniteQuery({});
+  const hasConnections = getItems(connectionsQuery.data).length > 0;
+  const noResultsState = useNoResultsState();
+  const searchHintState = {
+    icon: 'account-search-outline',
+    title: t('messaging.newConversation.hintTitle'),
+    message: t('messaging.newConversation.hintMessage'),
+  };
   const userId = useSelector(selectUserId);
   const omitSelf = useCallback(members => members.filter(({ id }) => id !== userId), [userId]);
 
@@ -24,7 +42,10 @@ export function NewConversationScreen({ navigation }) {
         />
       </ScreenHeader>
       <PagedList
-        query={query}
+        query={isSearching ? searchQuery : connectionsQuery}
+        header={
+          !isSearching && hasConnections && <SectionHeader title={t('network.connections.title')} />
+        }
         layout="rows"
         keepPreviousItems
         selectItems={omitSelf}
@@ -34,11 +55,7 @@ export function NewConversationScreen({ navigation }) {
             onPress={() => navigation.replace('Chat', { userId: member.id })}
           />
         )}
-        empty={{
-          icon: 'account-search-outline',
-          title: t('common.states.noResults'),
-          message: t('common.states.noResultsHint'),
-        }}
+        empty={isSearching ? noResultsState : searchHintState}
       />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { ALL_CONVERSATIONS, useListConversationsInfiniteQuery } from '../../../api/messaging';
 import { PagedList } from '../../../components';
 import { selectOutboxMessages } from '../../../store/outboxSlice';
+import { useNoResultsState } from '../../network/SearchControls';
 import { ConversationRow } from './ConversationRow';
 
 /** Puts the chats that have unsent messages first, also those that the server does not know yet. */
@@ -35,12 +36,9 @@ function renderConversation({ item }) {
 function useEmptyState(q, isUnread) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const noResultsState = useNoResultsState();
   if (q) {
-    return {
-      icon: 'magnify',
-      title: t('common.states.noResults'),
-      message: t('common.states.noResultsHint'),
-    };
+    return noResultsState;
   }
   if (isUnread) {
     return {
