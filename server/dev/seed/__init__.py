@@ -8,6 +8,7 @@ from dev.seed.companies import seed_companies
 from dev.seed.connections import seed_connections
 from dev.seed.context import SeedContext
 from dev.seed.experts import seed_experts
+from dev.seed.feed import seed_feed
 from dev.seed.members import seed_members
 from dev.seed.messaging import seed_messaging
 from dev.seed.organisations import seed_organisations
@@ -27,6 +28,7 @@ SEEDERS = [
     seed_connections,
     seed_experts,
     seed_organisations,
+    seed_feed,
     seed_trade,
     seed_earlier_calls,
     seed_messaging,

@@ -10,6 +10,7 @@ from werkzeug.datastructures import FileStorage
 from dev.config import PROJECT_DIRECTORY
 from ortak.companies.models import Company
 from ortak.database import commit
+from ortak.feed.models import Post
 from ortak.media.uploads import store_upload
 from ortak.organisations.models import Organisation
 from ortak.products.models import Product
@@ -27,6 +28,7 @@ class SeedContext:
     companies: dict[str, Company] = field(default_factory=dict)
     products: dict[str, Product] = field(default_factory=dict)
     organisations: dict[str, Organisation] = field(default_factory=dict)
+    posts: dict[str, Post] = field(default_factory=dict)
     # By "<request key>/<supplier key>", such as "denim/elif".
     offers: dict[str, Offer] = field(default_factory=dict)
 

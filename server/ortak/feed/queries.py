@@ -32,15 +32,17 @@ def list_posts(
     elif sector is not None:
         streams = _list_sector_streams(reader, sector)
     else:
-        streams = [AUTHOR_STREAM.format(author_id=reader.id), *list_followed_streams(reader)]
+        streams = _list_followed_streams(reader)
     page = read_streams("videos" if only_videos else "posts", streams, limit=limit, cursor=cursor, before_id=before_id)
     return Page(load_readable_posts(reader, page.items), page.next_cursor)
 
 
-def list_followed_streams(reader: User) -> list[str]:
-    return [SECTOR_STREAM.format(sector=sector) for sector in reader.sectors] + [
-        ORGANISATION_STREAM.format(organisation_id=organisation_id)
-        for organisation_id in db.session.scalars(select_organisation_ids(reader.id))
+def _list_followed_streams(reader: User) -> list[str]:
+    organisation_ids = db.session.scalars(select_organisation_ids(reader.id)).all()
+    return [
+        AUTHOR_STREAM.format(author_id=reader.id),
+        *(SECTOR_STREAM.format(sector=sector) for sector in reader.sectors),
+        *(ORGANISATION_STREAM.format(organisation_id=organisation_id) for organisation_id in organisation_ids),
     ]
 
 

@@ -2,7 +2,7 @@ from typing import Any
 
 from marshmallow import fields, validates_schema
 
-from ortak.errors import InvalidFieldError
+from ortak.errors import build_field_error
 from ortak.feed.models import POST_KINDS
 from ortak.fields import Choice, ClientId, Id, Text, Timestamp, UniqueList
 from ortak.media.schemas import MediaIdField, MediaSchema, PublicUrl
@@ -60,11 +60,11 @@ class PostCreateSchema(RequestSchema):
     @validates_schema
     def check_content(self, values: dict[str, Any], **kwargs: Any) -> None:
         if not any(values.get(name) for name in ("text", "photo_ids", "video_id")):
-            raise InvalidFieldError("text", "required")
+            raise build_field_error("required", field_name="text")
         if values.get("photo_ids") and values.get("video_id"):
-            raise InvalidFieldError("videoId", "invalid")
+            raise build_field_error("invalid", field_name="videoId")
         if values.get("is_story") and values.get("organisation_id") is not None:
-            raise InvalidFieldError("organisationId", "invalid")
+            raise build_field_error("invalid", field_name="organisationId")
 
 
 class PostQuerySchema(PageQuerySchema):

@@ -38,8 +38,6 @@ def create_post(
 
     `is_public` applies to an organisation's post; a member's own post is always public.
     """
-    if not author.is_onboarded:
-        raise ForbiddenError("onboarding_required", f"Member {author.id} has not completed onboarding.")
     if organisation_id is not None:
         get_administered_organisation(author, organisation_id, lock=True)
     # Orders simultaneous retries, of which the later one must find the first one's post.

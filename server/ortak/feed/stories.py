@@ -8,9 +8,8 @@ from ortak.database import db
 from ortak.errors import NotFoundError
 from ortak.feed.access import build_seen_condition, load_readable_posts, select_readable
 from ortak.feed.models import Post, StoryView
-from ortak.feed.queries import list_followed_streams
 from ortak.feed.services import POST_LIMIT
-from ortak.feed.streams import AUTHOR_STREAM, read_streams
+from ortak.feed.streams import AUTHOR_STREAM, SECTOR_STREAM, read_streams
 from ortak.users.models import User
 
 # The row is chosen from this many of the newest stories in the followed sectors.
@@ -45,10 +44,10 @@ def mark_story_seen(reader: User, story_id: int) -> None:
 
 def _choose_stories(reader: User) -> dict[int, list[int]]:
     """Return story ids by author: the reader, then authors with an unseen story, then the others, newest first."""
-    # Read apart from the followed streams, so that busy sectors never displace the reader's own stories.
+    # Read apart from the sectors, so that a busy one never displaces the reader's own stories.
     candidate_ids = read_streams("stories", [AUTHOR_STREAM.format(author_id=reader.id)], limit=POST_LIMIT.amount).items
-    if followed_streams := list_followed_streams(reader):
-        candidate_ids += read_streams("stories", followed_streams, limit=MAX_CANDIDATE_COUNT).items
+    if sector_streams := [SECTOR_STREAM.format(sector=sector) for sector in reader.sectors]:
+        candidate_ids += read_streams("stories", sector_streams, limit=MAX_CANDIDATE_COUNT).items
 
     story_ids_by_author: dict[int, list[int]] = {}
     unseen_author_ids = set()

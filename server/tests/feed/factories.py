@@ -5,6 +5,7 @@ from ortak.database import db, get_record
 from ortak.feed import services
 from ortak.feed.models import Post
 from ortak.users.models import User
+from tests.support.client import ApiClient
 
 
 def create_post(author: User, **values: Any) -> Post:
@@ -13,3 +14,11 @@ def create_post(author: User, **values: Any) -> Post:
     post_id = services.create_post(author, **(defaults | values))
     db.session.commit()
     return get_record(Post, post_id)
+
+
+def create_story(author: User, **values: Any) -> Post:
+    return create_post(author, is_story=True, **values)
+
+
+def list_texts(client: ApiClient, **query: Any) -> list[str]:
+    return [post["text"] for post in client.get("/posts", **query).json["items"]]
