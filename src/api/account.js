@@ -3,7 +3,7 @@ import { createListTag, dispatchOnSuccess, invalidateOnChange, provideList } fro
 import { usersApi } from './generated/users';
 import { keepOffline } from './offlineCache';
 
-/** A block hides each of the two members from the other in all of these. */
+/** A block hides each of the two members from the other, or removes actions, in all of these. */
 const TYPES_CHANGED_BY_BLOCK = [
   'block',
   'user',
@@ -13,6 +13,8 @@ const TYPES_CHANGED_BY_BLOCK = [
   'organisation',
   'post',
   'story',
+  'request',
+  'offer',
 ];
 
 const invalidateAfterBlock = invalidateOnChange(() => TYPES_CHANGED_BY_BLOCK);
