@@ -22,13 +22,17 @@ LISTED_PROFILES = (
 )
 
 
-def index_expert(profile: ExpertProfile) -> None:
-    member = profile.member
-    document = Document(
+def build_expert_document(member: User, expert_type: str, languages: list[str], countries: list[str]) -> Document:
+    return Document(
         primary_texts=[member.name],
         secondary_texts=[member.title, member.company_name, member.city],
-        filters={"type": profile.type, "country": list(profile.countries), "language": list(profile.languages)},
+        filters={"type": expert_type, "language": languages, "country": countries},
     )
+
+
+def index_expert(profile: ExpertProfile) -> None:
+    member = profile.member
+    document = build_expert_document(member, profile.type, list(profile.languages), list(profile.countries))
     EXPERT_INDEX.update({member.id: document if profile.is_approved and member.is_visible else None})
 
 

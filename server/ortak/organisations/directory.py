@@ -12,13 +12,17 @@ from ortak.users.models import User
 ORGANISATION_INDEX = SearchIndex("organisations")
 
 
-def index_organisation(organisation: Organisation) -> None:
-    document = Document(
+def build_organisation_document(organisation: Organisation) -> Document:
+    return Document(
         primary_texts=[organisation.name],
         secondary_texts=[organisation.city, organisation.description],
         filters={"kind": organisation.kind, "country": organisation.country},
     )
-    ORGANISATION_INDEX.update({organisation.id: document if organisation.is_listed else None})
+
+
+def index_organisation(organisation: Organisation) -> None:
+    document = build_organisation_document(organisation) if organisation.is_listed else None
+    ORGANISATION_INDEX.update({organisation.id: document})
 
 
 def search_organisations(*, q: str, cursor: str | None, limit: int, **filters: str) -> Page[Organisation]:

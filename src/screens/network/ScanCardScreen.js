@@ -67,6 +67,7 @@ export function ScanCardScreen({ navigation }) {
         <View style={styles.viewfinder}>
           {isGranted && (
             <QrScanner
+              testID="card-scanner"
               isActive={isFocused}
               onScan={handleScan}
               onError={reportError}
