@@ -67,7 +67,7 @@ test('a rejected application shows the reason', async () => {
 
 test('a certified expert is warned before a new type returns the profile to review', async () => {
   const { server } = await renderApplication(EXPERT);
-  await press('button', 'Expertise');
+  await press('button', /^Expertise/);
   await press('radio', 'Translator');
 
   await press('button', 'Save');

@@ -46,7 +46,7 @@ describe('Network tab', () => {
 
     await press('button', 'Decline: Elif Yılmaz');
 
-    expect((await getFirstRequest(server, 'declineConnection')).params).toEqual({ userId: '70' });
+    expect((await getFirstRequest(server, 'declineConnection')).params).toEqual({ user_id: '70' });
   });
 
   test('a withdrawn invitation leaves the list when accepting it fails', async () => {
@@ -104,7 +104,7 @@ describe('business card', () => {
     expect(server.getRequests('cancelConnection')).toEqual([]);
     await press('button', 'Withdraw');
 
-    expect((await getFirstRequest(server, 'cancelConnection')).params).toEqual({ userId: '70' });
+    expect((await getFirstRequest(server, 'cancelConnection')).params).toEqual({ user_id: '70' });
   });
 
   test('sharing hands over the link of the card', async () => {
