@@ -14,10 +14,11 @@ export function CallBar({ call, onHangUp }) {
   const dispatch = useDispatch();
   const { bottom } = useSafeAreaInsets();
   const liveIcon = call.isCameraOn ? 'video' : 'phone-in-talk';
+  // The screen above still leaves room for the bottom inset, and the bar covers most of that.
+  const marginTop = Math.min(0, spacing.sm - bottom);
 
-  // The screen above keeps its own bottom inset, which the bar covers.
   return (
-    <Row style={[styles.bar, { marginTop: -bottom, paddingBottom: bottom + spacing.sm }]}>
+    <Row style={[styles.bar, { marginTop, paddingBottom: bottom + spacing.sm }]}>
       <Touchable
         aria-label={t('calls.returnToCall')}
         style={styles.summary}

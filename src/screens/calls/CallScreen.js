@@ -157,6 +157,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: 100,
     height: 140,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
