@@ -3,6 +3,7 @@ import path from 'node:path';
 import { createMember, expect, getTranslator, getVisibleText, pickFiles, test } from './support';
 import { createCompany, createProduct } from './support/companies';
 import { sendMessages } from './support/messaging';
+import { createBuyer, createSupplier, publishRequest, submitOffer } from './support/trade';
 
 const PHOTO_PATH = path.join(__dirname, '../dev/demo_media/denim_fabric.jpg');
 const MICROPHONE = { permissions: ['microphone'] };
@@ -160,6 +161,44 @@ test('Contact seller sends the product with the first message', async ({ openApp
 
   await expect(getBubbles(page).getByLabel(t('messaging.status.sent'))).toBeVisible();
   await expect(getBubbles(page)).toContainText([product.title]);
+});
+
+test('Message on an offer thread sends the offer with its terms', async ({ openApp }) => {
+  const [buyer, supplier] = await Promise.all([createBuyer(), createSupplier()]);
+  const request = await publishRequest(buyer, { preferredCompanyId: supplier.company.id });
+  const offer = await submitOffer(supplier, request, { unitPrice: '3.35' });
+  const page = await openApp(buyer, { link: `ortak://offers/${offer.id}` });
+
+  await getButton(page, t('trade.thread.message', { name: supplier.name })).click();
+  await sendText(page, 'Is the price final?');
+
+  await expect(getBubbles(page).getByLabel(t('messaging.status.sent'))).toBeVisible();
+  await expect(getBubbles(page)).toContainText(['$3.35 / m']);
+});
+
+test('a seller attaches a product of their own company', async ({ openApp }) => {
+  const [seller, buyer] = await createPair();
+  await createCompany(seller);
+  const product = await createProduct(seller);
+  const page = await openApp(seller, linkToChat(buyer));
+
+  await getButton(page, t('messaging.attach.title')).click();
+  await page.getByRole('menuitem', { name: t('messaging.types.product') }).click();
+  await page.getByRole('button', { name: product.title }).click();
+  await sendText(page, 'New in our range');
+
+  await expect(getBubbles(page).getByLabel(t('messaging.status.sent'))).toBeVisible();
+  await expect(getBubbles(page)).toContainText([product.title]);
+});
+
+test('the translation of the last message stays in view in a full chat', async ({ openApp }) => {
+  const [sender, reader] = await createPair();
+  await sendMessages(sender, reader, [...Array(15).fill('12.500'), 'Adresinizi yazar mısınız?']);
+  const page = await openApp(reader, linkToChat(sender));
+
+  await getButton(page, t('translation.show')).click();
+
+  await expect(getButton(page, t('translation.hide'))).toBeInViewport({ ratio: 1 });
 });
 
 test('a member found by search can be written to', async ({ openApp }) => {

@@ -11,6 +11,9 @@ import { isInOutbox } from '../messageDetails';
 /** Within this share of the list's height from its end, the list follows new messages. */
 const FOLLOW_THRESHOLD = 0.25;
 
+/** Within this distance from its end, the list stays there when a bubble grows. */
+const PINNED_DISTANCE = 24;
+
 const ANCHORED_AT_BOTTOM = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
@@ -30,10 +33,16 @@ export function MessageList({ entries, header, onStartReached }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
+  const isPinned = useRef(true);
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     setIsAtEnd(distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD);
+    isPinned.current = distanceToEnd <= PINNED_DISTANCE;
+  }
+
+  function jumpToEnd() {
+    listRef.current?.scrollToEnd({ animated: false });
   }
 
   const lastEntry = entries.at(-1);
@@ -48,7 +57,7 @@ export function MessageList({ entries, header, onStartReached }) {
     <View
       style={styles.fill}
       // The keyboard, a longer draft and the offline banner all shrink the list.
-      onLayout={() => isAtEnd && listRef.current?.scrollToEnd({ animated: false })}
+      onLayout={() => isAtEnd && jumpToEnd()}
     >
       <FlashList
         ref={listRef}
@@ -61,6 +70,7 @@ export function MessageList({ entries, header, onStartReached }) {
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
+        onContentSizeChange={() => isPinned.current && jumpToEnd()}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
