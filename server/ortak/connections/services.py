@@ -74,10 +74,9 @@ def remove_connection(user: User, member_id: int) -> None:
 
 def delete_connection(first_id: int, second_id: int) -> None:
     """Delete the pair's connection or pending invitation. A declined one stays, for REINVITATION_DELAY."""
-    db.session.execute(
-        delete(Connection).where(build_pair_condition(first_id, second_id), Connection.status != "declined")
-    )
-    _emit_connection_changed(first_id, second_id)
+    statement = delete(Connection).where(build_pair_condition(first_id, second_id), Connection.status != "declined")
+    if db.session.connection().execute(statement).rowcount:
+        _emit_connection_changed(first_id, second_id)
 
 
 def purge_connections(user_id: int, batch_size: int) -> int:

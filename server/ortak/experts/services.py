@@ -37,7 +37,6 @@ def save_profile(
 
 def delete_profile(user: User) -> None:
     """Delete the member's profile and certificates, if any. Account deletion calls it too."""
-    db.session.flush()
     user = get_record(User, user.id, lock=True)
     profile = find_profile(user.id)
     if profile is None:

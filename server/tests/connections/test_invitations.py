@@ -190,6 +190,14 @@ def test_invitation_reaches_the_invitees_socket(sign_in, inviter, invitee):
     assert {"records": [{"type": "connection", "id": str(inviter.id)}]} in socket.list_events("records:changed")
 
 
+def test_block_of_a_stranger_sends_them_no_event(sign_in, inviter, invitee):
+    socket = sign_in(invitee).connect_socket()
+
+    sign_in(inviter).put(f"/blocks/{invitee.id}")
+
+    assert socket.list_events("records:changed") == []
+
+
 def test_purge_deletes_only_the_members_connections_and_invitations(inviter, invitee):
     create_connection(inviter, invitee)
     invite_member(create_user(), inviter.id)

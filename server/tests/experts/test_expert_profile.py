@@ -1,7 +1,9 @@
 import pytest
 
+from ortak.clock import get_utc_now
 from ortak.database import db
 from ortak.experts.review import reject_case
+from ortak.experts.services import delete_profile
 from ortak.media.models import Media
 from tests.experts.factories import create_application, create_expert
 from tests.support.factories import create_media, create_user
@@ -109,3 +111,12 @@ def test_deleting_the_profile_releases_the_certificates(sign_in):
     sign_in(profile.member).delete("/experts/me")
 
     assert db.session.get(Media, certificate_id, populate_existing=True).reference_count == 0
+
+
+def test_deleting_the_profile_keeps_the_members_unflushed_deletion_time():
+    member = create_expert().member
+    member.deletion_requested_at = get_utc_now()
+
+    delete_profile(member)
+
+    assert member.is_deleted

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, Notice } from '../../components';
+import { ActionBar, Button, Notice, Row, Stack, Text } from '../../components';
 import { CallButton } from '../calls/CallButton';
 import { useBlockActions } from './useBlockActions';
 import { useConnectionActions } from './useConnectionActions';
@@ -73,15 +73,24 @@ function ConnectionButton({ card }) {
   return <Button grow loading={isLoading} onPress={() => action(card)} {...buttonProps} />;
 }
 
-function InvitationNotice({ card }) {
+function InvitationSummary({ card }) {
   const { t } = useTranslation();
   const { decline, isLoading } = useConnectionActions();
   return (
-    <Notice
-      icon="account-plus-outline"
-      message={t('network.card.invitation', { name: card.name })}
-      action={{ label: t('network.decline'), disabled: isLoading, onPress: () => decline(card) }}
-    />
+    <Row gap="md">
+      <Stack grow>
+        <Text variant="secondary" weight="medium">
+          {t('network.card.invitation', { name: card.name })}
+        </Text>
+      </Stack>
+      <Button
+        size="small"
+        variant="outline"
+        label={t('network.decline')}
+        loading={isLoading}
+        onPress={() => decline(card)}
+      />
+    </Row>
   );
 }
 
@@ -92,7 +101,7 @@ export function CardActions({ card }) {
   }
   const isConnected = card.connectionState === 'connected';
   return (
-    <ActionBar summary={card.connectionState === 'received' && <InvitationNotice card={card} />}>
+    <ActionBar summary={card.connectionState === 'received' && <InvitationSummary card={card} />}>
       {!isConnected && <ConnectionButton card={card} />}
       <MessageButton userId={card.id} variant={isConnected ? 'primary' : 'outline'} />
       <CallButton member={card} kind="voice" size="large" />

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, IconButton, MemberRow, Row } from '../../components';
 import { useConnectionActions } from './useConnectionActions';
+
+/** Below this width at the normal text size, a labelled button leaves no room for the name. */
+const MIN_WIDTH_FOR_LABELS = 380;
 
 /** A MemberRow that opens the member's business card. */
 export function LinkedMemberRow({ member, ...rowProps }) {
@@ -36,6 +40,9 @@ export function ConnectionRow({ member }) {
 /** A member who awaits an answer. `onAccept` and `onDecline` receive the member. */
 export function AnswerRow({ member, acceptLabel, isLoading, onAccept, onDecline }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const accessibleLabel = `${acceptLabel}: ${member.name}`;
+  const acceptProps = { disabled: isLoading, onPress: () => onAccept(member) };
   return (
     <LinkedMemberRow
       member={member}
@@ -47,13 +54,16 @@ export function AnswerRow({ member, acceptLabel, isLoading, onAccept, onDecline 
             disabled={isLoading}
             onPress={() => onDecline(member)}
           />
-          <Button
-            size="small"
-            label={acceptLabel}
-            aria-label={`${acceptLabel}: ${member.name}`}
-            disabled={isLoading}
-            onPress={() => onAccept(member)}
-          />
+          {width / fontScale < MIN_WIDTH_FOR_LABELS ? (
+            <IconButton icon="check" variant="primary" label={accessibleLabel} {...acceptProps} />
+          ) : (
+            <Button
+              size="small"
+              label={acceptLabel}
+              aria-label={accessibleLabel}
+              {...acceptProps}
+            />
+          )}
         </Row>
       }
     />
