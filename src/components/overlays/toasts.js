@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -22,7 +23,7 @@ const TOAST_TONES = {
  * @param {keyof typeof TOAST_TONES} [tone]
  */
 export function showToast(message, tone = 'success') {
-  showMessage({ message, tone, duration: TOAST_TONES[tone].duration });
+  showMessage({ message, tone });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -31,9 +32,17 @@ export function showErrorToast(error) {
   showToast(getErrorMessage(error), 'error');
 }
 
-function Toast({ message: { message, tone } }) {
+function Toast({ message: toast }) {
+  const { message, tone } = toast;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  // The library's own `autoHide` timer is not cleared when the host unmounts.
+  useEffect(() => {
+    const timer = setTimeout(() => hideMessage(), TOAST_TONES[toast.tone].duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   return (
     <View style={[styles.frame, { marginTop: insets.top + spacing.sm }]}>
       <Touchable role="alert" onPress={() => hideMessage()} style={styles.toast}>
@@ -48,7 +57,14 @@ function Toast({ message: { message, tone } }) {
 
 /** Renders the current toast. OverlayProvider includes one. */
 export function ToastHost() {
-  return <FlashMessage position="top" animated={!useReducedMotion()} MessageComponent={Toast} />;
+  return (
+    <FlashMessage
+      position="top"
+      autoHide={false}
+      animated={!useReducedMotion()}
+      MessageComponent={Toast}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
