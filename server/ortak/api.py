@@ -33,6 +33,9 @@ class ArgumentParser(FlaskParser):
 class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
     ARGUMENTS_PARSER = ArgumentParser()
 
+    def check_access(self) -> None:
+        """Run for each operation after authentication and before validation. A subclass can require a role."""
+
     def operation(
         self,
         method: Literal["GET", "POST", "PUT", "PATCH", "DELETE"],
@@ -66,6 +69,7 @@ class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
                 with transaction():
                     if token != "none":
                         _authenticate_request(token)
+                    self.check_access()
                     return handler(**path_arguments)
 
             self.route(path, methods=[method])(handle_request)

@@ -52,6 +52,7 @@ def _build_reference() -> dict[str, Any]:
         "EXPERT_LANGUAGES": reference.EXPERT_LANGUAGES,
         "ORGANISATION_KINDS": reference.ORGANISATION_KINDS,
         "NOTIFICATION_CATEGORIES": reference.NOTIFICATION_CATEGORIES,
+        "REPORT_REASONS": reference.REPORT_REASONS,
         "MEDIA_PURPOSES": describe_purposes(),
         "LIMITS": {
             "nameLength": reference.MAX_NAME_LENGTH,
@@ -63,6 +64,7 @@ def _build_reference() -> dict[str, Any]:
             "deadlineDays": reference.MAX_DEADLINE_DAYS,
             "leadTimeDays": reference.MAX_LEAD_TIME_DAYS,
             "paymentTermsLength": reference.MAX_PAYMENT_TERMS_LENGTH,
+            "reasonLength": reference.MAX_REASON_LENGTH,
             "integerDigits": reference.MAX_INTEGER_DIGITS,
             "priceDecimals": reference.PRICE_DECIMALS,
             "quantityDecimals": reference.QUANTITY_DECIMALS,

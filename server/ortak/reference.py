@@ -29,6 +29,7 @@ EXPERT_TYPES = ("customs_broker", "trade_consultant", "translator", "other")
 EXPERT_LANGUAGES = ("tr", "az", "kk", "uz", "ky", "tk", "ru", "en", "zh", "ar", "fa", "de")
 ORGANISATION_KINDS = ("chamber", "association", "community")
 NOTIFICATION_CATEGORIES = ("requests", "offers", "messages", "calls", "connections", "community", "account")
+REPORT_REASONS = ("spam", "fraud", "impersonation", "prohibited", "abuse", "other")
 
 MAX_NAME_LENGTH = 120
 MAX_TEXT_LENGTH = 5000
@@ -39,6 +40,7 @@ MAX_CERTIFICATE_COUNT = 5
 MAX_DEADLINE_DAYS = 365
 MAX_LEAD_TIME_DAYS = 999
 MAX_PAYMENT_TERMS_LENGTH = 300
+MAX_REASON_LENGTH = 500
 MAX_INTEGER_DIGITS = 12
 PRICE_DECIMALS = 4
 QUANTITY_DECIMALS = 3

@@ -5,6 +5,7 @@ import { dealRoutes } from '../screens/deals/routes';
 import { expertRoutes } from '../screens/experts/routes';
 import { messagingRoutes } from '../screens/messaging/routes';
 import { marketRoutes } from '../screens/markets/routes';
+import { moderationRoutes } from '../screens/moderation/routes';
 import { networkRoutes } from '../screens/network/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
 import { companyPromptRoute, onboardingRoutes } from '../screens/onboarding/routes';
@@ -46,4 +47,5 @@ export const MEMBER_ROUTES = [
   ...organisationRoutes,
   ...notificationRoutes,
   ...profileRoutes,
+  ...moderationRoutes,
 ];

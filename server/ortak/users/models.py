@@ -54,7 +54,7 @@ class User(Model):
     expert_type: Mapped[Code | None]
 
     created_at: Mapped[CreationTime]
-    suspended_at: Mapped[datetime | None]
+    suspended_at: Mapped[datetime | None] = mapped_column(index=True)
     deletion_requested_at: Mapped[datetime | None]
 
     sector_rows: Mapped[list[UserSector]] = relationship(cascade="all, delete-orphan")

@@ -41,6 +41,10 @@ def list_companies_with_same_tax_number(company: Company) -> list[Company]:
     return list(db.session.scalars(statement.order_by(Company.id).limit(MAX_DUPLICATE_COUNT)))
 
 
+def is_own_case(moderator: User, case: VerificationCase) -> bool:
+    return moderator.company_id == case.company_id or moderator.id == case.submitter_id
+
+
 def approve_case(moderator: User, company_id: int, *, version: int) -> VerificationCase:
     case = _lock_pending_case(moderator, company_id, version)
     _decide_case(case, notifications.VERIFICATION_APPROVED, reject_reason=None)
@@ -65,7 +69,7 @@ def revoke_verification(moderator: User, company_id: int, *, reason: str) -> Ver
 def _lock_case(moderator: User, company_id: int) -> VerificationCase:
     get_visible_company(company_id, lock=True)
     case = get_record(VerificationCase, company_id, lock=True)
-    if moderator.company_id == company_id or moderator.id == case.submitter_id:
+    if is_own_case(moderator, case):
         raise ForbiddenError("own_case", f"Moderator {moderator.id} is a party to the case of company {company_id}.")
     return case
 

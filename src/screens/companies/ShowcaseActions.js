@@ -2,12 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, IconButton, useActionMenu } from '../../components';
+import { useReportAction } from '../moderation/useReport';
+import { useSanctions } from '../moderation/useSanctions';
 import { ShareLinkButton } from './ShareLinkButton';
 
 export function ShowcaseHeaderActions({ company }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showActionMenu = useActionMenu();
+  const createReportAction = useReportAction();
+  const { listCompanyActions } = useSanctions();
   const params = { companyId: company.id };
   const menuActions = [
     company.viewerRole && {
@@ -20,6 +24,8 @@ export function ShowcaseHeaderActions({ company }) {
       icon: 'check-decagram-outline',
       onPress: () => navigation.navigate('Verification', params),
     },
+    !company.viewerRole && createReportAction({ targetType: 'company', targetId: company.id }),
+    ...listCompanyActions(company),
   ].filter(Boolean);
 
   return (

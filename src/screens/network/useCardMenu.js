@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast, useActionMenu } from '../../components';
 import { createLink } from '../../navigation/links';
 import { usePlatform } from '../../platform/PlatformContext';
+import { useReportAction } from '../moderation/useReport';
+import { useSanctions } from '../moderation/useSanctions';
 import { useBlockActions } from './useBlockActions';
 import { useConnectionActions } from './useConnectionActions';
 
@@ -13,6 +15,8 @@ export function useCardMenu() {
   const showActionMenu = useActionMenu();
   const { remove } = useConnectionActions();
   const { block } = useBlockActions();
+  const createReportAction = useReportAction();
+  const { listMemberActions } = useSanctions();
 
   const copyLink = card =>
     clipboard
@@ -35,6 +39,8 @@ export function useCardMenu() {
           destructive: true,
           onPress: () => block(card),
         },
+        createReportAction({ targetType: 'member', targetId: card.id }),
+        ...listMemberActions(card),
       ],
     });
 }

@@ -23,7 +23,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, onP
       <IconTile {...CATEGORY_TILES[category]} />
       <Stack gap="none" grow>
         <Text weight={isUnread ? 'bold' : 'medium'}>{title}</Text>
-        <Text variant="secondary" color={isUnread ? 'text' : 'textMuted'} numberOfLines={3}>
+        <Text variant="secondary" color={isUnread ? 'text' : 'textMuted'}>
           {body}
         </Text>
         <Text variant="caption" color="textMuted" style={styles.time}>

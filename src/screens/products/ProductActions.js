@@ -5,12 +5,15 @@ import { useDeleteProductMutation, useUpdateProductMutation } from '../../api/pr
 import { ActionBar, Button, IconButton, useAction, useActionMenu } from '../../components';
 import { SaveProductButton } from '../catalogue/SaveProductButton';
 import { ShareLinkButton } from '../companies/ShareLinkButton';
+import { useReportAction } from '../moderation/useReport';
 
 export function ProductHeaderActions({ product }) {
   const { t } = useTranslation();
   const showActionMenu = useActionMenu();
   const requestDeletion = useProductDeletion(product);
+  const createReportAction = useReportAction();
   const menuActions = [
+    !product.viewerRole && createReportAction({ targetType: 'product', targetId: product.id }),
     product.viewerRole === 'admin' && {
       label: t('products.deletion.action'),
       icon: 'trash-can-outline',

@@ -13,6 +13,7 @@ import { useAccount } from '../../hooks';
 import { useSignOut } from '../../hooks/useSignOut';
 import { TeamInvitationsRow } from '../companies/team/InvitationLinks';
 import { ExpertProfileRow } from '../experts/ExpertProfileRow';
+import { ModerationCard } from '../moderation/ModerationCard';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { AutomaticTranslationRow } from '../translation/AutomaticTranslationRow';
 import { ProfileCard } from './ProfileCard';
@@ -28,6 +29,7 @@ export function ProfileScreen({ navigation }) {
       <ScreenHeader large title={t('navigation.tabs.Profile')} actions={<NotificationBell />} />
       <ScreenContent onRefresh={refetch}>
         <ProfileCard />
+        <ModerationCard />
 
         <SectionHeader title={t('profile.sections.business')} />
         <ListCard>

@@ -65,7 +65,7 @@ function Footer({ message, status }) {
 export function Bubble({ message, isOwn, status }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const showMenu = useMessageMenu(message);
+  const showMenu = useMessageMenu(message, isOwn);
   const Content = !message.isRemoved && CONTENT_BY_TYPE[message.type];
   const hasFixedWidth = Content && Content !== CallContent;
 

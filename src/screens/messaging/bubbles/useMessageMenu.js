@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { showErrorToast, showToast, useActionMenu, useConfirm } from '../../../components';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { dequeueMessage } from '../../../store/outbox';
+import { useReportAction } from '../../moderation/useReport';
 import { isInOutbox } from '../messageDetails';
 
 /** Returns `discardMessage(message)`, which asks before it takes a message out of the outbox. */
@@ -25,11 +26,13 @@ export function useDiscardMessage() {
 }
 
 /** Returns the function that opens the menu of `message`, or undefined if it has no action. */
-export function useMessageMenu(message) {
+export function useMessageMenu(message, isOwn) {
   const { t } = useTranslation();
   const { clipboard } = usePlatform();
   const showActionMenu = useActionMenu();
   const discardMessage = useDiscardMessage();
+  const createReportAction = useReportAction();
+  const isReportable = !isOwn && !message.isRemoved && message.type !== 'call';
 
   const actions = [
     message.text && {
@@ -46,6 +49,7 @@ export function useMessageMenu(message) {
       destructive: true,
       onPress: () => discardMessage(message),
     },
+    isReportable && createReportAction({ targetType: 'message', targetId: message.id }),
   ].filter(Boolean);
 
   return actions.length > 0 ? () => showActionMenu({ actions }) : undefined;

@@ -1,0 +1,31 @@
+"""The decision log. Entries are only appended."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from ortak.companies.models import COMPANY_SUMMARY_COLUMNS
+from ortak.database import db
+from ortak.moderation.models import Decision
+from ortak.organisations.models import ORGANISATION_SUMMARY_COLUMNS
+from ortak.pagination import Page, paginate
+from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
+
+SELECT_DECISIONS = select(Decision).options(
+    joinedload(Decision.moderator).load_only(*MEMBER_SUMMARY_COLUMNS),
+    joinedload(Decision.member).load_only(*MEMBER_SUMMARY_COLUMNS),
+    joinedload(Decision.company).load_only(*COMPANY_SUMMARY_COLUMNS),
+    joinedload(Decision.organisation).load_only(*ORGANISATION_SUMMARY_COLUMNS),
+)
+
+
+def log_decision(moderator: User, category: str, outcome: str, reason: str, **subject: int | str | None) -> None:
+    """Append an entry. `subject` holds the columns of Decision that say whom or what it is about."""
+    db.session.add(Decision(moderator_id=moderator.id, category=category, outcome=outcome, reason=reason, **subject))
+
+
+def list_decisions(*, cursor: str | None, limit: int, **filters: str) -> Page[Decision]:
+    return paginate(SELECT_DECISIONS.filter_by(**filters), Decision.id, cursor=cursor, limit=limit)
+
+
+def find_report_decision(case_id: int) -> Decision | None:
+    return db.session.scalar(SELECT_DECISIONS.filter_by(report_case_id=case_id, category="report"))

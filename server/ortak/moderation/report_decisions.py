@@ -1,0 +1,69 @@
+"""Upholding and dismissing reports."""
+
+from sqlalchemy import select
+
+from ortak.companies.access import list_admin_ids
+from ortak.database import db
+from ortak.errors import ConflictError, ForbiddenError
+from ortak.moderation import notifications
+from ortak.moderation.log import log_decision
+from ortak.moderation.report_queue import get_visible_case, has_reported
+from ortak.moderation.suspensions import suspend_member
+from ortak.notifications.services import notify_users
+from ortak.reports.models import Report, ReportCase
+from ortak.reports.snapshots import schedule_snapshot_deletion
+from ortak.reports.targets import TARGET_BY_TYPE
+from ortak.users.models import User
+
+
+def decide_report_case(
+    moderator: User, case_id: int, *, version: int, outcome: str, reason: str = "", suspend_author: bool = False
+) -> None:
+    """Resolve all reports of a case. `suspend_author` applies only when they are upheld."""
+    case = _lock_open_case(moderator, case_id, version)
+    case.status, case.open_target_id = outcome, None
+    schedule_snapshot_deletion(case.id)
+    log_decision(
+        moderator,
+        "report",
+        outcome,
+        reason,
+        report_case_id=case.id,
+        target_type=case.target_type,
+        member_id=case.author_id,
+        company_id=case.company_id,
+    )
+    if outcome == "upheld":
+        _remove_content(case, reason)
+        if suspend_author and case.author and case.author.is_visible:
+            suspend_member(moderator, case.author.id, reason=reason)
+    else:
+        TARGET_BY_TYPE[case.target_type].set_report_count(case.target_id, 0)
+    _notify_reporters(case)
+
+
+def _lock_open_case(moderator: User, case_id: int, version: int) -> ReportCase:
+    case = get_visible_case(moderator, case_id, lock=True)
+    if has_reported(moderator, case):
+        raise ForbiddenError("own_case", f"Moderator {moderator.id} is a reporter in case {case_id}.")
+    if case.status != "open" or case.version != version:
+        message = f"Expected open version {version}, but the case is {case.status} at version {case.version}."
+        raise ConflictError("case_changed", message)
+    return case
+
+
+def _remove_content(case: ReportCase, reason: str) -> None:
+    # Closing a company releases its admins, so they are listed first.
+    if case.company_id:
+        owner_ids = list_admin_ids([case.company_id])
+    else:
+        owner_ids = [case.author.id] if case.author and not case.author.is_deleted else []
+    TARGET_BY_TYPE[case.target_type].remove_content(case.target_id)
+    kind = notifications.REMOVAL_KIND_BY_TARGET_TYPE[case.target_type]
+    notify_users(owner_ids, kind, path=notifications.LIST_PATH, actor_id=None, reason=reason)
+
+
+def _notify_reporters(case: ReportCase) -> None:
+    statement = select(User.id).join(Report).where(Report.case_id == case.id, User.deletion_requested_at.is_(None))
+    kind = notifications.REPORT_UPHELD if case.status == "upheld" else notifications.REPORT_DISMISSED
+    notify_users(db.session.scalars(statement), kind, path=notifications.LIST_PATH, actor_id=None)

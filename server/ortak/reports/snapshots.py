@@ -1,0 +1,50 @@
+"""The copies of reported content, which outlive an edit or a deletion by its author."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from sqlalchemy import select, update
+
+from ortak.clock import get_utc_now
+from ortak.database import db
+from ortak.media.services import release_media, retain_media
+from ortak.reports.models import Snapshot, SnapshotFile
+from ortak.reports.targets import Content
+
+RETENTION_PERIOD = timedelta(days=90)
+
+
+def save_snapshot(case_id: int, content: Content) -> None:
+    """Copy `content`, unless the latest snapshot of the locked case already holds it."""
+    latest = db.session.scalar(select(Snapshot).filter_by(case_id=case_id).order_by(Snapshot.id.desc()).limit(1))
+    if latest and (latest.title, latest.text, latest.media_ids) == (content.title, content.text, content.media_ids):
+        return
+    retain_media(content.media_ids)
+    file_rows = [SnapshotFile(position=index, media_id=media_id) for index, media_id in enumerate(content.media_ids)]
+    db.session.add(Snapshot(case_id=case_id, title=content.title, text=content.text, file_rows=file_rows))
+
+
+def list_snapshots(case_id: int, *, limit: int | None = None) -> Sequence[Snapshot]:
+    statement = select(Snapshot).filter_by(case_id=case_id).order_by(Snapshot.id).limit(limit)
+    return db.session.scalars(statement).unique().all()
+
+
+def schedule_snapshot_deletion(case_id: int) -> None:
+    delete_after = get_utc_now() + RETENTION_PERIOD
+    db.session.execute(update(Snapshot).filter_by(case_id=case_id).values(delete_after=delete_after))
+
+
+def delete_expired_snapshots(batch_size: int) -> int:
+    """Delete up to `batch_size` snapshots whose retention has ended, and return how many."""
+    statement = select(Snapshot.id).where(Snapshot.delete_after <= get_utc_now()).limit(batch_size)
+    snapshot_ids = db.session.scalars(statement.with_for_update(skip_locked=True)).all()
+    delete_snapshots(db.session.scalars(select(Snapshot).where(Snapshot.id.in_(snapshot_ids))).unique().all())
+    return len(snapshot_ids)
+
+
+def delete_snapshots(snapshots: Sequence[Snapshot]) -> None:
+    for snapshot in snapshots:
+        # One call per snapshot, because two snapshots can refer to the same file.
+        release_media(snapshot.media_ids)
+        db.session.delete(snapshot)
+    db.session.flush()

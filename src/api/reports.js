@@ -1,0 +1,1 @@
+export { useCreateReportMutation } from './generated/reports';
