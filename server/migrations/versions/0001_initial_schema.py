@@ -259,6 +259,7 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_users_company_id_company_role"), "users", ["company_id", "company_role"], unique=False)
+    op.create_index(op.f("ix_users_suspended_at"), "users", ["suspended_at"], unique=False)
     op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.BigInteger(), nullable=False),
@@ -474,6 +475,27 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
+    op.create_table(
+        "report_cases",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("target_type", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("target_id", sa.BigInteger(), nullable=False),
+        sa.Column("open_target_id", sa.BigInteger(), nullable=True),
+        sa.Column("status", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("author_id", sa.BigInteger(), nullable=True),
+        sa.Column("company_id", sa.BigInteger(), nullable=True),
+        sa.Column("first_reason", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("report_count", sa.Integer(), nullable=False),
+        sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_report_cases_author_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_report_cases_company_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("target_type", "open_target_id", name=op.f("uq_report_cases_target_type_open_target_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_report_cases_author_id"), "report_cases", ["author_id"], unique=False)
+    op.create_index(op.f("ix_report_cases_status_id"), "report_cases", ["status", "id"], unique=False)
     op.create_table(
         "requests",
         sa.Column("id", sa.BigInteger(), nullable=False),
@@ -734,6 +756,42 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_messages_sender_id_is_removed"), "messages", ["sender_id", "is_removed"], unique=False)
     op.create_table(
+        "moderation_decisions",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("moderator_id", sa.BigInteger(), nullable=True),
+        sa.Column("category", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("outcome", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("member_id", sa.BigInteger(), nullable=True),
+        sa.Column("company_id", sa.BigInteger(), nullable=True),
+        sa.Column("organisation_id", sa.BigInteger(), nullable=True),
+        sa.Column("report_case_id", sa.BigInteger(), nullable=True),
+        sa.Column("target_type", sa.String(length=32, collation="utf8mb4_bin"), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_moderation_decisions_company_id")),
+        sa.ForeignKeyConstraint(["member_id"], ["users.id"], name=op.f("fk_moderation_decisions_member_id")),
+        sa.ForeignKeyConstraint(["moderator_id"], ["users.id"], name=op.f("fk_moderation_decisions_moderator_id")),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_moderation_decisions_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_case_id"],
+            ["report_cases.id"],
+            name=op.f("fk_moderation_decisions_report_case_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_moderation_decisions_category_id"), "moderation_decisions", ["category", "id"], unique=False
+    )
+    op.create_index(op.f("ix_moderation_decisions_member_id"), "moderation_decisions", ["member_id"], unique=False)
+    op.create_index(
+        op.f("ix_moderation_decisions_moderator_id"), "moderation_decisions", ["moderator_id"], unique=False
+    )
+    op.create_table(
         "offers",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("request_id", sa.BigInteger(), nullable=False),
@@ -784,6 +842,41 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
+    op.create_table(
+        "report_snapshots",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("case_id", sa.BigInteger(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("delete_after", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["case_id"], ["report_cases.id"], name=op.f("fk_report_snapshots_case_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_report_snapshots_case_id"), "report_snapshots", ["case_id"], unique=False)
+    op.create_index(op.f("ix_report_snapshots_delete_after"), "report_snapshots", ["delete_after"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("case_id", sa.BigInteger(), nullable=False),
+        sa.Column("target_type", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("target_id", sa.BigInteger(), nullable=False),
+        sa.Column("reporter_id", sa.BigInteger(), nullable=True),
+        sa.Column("reason", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["case_id"], ["report_cases.id"], name=op.f("fk_reports_case_id")),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "reporter_id", "target_type", "target_id", name=op.f("uq_reports_reporter_id_target_type_target_id")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_reports_case_id"), "reports", ["case_id"], unique=False)
     op.create_table(
         "request_attachments",
         sa.Column("request_id", sa.BigInteger(), nullable=False),
@@ -862,6 +955,19 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
+        "report_snapshot_files",
+        sa.Column("snapshot_id", sa.BigInteger(), nullable=False),
+        sa.Column("position", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("media_id", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_report_snapshot_files_media_id")),
+        sa.ForeignKeyConstraint(
+            ["snapshot_id"], ["report_snapshots.id"], name=op.f("fk_report_snapshot_files_snapshot_id")
+        ),
+        sa.PrimaryKeyConstraint("snapshot_id", "position"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "revisions",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("offer_id", sa.BigInteger(), nullable=False),
@@ -897,13 +1003,17 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("revisions")
+    op.drop_table("report_snapshot_files")
     op.drop_table("call_participants")
     op.drop_table("verification_documents")
     op.drop_table("story_views")
     op.drop_table("request_matches")
     op.drop_table("request_attachments")
+    op.drop_table("reports")
+    op.drop_table("report_snapshots")
     op.drop_table("post_attachments")
     op.drop_table("offers")
+    op.drop_table("moderation_decisions")
     op.drop_table("messages")
     op.drop_table("feed_entries")
     op.drop_table("expert_languages")
@@ -917,6 +1027,7 @@ def downgrade() -> None:
     op.drop_table("team_invitations")
     op.drop_table("saved_products")
     op.drop_table("requests")
+    op.drop_table("report_cases")
     op.drop_table("product_photos")
     op.drop_table("product_export_countries")
     op.drop_table("posts")

@@ -21,7 +21,11 @@ REVIEW_BY_CATEGORY = {
     "certificate": expert_review,
     "organisation": organisation_review,
 }
-SUBJECT_COLUMN_BY_CATEGORY = {"verification": "company_id", "certificate": "member_id", "organisation": "organisation_id"}
+SUBJECT_COLUMN_BY_CATEGORY = {
+    "verification": "company_id",
+    "certificate": "member_id",
+    "organisation": "organisation_id",
+}
 
 
 @dataclass(frozen=True)

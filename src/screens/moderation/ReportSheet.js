@@ -4,15 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { LIMITS, REPORT_REASONS } from '../../api/generated/reference';
 import { useCreateReportMutation } from '../../api/reports';
-import {
-  Field,
-  Icon,
-  Stack,
-  Text,
-  TextField,
-  Touchable,
-  useFormField,
-} from '../../components';
+import { Field, Icon, Stack, Text, TextField, Touchable, useFormField } from '../../components';
 import { sizes, spacing } from '../../theme';
 import { FormSheet } from './FormSheet';
 

@@ -71,33 +71,39 @@ function MemberLinks({ organisation }) {
   );
 }
 
-/** The top of an organisation's page: its status, identity, description and members. */
-export function OrganisationSummary({ organisation }) {
+export function OrganisationIdentity({ organisation }) {
   const { formatLocation } = useFormatters();
   const { name, city, country, description } = organisation;
   return (
+    <Card padded={false}>
+      <BrandPattern style={styles.cover} />
+      <Stack gap="sm" style={styles.body}>
+        <Avatar name={name} uri={organisation.logoUrl} shape="square" size="xlarge" ringed />
+        <Text role="heading" variant="heading">
+          {name}
+        </Text>
+        <MetaText country={country} variant="secondary">
+          {formatLocation(city, country)}
+        </MetaText>
+        <OrganisationBadges organisation={organisation} role={organisation.viewerRole} />
+        <ExpandableText>{description}</ExpandableText>
+        <TranslatedText
+          sourceType="organisation"
+          sourceId={organisation.id}
+          sourceLang={organisation.sourceLang}
+          texts={{ description }}
+        />
+      </Stack>
+    </Card>
+  );
+}
+
+/** The top of an organisation's page: its status, identity, description and members. */
+export function OrganisationSummary({ organisation }) {
+  return (
     <>
       {organisation.status !== 'listed' && <StatusNotice organisation={organisation} />}
-      <Card padded={false}>
-        <BrandPattern style={styles.cover} />
-        <Stack gap="sm" style={styles.body}>
-          <Avatar name={name} uri={organisation.logoUrl} shape="square" size="xlarge" ringed />
-          <Text role="heading" variant="heading">
-            {name}
-          </Text>
-          <MetaText country={country} variant="secondary">
-            {formatLocation(city, country)}
-          </MetaText>
-          <OrganisationBadges organisation={organisation} role={organisation.viewerRole} />
-          <ExpandableText>{description}</ExpandableText>
-          <TranslatedText
-            sourceType="organisation"
-            sourceId={organisation.id}
-            sourceLang={organisation.sourceLang}
-            texts={{ description }}
-          />
-        </Stack>
-      </Card>
+      <OrganisationIdentity organisation={organisation} />
       <MemberLinks organisation={organisation} />
     </>
   );
