@@ -1,11 +1,13 @@
 """The directory, which lists the certified profiles of visible members."""
 
-from sqlalchemy import select
-from sqlalchemy.orm import contains_eager, joinedload, selectinload
+from dataclasses import dataclass
+
+from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy.orm import contains_eager, joinedload, load_only, with_expression
 
 from ortak.database import db
 from ortak.errors import NotFoundError
-from ortak.experts.models import ExpertProfile
+from ortak.experts.models import ExpertCountry, ExpertLanguage, ExpertProfile
 from ortak.pagination import Page
 from ortak.search.index import SearchIndex
 from ortak.search.terms import Document
@@ -22,6 +24,27 @@ LISTED_PROFILES = (
 )
 
 
+def _select_codes(model: type[ExpertLanguage | ExpertCountry], code: SQLColumnExpression[str]) -> ScalarSelect[str]:
+    codes = func.aggregate_strings(code, ",").aggregate_order_by(model.position)
+    return select(codes).where(model.user_id == ExpertProfile.user_id).scalar_subquery()
+
+
+DIRECTORY_PROFILES = LISTED_PROFILES.options(
+    load_only(ExpertProfile.type),
+    with_expression(ExpertProfile.language_codes, _select_codes(ExpertLanguage, ExpertLanguage.language)),
+    with_expression(ExpertProfile.country_codes, _select_codes(ExpertCountry, ExpertCountry.country)),
+)
+
+
+@dataclass(frozen=True)
+class ExpertSummary:
+    user_id: int
+    member: User
+    type: str
+    languages: list[str]
+    countries: list[str]
+
+
 def build_expert_document(member: User, expert_type: str, languages: list[str], countries: list[str]) -> Document:
     return Document(
         primary_texts=[member.name],
@@ -36,11 +59,10 @@ def index_expert(profile: ExpertProfile) -> None:
     EXPERT_INDEX.update({member.id: document if profile.is_approved and member.is_visible else None})
 
 
-def search_experts(viewer: User, *, q: str, cursor: str | None, limit: int, **filters: str) -> Page[ExpertProfile]:
-    statement = LISTED_PROFILES.where(~build_block_condition(viewer.id, User.id)).options(
-        selectinload(ExpertProfile.language_rows), selectinload(ExpertProfile.country_rows)
-    )
-    return EXPERT_INDEX.search(statement, ExpertProfile.user_id, q=q, cursor=cursor, limit=limit, **filters)
+def search_experts(viewer: User, *, q: str, cursor: str | None, limit: int, **filters: str) -> Page[ExpertSummary]:
+    statement = DIRECTORY_PROFILES.where(~build_block_condition(viewer.id, User.id))
+    page = EXPERT_INDEX.search(statement, ExpertProfile.user_id, q=q, cursor=cursor, limit=limit, **filters)
+    return Page([_summarise_profile(profile) for profile in page.items], page.next_cursor)
 
 
 def get_listed_expert(viewer: User, user_id: int) -> ExpertProfile:
@@ -51,3 +73,8 @@ def get_listed_expert(viewer: User, user_id: int) -> ExpertProfile:
     if profile is None:
         raise NotFoundError("Expert", user_id)
     return profile
+
+
+def _summarise_profile(profile: ExpertProfile) -> ExpertSummary:
+    languages, countries = profile.language_codes.split(","), profile.country_codes.split(",")
+    return ExpertSummary(profile.user_id, profile.member, profile.type, languages, countries)

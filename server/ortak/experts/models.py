@@ -3,7 +3,7 @@ from typing import Annotated
 from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.ext.associationproxy import AssociationProxy, association_proxy
 from sqlalchemy.ext.orderinglist import ordering_list
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from ortak.database import Code, Model
 from ortak.media.models import Media, MediaId
@@ -66,6 +66,9 @@ class ExpertProfile(Reviewable, Model):
     certificate_rows: Mapped[list[ExpertCertificate]] = relationship(
         cascade="all, delete-orphan", order_by=ExpertCertificate.position
     )
+    # Comma-separated codes that the directory's query fills, so that a page loads no language or country rows.
+    language_codes: Mapped[str] = query_expression()
+    country_codes: Mapped[str] = query_expression()
 
     @property
     def cert_status(self) -> str:

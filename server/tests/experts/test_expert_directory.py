@@ -25,6 +25,14 @@ def test_directory_is_filtered(sign_in, query):
     assert list_names(sign_in(create_user()), **query) == ["Айзада"]
 
 
+def test_directory_keeps_the_order_of_languages_and_countries(sign_in):
+    create_expert(languages=["tr", "az"], countries=["TR", "CY-N"])
+
+    (expert,) = sign_in(create_user()).get("/experts").json["items"]
+
+    assert (expert["languages"], expert["countries"]) == (["tr", "az"], ["TR", "CY-N"])
+
+
 def test_directory_query_count_does_not_grow_with_the_page(sign_in):
     client = sign_in(create_user())
     create_expert()
