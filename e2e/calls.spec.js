@@ -172,6 +172,17 @@ test('an answer on one device stops the ringing on the other', async ({ openApp 
   await expect(callerPage.getByRole('timer')).toBeVisible();
 });
 
+test('a call entry in the chat calls the other member again', async ({ openApp }) => {
+  const { callerPage, calleePage } = await openBothApps(openApp);
+  await pressButton(callerPage, 'Voice call');
+  await pressCallControl(calleePage, 'Decline');
+  await pressCallControl(callerPage, 'Close');
+
+  await callerPage.getByRole('button', { name: /Declined voice call/ }).click();
+
+  await expect(getCallScreen(calleePage)).toContainText('Incoming voice call');
+});
+
 test("the call button on a stranger's card says why and offers Connect", async ({ openApp }) => {
   const [member, stranger] = await Promise.all([createMember(), createMember()]);
   const page = await openApp(member, { link: `ortak://users/${stranger.id}` });

@@ -40,6 +40,11 @@ export default [
   { name: 'log', member: 'aigerim@example.com', prepare: openCallLog },
   { name: 'log-empty', member: createMember, prepare: openCallLog },
   {
+    name: 'contact-card',
+    member: createMember,
+    link: async ({ api }) => `ortak://users/${(await createContact(api, PEER)).id}`,
+  },
+  {
     name: 'needs-contact',
     member: createMember,
     link: async () => `ortak://users/${(await createMember(PEER)).id}`,

@@ -49,7 +49,9 @@ def test_signal_is_refused_after_the_end(caller, active_call):
     assert caller.send("signal", active_call, **CANDIDATE)["error"]["code"] == "call_not_active"
 
 
-@pytest.mark.parametrize("signal", [{}, OFFER | CANDIDATE, {"description": OFFER["description"] | {"sdp": "a" * 70_000}}])
+@pytest.mark.parametrize(
+    "signal", [{}, OFFER | CANDIDATE, {"description": OFFER["description"] | {"sdp": "a" * 70_000}}]
+)
 def test_malformed_signal_is_refused(caller, active_call, signal):
     assert caller.send("signal", active_call, **signal)["error"]["code"] == "validation_failed"
 

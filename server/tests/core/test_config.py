@@ -33,3 +33,8 @@ def test_public_url_loses_its_trailing_slash():
 def test_bucket_needs_its_own_address_and_keys():
     with pytest.raises(SystemExit, match="S3_ENDPOINT_URL"):
         load_config({**ENVIRONMENT, "S3_BUCKET": "media"})
+
+
+def test_turn_server_needs_its_secret():
+    with pytest.raises(SystemExit, match="TURN_SECRET"):
+        load_config({**ENVIRONMENT, "TURN_URLS": "turn:turn.example.com"})
