@@ -5,8 +5,10 @@ import {
   createUniqueName,
   expect,
   getTranslator,
+  getVisibleControl,
   getVisibleText,
   pickFiles,
+  pressControl,
   test,
 } from './support';
 import { connectMembers, createOrganisation, joinOrganisation } from './support/network';
@@ -15,17 +17,9 @@ const CERTIFICATE_PATH = path.join(__dirname, '../dev/demo_media/kilim_carpet.jp
 
 const t = getTranslator('en');
 
-function getControl(page, role, name) {
-  return page.getByRole(role, { name }).filter({ visible: true }).first();
-}
-
-function press(page, role, name) {
-  return getControl(page, role, name).click();
-}
-
 async function openNetworkTab(openApp, member, options) {
   const page = await openApp(member, options);
-  await press(page, 'tab', t('navigation.tabs.Network'));
+  await pressControl(page, 'tab', t('navigation.tabs.Network'));
   return page;
 }
 
@@ -40,30 +34,29 @@ test('a member finds another across scripts, invites them and is accepted', asyn
   const inviteePage = await openNetworkTab(openApp, invitee);
   const inviterPage = await openNetworkTab(openApp, inviter);
 
-  await getControl(inviterPage, 'searchbox', t('network.searchPlaceholder')).fill(
-    invitee.name.replace('Нурлан', 'Nurlan'),
-  );
-  await press(inviterPage, 'button', invitee.name);
-  await press(inviterPage, 'button', t('network.connect'));
-  await expect(getControl(inviterPage, 'button', t('network.invited'))).toBeVisible();
-  await press(inviteePage, 'button', `${t('network.accept')}: ${inviter.name}`);
+  await pressControl(inviterPage, 'button', t('network.empty.action'));
+  await inviterPage.keyboard.type(invitee.name.replace('Нурлан', 'Nurlan'));
+  await pressControl(inviterPage, 'button', invitee.name);
+  await pressControl(inviterPage, 'button', t('network.connect'));
+  await expect(getVisibleControl(inviterPage, 'button', t('network.invited'))).toBeVisible();
+  await pressControl(inviteePage, 'button', `${t('network.accept')}: ${inviter.name}`);
 
   await expect(getVisibleText(inviterPage, t('network.connected'), { exact: true })).toBeVisible();
   await expect(
-    getControl(inviteePage, 'button', t('network.messageMember', { name: inviter.name })),
+    getVisibleControl(inviteePage, 'button', t('network.messageMember', { name: inviter.name })),
   ).toBeVisible();
 });
 
 test('scanning refuses a foreign code and opens the card of an Ortak code', async ({ openApp }) => {
   const cardOwner = await createMember();
   const page = await openNetworkTab(openApp, await createMember(), { permissions: ['camera'] });
-  await press(page, 'button', t('network.scan.title'));
+  await pressControl(page, 'button', t('network.scan.title'));
 
   await scanCode(page, 'https://example.com/menu');
   await expect(getVisibleText(page, t('network.scan.foreignCode'))).toBeVisible();
   await scanCode(page, `ortak://users/${cardOwner.id}`);
 
-  await expect(getControl(page, 'heading', cardOwner.name)).toBeVisible();
+  await expect(getVisibleControl(page, 'heading', cardOwner.name)).toBeVisible();
 });
 
 test('a block ends the connection, which unblocking does not restore', async ({ openApp }) => {
@@ -71,59 +64,69 @@ test('a block ends the connection, which unblocking does not restore', async ({ 
   await connectMembers(member, contact);
   const page = await openApp(member, { link: `ortak://users/${contact.id}` });
 
-  await press(page, 'button', t('common.moreActions'));
-  await press(page, 'menuitem', t('network.block.action'));
+  await pressControl(page, 'button', t('common.moreActions'));
+  await pressControl(page, 'menuitem', t('network.block.action'));
   await page.getByTestId('confirm-button').click();
   await expect(getVisibleText(page, t('network.block.notice'))).toBeVisible();
-  await press(page, 'button', t('profile.blocked.unblock'));
+  await pressControl(page, 'button', t('profile.blocked.unblock'));
   await page.getByTestId('confirm-button').click();
 
-  await expect(getControl(page, 'button', t('network.connect'))).toBeVisible();
+  await expect(getVisibleControl(page, 'button', t('network.connect'))).toBeVisible();
 });
 
 test('a member applies as an expert from Profile and sees the review status', async ({
   openApp,
 }) => {
   const page = await openApp(await createMember());
-  await press(page, 'tab', t('navigation.tabs.Profile'));
-  await press(page, 'button', t('experts.profile'));
+  await pressControl(page, 'tab', t('navigation.tabs.Profile'));
+  await pressControl(page, 'button', t('experts.profile'));
 
-  await press(page, 'button', t('experts.fields.type'));
-  await press(page, 'radio', t('experts.types.translator'));
-  await press(page, 'button', t('common.uploads.addFile'));
-  await pickFiles(getControl(page, 'menuitem', t('common.uploads.choosePhoto')), [
+  await pressControl(page, 'button', t('experts.fields.type'));
+  await pressControl(page, 'radio', t('experts.types.translator'));
+  await pressControl(page, 'button', t('common.uploads.addFile'));
+  await pickFiles(getVisibleControl(page, 'menuitem', t('common.uploads.choosePhoto')), [
     CERTIFICATE_PATH,
   ]);
-  await expect(getControl(page, 'button', /^Remove: kilim_carpet/)).toBeVisible();
-  await press(page, 'button', t('experts.submit'));
+  await expect(getVisibleControl(page, 'button', /^Remove: kilim_carpet/)).toBeVisible();
+  await pressControl(page, 'button', t('experts.submit'));
 
-  await expect(getControl(page, 'button', t('experts.applyHint'))).toBeHidden();
-  await expect(getControl(page, 'button', t('experts.statuses.pending.title'))).toBeVisible();
+  await expect(getVisibleControl(page, 'button', t('experts.applyHint'))).toBeHidden();
+  await expect(
+    getVisibleControl(page, 'button', t('experts.statuses.pending.title')),
+  ).toBeVisible();
 });
 
 test('a created community is found, joined and approved', async ({ openApp }) => {
   const [admin, applicant] = await Promise.all([createMember(), createMember()]);
   const name = createUniqueName('Cotton Club');
   const adminPage = await openApp(admin, { link: 'ortak://organisations' });
-  await press(adminPage, 'button', t('organisations.create'));
-  await getControl(adminPage, 'textbox', t('organisations.fields.name')).fill(name);
-  await press(adminPage, 'button', t('organisations.fields.kind'));
-  await press(adminPage, 'radio', t('organisations.kinds.community'));
-  await getControl(adminPage, 'textbox', t('organisations.fields.description')).fill(
+  await pressControl(adminPage, 'button', t('organisations.create'));
+  await getVisibleControl(adminPage, 'textbox', t('organisations.fields.name')).fill(name);
+  await pressControl(adminPage, 'button', t('organisations.fields.kind'));
+  await pressControl(adminPage, 'radio', t('organisations.kinds.community'));
+  await getVisibleControl(adminPage, 'textbox', t('organisations.fields.description')).fill(
     'For spinners.',
   );
-  await press(adminPage, 'button', t('organisations.create'));
-  await expect(getControl(adminPage, 'heading', name)).toBeVisible();
+  await pressControl(adminPage, 'button', t('organisations.create'));
+  await expect(getVisibleControl(adminPage, 'heading', name)).toBeVisible();
 
   const applicantPage = await openApp(applicant, { link: 'ortak://organisations' });
-  await getControl(applicantPage, 'searchbox', t('organisations.searchPlaceholder')).fill(name);
-  await press(applicantPage, 'button', name);
-  await press(applicantPage, 'button', t('organisations.join.action'));
-  await press(adminPage, 'button', t('organisations.requests.title'));
-  await press(adminPage, 'button', `${t('organisations.requests.approve')}: ${applicant.name}`);
+  await getVisibleControl(applicantPage, 'searchbox', t('organisations.searchPlaceholder')).fill(
+    name,
+  );
+  await pressControl(applicantPage, 'button', name);
+  await pressControl(applicantPage, 'button', t('organisations.join.action'));
+  await pressControl(adminPage, 'button', t('organisations.requests.title'));
+  await pressControl(
+    adminPage,
+    'button',
+    `${t('organisations.requests.approve')}: ${applicant.name}`,
+  );
 
-  await expect(getControl(applicantPage, 'button', '2 members')).toBeVisible();
-  await expect(getControl(applicantPage, 'button', t('organisations.join.cancel'))).toBeHidden();
+  await expect(getVisibleControl(applicantPage, 'button', '2 members')).toBeVisible();
+  await expect(
+    getVisibleControl(applicantPage, 'button', t('organisations.join.cancel')),
+  ).toBeHidden();
 });
 
 test('the last admin appoints another admin and then leaves', async ({ openApp }) => {
@@ -132,14 +135,14 @@ test('the last admin appoints another admin and then leaves', async ({ openApp }
   await joinOrganisation(organisation, admin, member);
   const page = await openApp(admin, { link: `ortak://organisations/${organisation.id}` });
 
-  await press(page, 'button', '2 members');
-  await press(page, 'button', t('organisations.members.actions', { name: member.name }));
-  await press(page, 'menuitem', t('organisations.members.promote.action'));
+  await pressControl(page, 'button', '2 members');
+  await pressControl(page, 'button', t('organisations.members.actions', { name: member.name }));
+  await pressControl(page, 'menuitem', t('organisations.members.promote.action'));
   await page.getByTestId('confirm-button').click();
-  await expect(getControl(page, 'button', `${member.name} Admin`)).toBeVisible();
-  await press(page, 'button', t('common.back'));
-  await press(page, 'button', t('common.moreActions'));
-  await press(page, 'menuitem', t('organisations.leave.action'));
+  await expect(getVisibleControl(page, 'button', `${member.name} Admin`)).toBeVisible();
+  await pressControl(page, 'button', t('common.back'));
+  await pressControl(page, 'button', t('common.moreActions'));
+  await pressControl(page, 'menuitem', t('organisations.leave.action'));
   await page.getByTestId('confirm-button').click();
 
   await expect(getVisibleText(page, t('organisations.leave.done'))).toBeVisible();

@@ -11,5 +11,11 @@ export {
   getAuthCode,
   signInDemoMember,
 } from './members';
-export { getVisibleText, openLink, pickFiles } from './pageActions';
+export {
+  getVisibleControl,
+  getVisibleText,
+  openLink,
+  pickFiles,
+  pressControl,
+} from './pageActions';
 export { getTranslator } from './translations';

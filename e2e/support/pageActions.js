@@ -16,3 +16,12 @@ export async function pickFiles(control, filePaths) {
 export function getVisibleText(page, text, options) {
   return page.getByText(text, options).filter({ visible: true });
 }
+
+/** Returns the first control of the current screen with this role whose name contains `name`. */
+export function getVisibleControl(page, role, name) {
+  return page.getByRole(role, { name }).filter({ visible: true }).first();
+}
+
+export function pressControl(page, role, name) {
+  return getVisibleControl(page, role, name).click();
+}

@@ -1,19 +1,15 @@
-import { createMember } from '../../../e2e/support';
+import { createMember, pressControl } from '../../../e2e/support';
 import { createOrganisation } from '../../../e2e/support/network';
 
 const BUYER = 'aigerim@example.com';
 const SUPPLIER = 'elif@example.com';
 const EXPERT = 'resad@example.com';
 
-function press(page, role, name) {
-  return page.getByRole(role, { name }).filter({ visible: true }).first().click();
-}
-
 /** Returns a scene's `prepare` that presses each `[role, translation key]` in turn. */
 function pressControls(...controls) {
   return async ({ page, t }) => {
     for (const [role, key] of controls) {
-      await press(page, role, t(key));
+      await pressControl(page, role, t(key));
     }
   };
 }
@@ -28,7 +24,7 @@ function linkToResult(path, q, suffix = '') {
 
 function searchMembers(text) {
   return async ({ page, t }) => {
-    await press(page, 'tab', t('navigation.tabs.Network'));
+    await pressControl(page, 'tab', t('navigation.tabs.Network'));
     await page.getByRole('searchbox', { name: t('network.searchPlaceholder') }).fill(text);
     await page.waitForResponse(/\/users\?/);
   };

@@ -58,7 +58,7 @@ describe('Network tab', () => {
     await press('button', 'Accept: Elif Yılmaz');
 
     expect(await screen.findByText('This invitation has been withdrawn.')).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByText('Elif Yılmaz')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Elif Yılmaz')).not.toBeOnTheScreen());
   });
 
   test('typing searches the members', async () => {
