@@ -23,7 +23,8 @@ function getButton(page, name) {
 async function fillNameAndSector(page) {
   await page.getByLabel('Full name').fill('İlker Işık');
   await getButton(page, /^Sectors/).click();
-  await page.getByRole('checkbox', { name: 'Textiles' }).click();
+  // Neither the demo data nor another test posts in this sector, so its feed is empty.
+  await page.getByRole('checkbox', { name: 'Leather' }).click();
   await getButton(page, 'Done').click();
 }
 

@@ -38,6 +38,9 @@ usersApi.enhanceEndpoints({
         account && { type: 'user', id: account.id },
         // The server writes notifications in the reader's language.
         body.language && createListTag('notification'),
+        // Discover follows the member's sectors.
+        body.sectors && createListTag('post'),
+        body.sectors && createListTag('story'),
       ]),
       onQueryStarted: dispatchOnSuccess(cacheAccount),
     },

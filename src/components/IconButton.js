@@ -13,6 +13,7 @@ const VARIANTS = {
 
 const SIZES = {
   small: { side: 28, icon: 'small' },
+  chip: { side: 34, icon: 'small' },
   medium: { side: 40, icon: 'medium' },
   large: { side: sizes.control, icon: 'large' },
 };

@@ -8,7 +8,7 @@ import { useRefreshControl } from './useRefreshControl';
  * The root of a screen: a ScreenHeader, then the content, then an optional ActionBar.
  *
  * @param {object} props Also takes the props of View.
- * @param {'background'|'surface'} [props.background]
+ * @param {'background'|'surface'|'black'} [props.background]
  */
 export function Screen({ background = 'background', style, ...viewProps }) {
   const { colors } = useTheme();

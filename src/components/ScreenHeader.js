@@ -32,6 +32,7 @@ export function BackButton({ onPress }) {
  * @param {string} [props.subtitle]
  * @param {boolean} [props.large] The header of a tab: a large title and no back button.
  * @param {boolean} [props.showBack] Default: true unless `large`.
+ * @param {boolean} [props.bordered] False while white content continues the header.
  * @param {boolean} [props.verified] Shows the verified mark after the title.
  * @param {import('react').ReactNode} [props.leading] Before the title: an Avatar or the Logo.
  * @param {import('react').ReactNode} [props.actions] IconButtons at the end of the row.
@@ -45,6 +46,7 @@ export function ScreenHeader({
   subtitle,
   large = false,
   showBack = !large,
+  bordered = true,
   verified,
   leading,
   actions,
@@ -58,7 +60,13 @@ export function ScreenHeader({
   const TitleContainer = onTitlePress ? Touchable : View;
   return (
     <View>
-      <Stack style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+      <Stack
+        style={[
+          styles.header,
+          !bordered && styles.borderless,
+          { paddingTop: insets.top + spacing.sm },
+        ]}
+      >
         <Row gap="md" style={styles.row}>
           {showBack && <BackButton onPress={onBack} />}
           <TitleContainer style={styles.title} onPress={onTitlePress}>
@@ -96,6 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
+  borderless: { borderBottomColor: colors.surface },
   row: { minHeight: 40 },
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

@@ -2,4 +2,5 @@ export { useAccount } from './useAccount';
 export { useClientId } from './useClientId';
 export { useDebouncedValue } from './useDebouncedValue';
 export { getFormatters, useFormatters } from './useFormatters';
+export { useIsInView } from './useIsInView';
 export { useIsOnline } from './useIsOnline';

@@ -3,6 +3,7 @@ import { catalogueRoutes } from '../screens/catalogue/routes';
 import { companyRoutes } from '../screens/companies/routes';
 import { dealRoutes } from '../screens/deals/routes';
 import { expertRoutes } from '../screens/experts/routes';
+import { feedRoutes } from '../screens/feed/routes';
 import { messagingRoutes } from '../screens/messaging/routes';
 import { marketRoutes } from '../screens/markets/routes';
 import { moderationRoutes } from '../screens/moderation/routes';
@@ -34,6 +35,7 @@ export const MEMBER_ROUTES = [
   { name: 'Tabs', getComponent: () => require('./TabNavigator').TabNavigator },
   companyPromptRoute,
   webPageRoute,
+  ...feedRoutes,
   ...catalogueRoutes,
   ...companyRoutes,
   ...productRoutes,

@@ -25,10 +25,10 @@ export function ThemeProvider({ children }) {
 }
 
 /** Renders `children` in the dark theme in either colour scheme, for calls and media viewers. */
-export function DarkThemeScope({ children }) {
+export function DarkThemeScope({ setsStatusBar = true, children }) {
   return (
     <ThemeContext.Provider value={darkTheme}>
-      <StatusBar barStyle="light-content" />
+      {setsStatusBar && <StatusBar barStyle="light-content" />}
       {children}
     </ThemeContext.Provider>
   );

@@ -27,7 +27,9 @@ export function SelectField({ options, multiple = false, maxCount, placeholder, 
   const selectedOptions = values.flatMap(value => options.filter(option => option.value === value));
   const [singleOption] = multiple ? [] : selectedOptions;
   const hasChips = multiple && values.length > 0;
-  const emptyOptions = multiple || required ? [] : [{ value: null, label: t('common.notSet') }];
+  const hasNullOption = options.some(option => option.value === null);
+  const emptyOptions =
+    multiple || required || hasNullOption ? [] : [{ value: null, label: t('common.notSet') }];
 
   return (
     <Field {...frameProps}>

@@ -3,31 +3,19 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionBar, Button, EmptyState, Notice, Screen, ScreenHeader } from '../../components';
+import {
+  ActionBar,
+  Button,
+  CameraErrorState,
+  Notice,
+  Screen,
+  ScreenHeader,
+  useCameraAccess,
+} from '../../components';
 import { useAccount } from '../../hooks';
-import { getErrorMessage } from '../../i18n';
 import { parseLink } from '../../navigation/links';
 import { usePlatform } from '../../platform/PlatformContext';
-import { isPermissionDenied } from '../../platform/PlatformError';
 import { createThemedStyles, radii } from '../../theme';
-import { useCameraAccess } from './useCameraAccess';
-
-function CameraErrorState({ error }) {
-  const { t } = useTranslation();
-  const { permissions } = usePlatform();
-  const isDenied = isPermissionDenied(error);
-  return (
-    <EmptyState
-      icon="camera-off-outline"
-      tone="warning"
-      title={t('network.scan.noCamera')}
-      message={isDenied ? t('common.permissionDenied.camera') : getErrorMessage(error)}
-      action={
-        isDenied && { label: t('common.openSettings'), onPress: () => permissions.openSettings() }
-      }
-    />
-  );
-}
 
 function ScanNotice({ hasForeignCode }) {
   const { t } = useTranslation();
@@ -62,7 +50,7 @@ export function ScanCardScreen({ navigation }) {
     <Screen>
       <ScreenHeader title={t('network.scan.title')} />
       {error ? (
-        <CameraErrorState error={error} />
+        <CameraErrorState title={t('network.scan.noCamera')} error={error} />
       ) : (
         <View style={styles.viewfinder}>
           {isGranted && (

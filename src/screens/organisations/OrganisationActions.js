@@ -116,6 +116,11 @@ export function OrganisationActionBar({ organisation }) {
           label={t('common.edit')}
           onPress={() => navigation.navigate('OrganisationEditor', { organisationId })}
         />
+        <Button
+          grow
+          label={t('feed.organisation.write')}
+          onPress={() => navigation.navigate('PostComposer', { organisationId })}
+        />
       </ActionBar>
     );
   }

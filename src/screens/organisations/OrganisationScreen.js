@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useListPostsInfiniteQuery } from '../../api/feed';
 import { useGetOrganisationQuery } from '../../api/organisations';
-import { isUnavailable, QueryView, Screen, ScreenContent, ScreenHeader } from '../../components';
+import { isUnavailable, QueryView, Screen, ScreenHeader } from '../../components';
+import { OrganisationPosts } from '../feed/OrganisationPosts';
 import { OrganisationActionBar, OrganisationHeaderActions } from './OrganisationActions';
 import { OrganisationSummary } from './OrganisationSummary';
 
@@ -9,6 +11,7 @@ export function OrganisationScreen({ route }) {
   const { organisationId } = route.params;
   const { t } = useTranslation();
   const query = useGetOrganisationQuery({ organisationId });
+  const postsQuery = useListPostsInfiniteQuery({ organisationId });
   const shownOrganisation = !isUnavailable(query) && query.currentData;
   return (
     <Screen>
@@ -21,9 +24,12 @@ export function OrganisationScreen({ route }) {
       <QueryView query={query} skeleton="posts">
         {organisation => (
           <>
-            <ScreenContent onRefresh={query.refetch}>
-              <OrganisationSummary organisation={organisation} />
-            </ScreenContent>
+            <OrganisationPosts
+              organisation={organisation}
+              query={postsQuery}
+              header={<OrganisationSummary organisation={organisation} />}
+              onRefresh={query.refetch}
+            />
             <OrganisationActionBar organisation={organisation} />
           </>
         )}

@@ -1,24 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 
 import { getLastContiguousSequence } from '../../../api/messageSequences';
 import { useMarkConversationReadMutation } from '../../../api/messaging';
+import { useIsInView } from '../../../hooks';
 import { createLink } from '../../../navigation/links';
 import { usePlatform } from '../../../platform/PlatformContext';
-
-function subscribeToAppState(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-function useIsInView() {
-  const isInForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== 'background',
-  );
-  return useIsFocused() && isInForeground;
-}
 
 /**
  * Marks the peer's messages as read while the chat is in view. Returns the sequence of the first
