@@ -1,0 +1,75 @@
+import { createMember, pickFiles } from '../../../e2e/support';
+
+const BUYER = { member: 'aigerim@example.com' };
+const SUPPLIER = { member: 'elif@example.com' };
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+async function openStory({ page, t }, name) {
+  // A scene of another language or theme may have seen the story already.
+  await page.getByRole('button', { name }).first().click();
+  await pressButton(page, t('feed.pause'));
+}
+
+async function openVideoComposer({ page, t }) {
+  await pressButton(page, t('feed.write'));
+  await pressButton(page, t('feed.composer.video'));
+}
+
+export default [
+  { ...BUYER, name: 'discover' },
+  { ...BUYER, name: 'posts', height: 2600 },
+  { name: 'empty', member: () => createMember({ sectors: ['leather'] }) },
+  {
+    ...BUYER,
+    name: 'post-menu',
+    prepare: ({ page, t }) => pressButton(page, t('common.moreActions')),
+  },
+  { ...BUYER, name: 'photo-story', prepare: scene => openStory(scene, /Kerem Demir/) },
+  {
+    ...BUYER,
+    name: 'text-story',
+    async prepare(scene) {
+      await openStory(scene, /Dilnoza Karimova/);
+      await pressButton(scene.page, scene.t('feed.story.next'));
+    },
+  },
+  { ...BUYER, name: 'videos', prepare: ({ page, t }) => pressButton(page, t('feed.video.open')) },
+  {
+    ...SUPPLIER,
+    name: 'composer',
+    height: 1000,
+    prepare: ({ page, t }) => pressButton(page, t('feed.write')),
+  },
+  {
+    ...SUPPLIER,
+    name: 'composer-video',
+    async prepare({ page, t }) {
+      await openVideoComposer({ page, t });
+      const chooseButton = page.getByRole('button', { name: t('feed.composer.chooseVideo') });
+      await pickFiles(chooseButton, ['dev/demo_media/video_fabric.mp4']);
+      await page.getByRole('button', { name: t('feed.play') }).waitFor();
+    },
+  },
+  {
+    ...SUPPLIER,
+    name: 'recorder',
+    permissions: ['camera', 'microphone'],
+    async prepare({ page, t }) {
+      await openVideoComposer({ page, t });
+      await pressButton(page, t('feed.recorder.title'));
+      await pressButton(page, t('feed.recorder.start'));
+    },
+  },
+  {
+    ...BUYER,
+    name: 'organisation-posts',
+    height: 1100,
+    async link({ api }) {
+      const { items } = await api.get('/memberships', { role: 'admin' });
+      return `ortak://organisations/${items[0].id}`;
+    },
+  },
+];
