@@ -2,14 +2,14 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import func, insert, select, update
+from sqlalchemy import insert, select, update
 
 from ortak.clock import get_utc_now
 from ortak.database import db
 from ortak.notifications.kinds import NotificationKind, kind_by_name
 from ortak.notifications.models import Notification
 from ortak.notifications.tasks import send_pushes
-from ortak.pagination import Page, paginate
+from ortak.pagination import Page, count_rows, paginate
 from ortak.realtime import emit_records_changed
 from ortak.tasks import enqueue_task
 from ortak.users.models import User
@@ -55,7 +55,7 @@ def list_notifications(user: User, *, cursor: str | None, limit: int) -> Page[Re
 def count_unread_notifications(user: User) -> int:
     """Return the unread count, capped at MAX_UNREAD_COUNT so that its cost is bounded."""
     unread = select(Notification.id).where(Notification.user_id == user.id, Notification.read_at.is_(None))
-    return db.session.execute(select(func.count()).select_from(unread.limit(MAX_UNREAD_COUNT).subquery())).scalar_one()
+    return count_rows(unread, MAX_UNREAD_COUNT)
 
 
 def mark_notifications_read(user: User, *, notification_id: int | None = None, link: str | None = None) -> None:
