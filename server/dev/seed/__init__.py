@@ -13,8 +13,8 @@ from dev.seed.members import seed_members
 from dev.seed.messaging import seed_messaging
 from dev.seed.organisations import seed_organisations
 from dev.seed.products import seed_products
-from dev.seed.trade import seed_trade
 from dev.seed.rates import seed_rates
+from dev.seed.trade import seed_trade
 from dev.seed.verification import seed_verification
 from ortak.database import transaction
 
