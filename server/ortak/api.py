@@ -10,7 +10,7 @@ from marshmallow import Schema, ValidationError
 from webargs.flaskparser import FlaskParser
 
 from ortak.claims import verify_token
-from ortak.database import transaction
+from ortak.database import run_in_transaction
 from ortak.schemas import convert_to_camel_case
 
 View = TypeVar("View", bound=Callable[..., Any])
@@ -66,11 +66,13 @@ class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
 
             @wraps(handler)
             def handle_request(**path_arguments: Any) -> Any:
-                with transaction():
+                def run_handler() -> Any:
                     if token != "none":
                         _authenticate_request(token)
                     self.check_access()
                     return handler(**path_arguments)
+
+                return run_in_transaction(run_handler)
 
             self.route(path, methods=[method])(handle_request)
             return view

@@ -10,9 +10,11 @@ from typing import Annotated, Any, ParamSpec, TypeVar
 
 from flask_sqlalchemy import SQLAlchemy
 from kombu.exceptions import OperationalError as BrokerError
+from pymysql.constants import ER
 from redis import RedisError
 from sqlalchemy import BigInteger, MetaData, Numeric, String, Table, Text, event
 from sqlalchemy.dialects.mysql import DATETIME
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from ortak.clock import get_utc_now
@@ -24,6 +26,7 @@ logger = logging.getLogger(__name__)
 CHARSET = "utf8mb4"
 COLLATION = "utf8mb4_unicode_520_ci"
 BINARY_COLLATION = "utf8mb4_bin"
+MAX_DEADLOCK_RETRY_COUNT = 2
 
 PrimaryKey = Annotated[int, mapped_column(BigInteger, primary_key=True)]
 CreationTime = Annotated[datetime, mapped_column(default=get_utc_now)]
@@ -70,12 +73,13 @@ db = SQLAlchemy(
 )
 
 Parameters = ParamSpec("Parameters")
+Result = TypeVar("Result")
 ModelType = TypeVar("ModelType", bound=Model)
 
 
 @contextmanager
 def transaction() -> Iterator[None]:
-    """Commit on success and roll back on an exception. Every route, socket event and task runs in one."""
+    """Commit on success and roll back on an exception."""
     try:
         yield
         commit()
@@ -85,9 +89,26 @@ def transaction() -> Iterator[None]:
         raise
 
 
+def run_in_transaction(action: Callable[[], Result]) -> Result:
+    """Run a route, socket event or task. If MySQL undoes all of it to resolve a deadlock, run it again."""
+    db.session.info["has_committed"] = False
+    for _ in range(MAX_DEADLOCK_RETRY_COUNT):
+        try:
+            with transaction():
+                return action()
+        except OperationalError as error:
+            is_deadlock = error.orig is not None and error.orig.args[0] == ER.LOCK_DEADLOCK
+            if not is_deadlock or db.session.info["has_committed"]:
+                raise
+            logger.warning("Repeating a transaction after a deadlock in: %s", error.statement)
+    with transaction():
+        return action()
+
+
 def commit() -> None:
     """Commit, release the connection and run the callbacks. Services call it only before slow I/O."""
     db.session.commit()
+    db.session.info["has_committed"] = True
     for callback in db.session.info.pop("callbacks", []):
         try:
             callback()

@@ -9,7 +9,8 @@ from celery import Celery, Task, shared_task
 from flask import Flask
 from kombu.entity import Queue
 
-from ortak.database import commit, run_after_commit, transaction
+from ortak.database import commit, run_after_commit, run_in_transaction
+from ortak.redis_client import TIMEOUT_SECONDS
 
 beat_schedule: dict[str, dict[str, Any]] = {}
 task_routes: dict[str, dict[str, str]] = {}
@@ -26,15 +27,14 @@ def background_task(
 
     def register_task(function: Callable[..., None]) -> Task:
         @wraps(function)
-        def run_in_transaction(*args: Any, **kwargs: Any) -> None:
-            with transaction():
-                function(*args, **kwargs)
+        def run_task(*args: Any, **kwargs: Any) -> None:
+            run_in_transaction(lambda: function(*args, **kwargs))
 
         name = f"{function.__module__}.{function.__name__}"
         task_routes[name] = {"queue": queue}
         if interval:
             beat_schedule[name] = {"task": name, "schedule": interval, "options": {"expires": interval.total_seconds()}}
-        return shared_task(name=name, time_limit=time_limit_seconds, **celery_options)(run_in_transaction)
+        return shared_task(name=name, time_limit=time_limit_seconds, **celery_options)(run_task)
 
     return register_task
 
@@ -60,7 +60,13 @@ def init_celery(app: Flask, broker_url: str) -> None:
         task_ignore_result=True,
         task_acks_late=True,
         task_reject_on_worker_lost=True,
-        task_publish_retry_policy={"max_retries": 1},
+        # A request that queues a task makes one attempt, so that it does not wait for a broker that is down.
+        task_publish_retry=False,
+        broker_transport_options={
+            "max_retries": 0,
+            "socket_timeout": TIMEOUT_SECONDS,
+            "socket_connect_timeout": TIMEOUT_SECONDS,
+        },
         broker_connection_max_retries=None,
         worker_prefetch_multiplier=1,
         worker_hijack_root_logger=False,

@@ -10,7 +10,7 @@ from marshmallow import Schema
 
 from ortak.auth.tokens import ACCESS_TOKEN_LIFETIME, authenticate_session
 from ortak.claims import verify_token
-from ortak.database import transaction
+from ortak.database import run_in_transaction
 from ortak.errors import UnauthorizedError, convert_exception
 from ortak.realtime import socketio
 from ortak.redis_client import get_redis
@@ -42,12 +42,14 @@ def socket_event(
     response_schema = response() if response else None
 
     def register_handler(handler: Handler) -> Handler:
+        def run_handler(raw_payload: Any) -> Any:
+            authenticate_session(get_socket_grant().session_id)
+            result = handler(event_schemas[event].load(raw_payload))
+            return response_schema.dump(result) if response_schema else None
+
         def handle_event(raw_payload: object = None, *_extra_arguments: object) -> dict[str, Any]:
             try:
-                with transaction():
-                    authenticate_session(get_socket_grant().session_id)
-                    result = handler(event_schemas[event].load(cast(Any, raw_payload)))
-                    return {"data": response_schema.dump(result) if response_schema else None}
+                return {"data": run_in_transaction(lambda: run_handler(raw_payload))}
             # An exception that escapes a handler sends no ack.
             except Exception as exception:
                 return {"error": convert_exception(exception).to_dict()}
