@@ -4,6 +4,10 @@
 """
 
 import gc
+import threading
+import time
+
+from gunicorn.workers.base import Worker
 
 worker_class = "gevent"
 worker_connections = 10_000
@@ -11,6 +15,15 @@ graceful_timeout = 10
 keepalive = 75
 
 
-def post_worker_init(_worker: object) -> None:
+def post_worker_init(worker: Worker) -> None:
     # Objects created at import live for ever, so the garbage collector need not traverse them.
     gc.freeze()
+    threading.Thread(target=close_sockets_on_shutdown, args=[worker], daemon=True).start()
+
+
+def close_sockets_on_shutdown(worker: Worker) -> None:
+    """Gunicorn takes an open socket for a request in progress, and would keep it until `graceful_timeout`."""
+    while True:
+        time.sleep(0.5)
+        if not worker.alive:
+            worker.wsgi.extensions["socketio"].server.manager.close_all_connections()

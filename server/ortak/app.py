@@ -47,7 +47,8 @@ def create_app(config: Config, gateways: Gateways, *, use_message_queue: bool = 
 
     db.init_app(app)
     Migrate(app, db, directory=str(PACKAGE_DIRECTORY.parent / "migrations"))
-    init_rate_limits(app, init_redis(app, config.redis_url))
+    redis = init_redis(app, config.redis_url)
+    init_rate_limits(app, redis)
     init_celery(app, config.redis_url)
     init_mail(app, config)
     init_storage(app, config)
@@ -62,7 +63,7 @@ def create_app(config: Config, gateways: Gateways, *, use_message_queue: bool = 
     app.register_error_handler(HTTPException, _handle_exception)
     app.register_error_handler(Exception, _handle_exception)
 
-    init_realtime(app, config.redis_url if use_message_queue else None)
+    init_realtime(app, redis if use_message_queue else None)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=config.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app
 

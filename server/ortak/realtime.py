@@ -2,24 +2,23 @@
 
 from collections.abc import Iterable
 from typing import Any
-from urllib.parse import urlsplit
 
 from flask import Flask
 from flask_socketio import SocketIO
+from redis import Redis
 
 from ortak.database import run_after_commit
+from ortak.event_relay import EventRelay
 
 MAX_EVENT_BYTES = 256 * 1024
 
 socketio = SocketIO()
 
 
-def init_realtime(app: Flask, message_queue_url: str | None) -> None:
+def init_realtime(app: Flask, redis: Redis | None) -> None:
     socketio.init_app(
         app,
-        message_queue=message_queue_url,
-        # Redis channels ignore the database index, so the name separates deployments that share a server.
-        channel=f"socket.io{urlsplit(message_queue_url or '').path}",
+        client_manager=EventRelay(redis) if redis else None,
         transports=["websocket"],
         max_http_buffer_size=MAX_EVENT_BYTES,
         # One connection's events are handled in order.

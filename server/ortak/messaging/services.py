@@ -15,7 +15,7 @@ from ortak.messaging.models import MEDIA_PURPOSE_BY_TYPE, Conversation, Message,
 from ortak.messaging.notifications import push_message
 from ortak.messaging.views import emit_message
 from ortak.rate_limits import consume_rate_limit
-from ortak.realtime import emit_to_users
+from ortak.realtime import emit_records_changed, emit_to_users
 from ortak.translation.detection import detect_language
 from ortak.users.blocks import build_block_condition
 from ortak.users.models import User
@@ -78,6 +78,9 @@ def send_message(sender: User, new_message: NewMessage) -> Message:
     # This precedes every refusal: a message that was stored must be acknowledged, whatever has changed since.
     stored_id = db.session.scalar(SELECT_SENT_MESSAGE_ID, {"sender_id": sender.id, "client_id": new_message.client_id})
     if stored_id:
+        # The earlier attempt's process may have died between the commit and its event.
+        if not is_blocked:
+            emit_records_changed([recipient.id], ("conversation", None))
         return get_record(Message, stored_id)
 
     _check_may_send(sender, recipient, conversation, is_blocked=is_blocked)

@@ -20,7 +20,7 @@ def submit_offer(user: User, request_id: int, *, client_id: str, **terms: Any) -
     if match is None:
         raise ForbiddenError("own_request", f"Company {user.company_id} cannot offer on its own request {request_id}.")
     if match.offer and _is_retry(match.offer, client_id, terms):
-        return match.offer
+        return _confirm_retry(match.offer)
     check_request_action(user, request, match, "offer")
 
     request.offer_count += 1
@@ -47,7 +47,7 @@ def counter_offer(user: User, offer_id: int, *, client_id: str, revision_number:
     """Append a revision to the one numbered `revision_number`, which must be the latest."""
     offer = lock_offer(user, offer_id)
     if _is_retry(offer, client_id, terms):
-        return offer
+        return _confirm_retry(offer)
     check_offer_action(user, offer, "counter")
     _check_latest_revision(offer, revision_number)
 
@@ -114,6 +114,12 @@ def _is_retry(offer: Offer, client_id: str, terms: dict[str, Any]) -> bool:
     """Return whether these terms are already stored. Other terms under a used `client_id` are not a retry."""
     revision = db.session.scalar(select(Revision).filter_by(offer_id=offer.id, client_id=client_id))
     return revision is not None and all(getattr(revision, name) == value for name, value in terms.items())
+
+
+def _confirm_retry(offer: Offer) -> Offer:
+    """Emit the change again, since the earlier attempt's process may have died between the commit and its event."""
+    delivery.emit_request_changed(offer.request, offer.company_ids)
+    return offer
 
 
 def _check_latest_revision(offer: Offer, revision_number: int) -> None:

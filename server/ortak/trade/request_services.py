@@ -49,7 +49,10 @@ def update_request(user: User, request_id: int, *, publish: bool, **values: Any)
         and request.owner_id == user.id
         and all(getattr(request, name) == value for name, value in values.items())
     )
-    if not is_retry:
+    if is_retry:
+        # The earlier attempt's process may have died between the commit and its event.
+        delivery.emit_request_changed_to_readers(request)
+    else:
         check_request_action(user, request, match, "publish" if publish else "edit")
         delete_translations("request", [request.id])
         _save_draft(user, request, publish=publish, **values)

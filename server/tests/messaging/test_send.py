@@ -75,6 +75,16 @@ def test_resend_is_delivered_and_counted_once(socket, sign_in, recipient):
     assert list_conversations(client)[0]["unreadCount"] == 1
 
 
+def test_resend_makes_the_recipient_refetch_its_conversations(socket, sign_in, recipient):
+    payload = build_payload(recipient)
+    socket.emit("message:send", payload)
+    recipient_socket = sign_in(recipient).connect_socket()
+
+    socket.emit("message:send", payload)
+
+    assert recipient_socket.list_events("records:changed") == [{"records": [{"type": "conversation", "id": None}]}]
+
+
 def test_resend_is_acknowledged_after_a_block(socket, sender, recipient):
     payload = build_payload(recipient)
     first_ack = socket.emit("message:send", payload)

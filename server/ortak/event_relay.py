@@ -1,0 +1,113 @@
+"""Relays Socket.IO events between processes through Redis, and makes up for those that Redis loses.
+
+An app resynchronises from MySQL whenever it reconnects, so a socket that may have missed an event is closed.
+"""
+
+import logging
+import threading
+import time
+from collections.abc import Iterable, Iterator
+from contextlib import suppress
+from typing import Any
+
+import orjson
+from redis import Redis, RedisError
+from redis import TimeoutError as RedisTimeoutError
+from redis.client import PubSub
+from socketio import PubSubManager
+
+logger = logging.getLogger(__name__)
+
+RETRY_DELAY_SECONDS = 1
+SILENCE_TIMEOUT_SECONDS = 5
+NAMESPACE = "/"
+
+Message = dict[str, Any]
+
+
+class EventRelay(PubSubManager):  # type: ignore[misc]
+    name = "redis"
+
+    def __init__(self, redis: Redis) -> None:
+        # Redis channels ignore the database index, so the name separates deployments that share a server.
+        super().__init__(channel=f"socket.io/{redis.get_connection_kwargs().get('db', 0)}")
+        self.redis = redis
+        self.has_subscription_gap = False
+        self.missed_rooms: set[str] = set()
+        self.missed_rooms_lock = threading.Lock()
+
+    def close_all_connections(self) -> None:
+        self._close_connections(list(self.server.eio.sockets))
+
+    def _close_connections(self, connection_ids: Iterable[str]) -> None:
+        """Close at the transport level, after which an app reconnects with its current token and a random delay."""
+        for connection_id in connection_ids:
+            if connection := self.server.eio.sockets.get(connection_id):
+                connection.close(wait=False)
+
+    def _publish(self, message: Message) -> None:
+        # After one failure, requests do not wait for Redis until `_announce_missed_rooms` has reached it.
+        if self.missed_rooms:
+            self._record_missed_message(message)
+            return
+        try:
+            self.redis.publish(self.channel, orjson.dumps(message))
+        except RedisError as error:
+            logger.error("An event was not published: %s", error)
+            self._record_missed_message(message)
+
+    def _record_missed_message(self, message: Message) -> None:
+        # A `disconnect` message names a socket, and each socket has a room of that name.
+        target = message.get("room") or message["sid"]
+        with self.missed_rooms_lock:
+            if not self.missed_rooms:
+                threading.Thread(target=self._announce_missed_rooms, daemon=True).start()
+            self.missed_rooms.update([target] if isinstance(target, str) else target)
+
+    def _announce_missed_rooms(self) -> None:
+        """Have the other processes close the sockets of `missed_rooms` as soon as Redis answers."""
+        while True:
+            time.sleep(RETRY_DELAY_SECONDS)
+            with suppress(RedisError):
+                # The ping waits for Redis without the lock, which requests need.
+                self.redis.ping()
+                with self.missed_rooms_lock:
+                    message = {"method": "missed", "rooms": list(self.missed_rooms), "host_id": self.host_id}
+                    self.redis.publish(self.channel, orjson.dumps(message))
+                    self.missed_rooms.clear()
+                return
+
+    def _listen(self) -> Iterator[Message]:
+        while True:
+            try:
+                with self.redis.pubsub() as subscription:
+                    subscription.subscribe(self.channel)
+                    yield from self._read_messages(subscription)
+            except RedisError as error:
+                logger.error("The subscription to events was lost: %s", error)
+                self.has_subscription_gap = True
+                time.sleep(RETRY_DELAY_SECONDS)
+
+    def _read_messages(self, subscription: PubSub) -> Iterator[Message]:
+        while True:
+            reply = _read_reply(subscription)
+            if reply["type"] == "subscribe" and self.has_subscription_gap:
+                self.close_all_connections()
+            if reply["type"] != "message":
+                continue
+            message = orjson.loads(reply["data"])
+            if message["method"] != "missed":
+                yield message
+            elif message["host_id"] != self.host_id:
+                self._close_connections(dict(self.get_participants(NAMESPACE, message["rooms"])).values())
+
+
+def _read_reply(subscription: PubSub) -> Message:
+    """Return the next reply. A ping tells a quiet channel from a connection that was dropped without notice."""
+    reply: Message | None = subscription.get_message(timeout=SILENCE_TIMEOUT_SECONDS)
+    if reply is None:
+        subscription.ping()
+        reply = subscription.get_message(timeout=SILENCE_TIMEOUT_SECONDS)
+    if reply is None:
+        raise RedisTimeoutError(f"Redis did not answer a ping within {SILENCE_TIMEOUT_SECONDS} s.")
+    return reply
