@@ -9,6 +9,10 @@ PROJECT_DIRECTORY = Path(__file__).resolve().parents[2]
 
 
 def load_dev_config(**overrides: str) -> Config:
+    return load_config(build_dev_environment(**overrides))
+
+
+def build_dev_environment(**overrides: str) -> dict[str, str]:
     api_port = int(os.environ.get("API_PORT", "8000"))
     public_url = f"http://{os.environ.get('DEV_HOST', '127.0.0.1')}:{api_port}"
     defaults = {
@@ -26,4 +30,4 @@ def load_dev_config(**overrides: str) -> Config:
         "MAIL_USE_TLS": "false",
         "MAIL_SENDER": "Ortak <no-reply@example.com>",
     }
-    return load_config({**defaults, **os.environ, **overrides})
+    return {**defaults, **os.environ, **overrides}

@@ -5,7 +5,7 @@ import socket
 import subprocess
 import sys
 import time
-from contextlib import suppress
+from contextlib import contextmanager, suppress
 from pathlib import Path
 
 import psutil
@@ -68,10 +68,28 @@ class Service:
                 process.kill()
         self.process.wait()
 
+    @contextmanager
+    def killed(self):
+        """Kill the program, and start it again after the block."""
+        self.kill()
+        try:
+            yield
+        finally:
+            self.start()
 
-def create_api_service(port, log_path, environment):
+    @contextmanager
+    def frozen(self):
+        """Leave the program's connections open and unanswered, as a network partition does."""
+        self.process.suspend()
+        try:
+            yield
+        finally:
+            self.process.resume()
+
+
+def create_api_service(port, log_path, environment, entry_point="dev.wsgi:app"):
     return Service(
-        [sys.executable, "-m", "gunicorn", "--no-control-socket", "--bind", f"127.0.0.1:{port}", "dev.wsgi:app"],
+        [sys.executable, "-m", "gunicorn", "--no-control-socket", "--bind", f"127.0.0.1:{port}", entry_point],
         log_path,
         is_ready=lambda: requests.get(f"http://127.0.0.1:{port}/ready", timeout=TIMEOUT_SECONDS).ok,
         environment={"API_PORT": str(port), **environment},

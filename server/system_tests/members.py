@@ -1,0 +1,24 @@
+from dataclasses import dataclass
+
+from ortak.auth.models import DeviceSession
+from ortak.auth.tokens import issue_tokens
+from ortak.database import commit
+from tests.support.factories import save
+
+
+@dataclass(frozen=True)
+class Member:
+    id: str
+    company_id: str | None
+    access_token: str
+
+    @property
+    def headers(self):
+        return {"Authorization": f"Bearer {self.access_token}"}
+
+
+def sign_in(user):
+    """Start a device session, and commit it together with whatever the factories have created."""
+    tokens = issue_tokens(save(DeviceSession(user_id=user.id)))
+    commit()
+    return Member(str(user.id), user.company_id and str(user.company_id), tokens.access_token)
