@@ -2,6 +2,7 @@ import { authRoutes, webPageRoute } from '../screens/auth/routes';
 import { catalogueRoutes } from '../screens/catalogue/routes';
 import { companyRoutes } from '../screens/companies/routes';
 import { dealRoutes } from '../screens/deals/routes';
+import { deleteAccountRoute } from '../screens/deletion/routes';
 import { expertRoutes } from '../screens/experts/routes';
 import { feedRoutes } from '../screens/feed/routes';
 import { messagingRoutes } from '../screens/messaging/routes';
@@ -28,7 +29,7 @@ import { verificationRoutes } from '../screens/verification/routes';
 export const SIGN_IN_ROUTES = [...authRoutes, webPageRoute];
 
 /** @type {Route[]} */
-export const ONBOARDING_ROUTES = onboardingRoutes;
+export const ONBOARDING_ROUTES = [...onboardingRoutes, deleteAccountRoute];
 
 /** @type {Route[]} */
 export const MEMBER_ROUTES = [
@@ -49,5 +50,6 @@ export const MEMBER_ROUTES = [
   ...organisationRoutes,
   ...notificationRoutes,
   ...profileRoutes,
+  deleteAccountRoute,
   ...moderationRoutes,
 ];

@@ -75,3 +75,14 @@ export function signOut() {
     await dispatch(forgetAccount());
   };
 }
+
+/**
+ * Deletes the account, then removes it from this device. It is no mutation, because the server
+ * closes the socket before it replies, and the reset that follows would abort a mutation.
+ */
+export function deleteAccount() {
+  return async (dispatch, _getState, { sendRequest }) => {
+    await sendRequest({ method: 'DELETE', url: '/users/me' });
+    await dispatch(forgetAccount());
+  };
+}

@@ -433,6 +433,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "pending_purges",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("company_id", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_pending_purges_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pending_purges_user_id")),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "posts",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("author_id", sa.BigInteger(), nullable=False),
@@ -1031,6 +1042,7 @@ def downgrade() -> None:
     op.drop_table("product_photos")
     op.drop_table("product_export_countries")
     op.drop_table("posts")
+    op.drop_table("pending_purges")
     op.drop_table("organisation_memberships")
     op.drop_table("organisation_join_requests")
     op.drop_table("notifications")

@@ -73,6 +73,16 @@ def delete_expired_media(batch_size: int) -> int:
     return len(expired_media)
 
 
+def purge_uploads(user_id: int, batch_size: int) -> int:
+    """Erase the uploader of up to `batch_size` files, expire those that no record refers to, and return how many."""
+    media_ids = db.session.scalars(select(Media.id).filter_by(uploader_id=user_id).limit(batch_size)).all()
+    for media in _lock_media(media_ids):
+        media.uploader_id = None
+        if media.reference_count == 0:
+            media.delete_after = get_utc_now()
+    return len(media_ids)
+
+
 def _lock_media(media_ids: Iterable[str | None]) -> Sequence[Media]:
     present_ids = [media_id for media_id in media_ids if media_id]
     if not present_ids:

@@ -2,9 +2,8 @@ import click
 from flask.cli import AppGroup
 from sqlalchemy import select
 
-from ortak.auth.recipients import parse_recipient
+from ortak.auth.cli import get_member_by_address
 from ortak.database import db, transaction
-from ortak.errors import InvalidFieldError
 from ortak.users.models import User
 from ortak.users.services import emit_account_changed
 
@@ -37,19 +36,9 @@ def list_moderators() -> None:
 
 def _set_moderator_role(address: str, *, is_moderator: bool) -> User:
     with transaction():
-        member = _get_member(address)
+        member = get_member_by_address(address)
+        if not member.is_onboarded:
+            raise click.ClickException(f"Member {member.id} has not completed their profile.")
         member.is_moderator = is_moderator
         emit_account_changed(member.id)
-    return member
-
-
-def _get_member(address: str) -> User:
-    try:
-        recipient = parse_recipient(email=address) if "@" in address else parse_recipient(phone=address)
-    except InvalidFieldError as error:
-        message = f"{address!r} is neither an e-mail address nor a phone number with a country code."
-        raise click.ClickException(message) from error
-    member = db.session.scalar(select(User).filter_by(**{str(recipient.channel): recipient.address}))
-    if member is None or not member.is_onboarded:
-        raise click.ClickException(f"No member with a completed profile signs in with {recipient.address}.")
     return member

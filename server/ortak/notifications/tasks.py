@@ -1,11 +1,9 @@
 from datetime import timedelta
 
-from sqlalchemy import delete, select
-
 from ortak.clock import get_utc_now
-from ortak.database import db
 from ortak.notifications.models import Notification
 from ortak.notifications.push import push_to_users
+from ortak.notifications.removal import delete_notifications
 from ortak.tasks import background_task, process_in_batches
 
 RETENTION = timedelta(days=180)
@@ -24,8 +22,4 @@ def delete_old_notifications() -> None:
 
 
 def _delete_old_batch(batch_size: int) -> int:
-    old_ids = db.session.scalars(
-        select(Notification.id).where(Notification.created_at < get_utc_now() - RETENTION).limit(batch_size)
-    ).all()
-    db.session.execute(delete(Notification).where(Notification.id.in_(old_ids)))
-    return len(old_ids)
+    return len(delete_notifications(Notification.created_at < get_utc_now() - RETENTION, batch_size))

@@ -30,9 +30,11 @@ def end_company_trade(company_id: int) -> None:
             record_withdrawal(offer, actor=None)
 
 
-def delete_unanswered_requests(company_id: int) -> None:
-    """Delete the company's drafts and its requests without offers. A request with an offer is part of a record."""
-    statement = select(TradeRequest).filter_by(company_id=company_id, offer_count=0).with_for_update()
-    for request in db.session.scalars(statement).all():
+def delete_unanswered_requests(company_id: int, batch_size: int) -> int:
+    """Delete up to `batch_size` of the company's drafts and requests without offers, and return how many."""
+    statement = select(TradeRequest).filter_by(company_id=company_id, offer_count=0).limit(batch_size)
+    requests = db.session.scalars(statement.with_for_update()).all()
+    for request in requests:
         db.session.execute(delete(RequestMatch).filter_by(request_id=request.id))
         delete_request_row(request)
+    return len(requests)

@@ -5,7 +5,7 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import load_only
 
 from ortak.database import db, get_record
-from ortak.errors import ForbiddenError, InvalidInputError
+from ortak.errors import ForbiddenError, InvalidInputError, NotFoundError
 from ortak.pagination import Page, paginate
 from ortak.realtime import emit_records_changed
 from ortak.users.models import MEMBER_SUMMARY_COLUMNS, Block, User
@@ -39,7 +39,8 @@ def has_blocked(blocker_id: int, blocked_id: int) -> bool:
 def block_member(user: User, blocked_id: int) -> None:
     if blocked_id == user.id:
         raise InvalidInputError("cannot_block_self", "A member cannot block their own account.")
-    get_record(User, blocked_id)
+    if get_record(User, blocked_id).is_deleted:
+        raise NotFoundError("User", blocked_id)
     statement = insert(Block).values(blocker_id=user.id, blocked_id=blocked_id)
     db.session.execute(statement.on_duplicate_key_update(blocked_id=blocked_id))
     member_blocked.send(user, blocked_id=blocked_id)
@@ -59,6 +60,15 @@ def list_blocked_members(user: User, *, cursor: str | None, limit: int) -> Page[
         .options(load_only(*MEMBER_SUMMARY_COLUMNS))
     )
     return paginate(statement, Block.created_at, Block.blocked_id, cursor=cursor, limit=limit)
+
+
+def purge_blocks(user_id: int, batch_size: int) -> int:
+    """Delete up to `batch_size` blocks by or of a deleted account, and return how many."""
+    involves_user = or_(Block.blocker_id == user_id, Block.blocked_id == user_id)
+    blocks = db.session.scalars(select(Block).where(involves_user).limit(batch_size)).all()
+    for block in blocks:
+        db.session.delete(block)
+    return len(blocks)
 
 
 def _emit_block_changed(blocker_id: int, blocked_id: int) -> None:

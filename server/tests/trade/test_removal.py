@@ -46,7 +46,7 @@ def test_purge_keeps_only_the_requests_that_have_offers(buyer, offer):
     create_request(buyer, attachmentIds=[media.id])
     create_request(buyer, publish=False)
 
-    delete_unanswered_requests(buyer.company_id)
+    delete_unanswered_requests(buyer.company_id, batch_size=10)
     commit()
 
     assert (db.session.query(TradeRequest).all(), media.reference_count) == ([offer.request], 0)

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, LanguageField } from '../../components';
+import { IconButton, LanguageField, Row, TextLink } from '../../components';
 import { useAccount } from '../../hooks';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useAppliedLanguage } from '../../hooks/useAppliedLanguage';
@@ -23,7 +23,7 @@ function PreferredLanguageField() {
 }
 
 /** Saving the form makes the account onboarded, and RootNavigator then moves on. */
-export function OnboardingScreen() {
+export function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
   const { language } = useAccount();
   const { requestSignOut, isSigningOut } = useSignOut();
@@ -42,6 +42,15 @@ export function OnboardingScreen() {
       }
       submitLabel={t('common.continue')}
       extraValues={{ language }}
+      footer={
+        <Row justify="center">
+          <TextLink
+            label={t('deletion.entry')}
+            color="textMuted"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </Row>
+      }
     >
       <PreferredLanguageField />
     </ProfileForm>

@@ -46,7 +46,7 @@ function PhotoField() {
  * @param {() => void} [props.onSaved]
  * @param {object} [props.extraValues] The initial values of the fields in `children`.
  */
-export function ProfileForm({ onSaved, extraValues, children, ...screenProps }) {
+export function ProfileForm({ onSaved, extraValues, children, footer, ...screenProps }) {
   const { t } = useTranslation();
   const account = useAccount();
   const [updateAccount] = useUpdateAccountMutation();
@@ -97,6 +97,7 @@ export function ProfileForm({ onSaved, extraValues, children, ...screenProps }) 
         />
         {children}
       </FormSection>
+      {footer}
     </FormScreen>
   );
 }

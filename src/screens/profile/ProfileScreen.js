@@ -99,6 +99,12 @@ export function ProfileScreen({ navigation }) {
             disabled={isSigningOut}
             onPress={requestSignOut}
           />
+          <ListRow
+            icon="trash-can-outline"
+            tone="error"
+            title={t('deletion.entry')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </ListCard>
       </ScreenContent>
     </Screen>

@@ -1,0 +1,1 @@
+export { useGetDeletionPreviewQuery } from './generated/deletion';

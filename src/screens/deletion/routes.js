@@ -1,0 +1,4 @@
+export const deleteAccountRoute = {
+  name: 'DeleteAccount',
+  getComponent: () => require('./DeleteAccountScreen').DeleteAccountScreen,
+};
