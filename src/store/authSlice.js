@@ -8,13 +8,16 @@ export const authSlice = createSlice({
     signedIn: (_state, { payload: userId }) => ({ isSignedIn: true, userId }),
     signedOut: () => ({ isSignedIn: false, userId: null }),
     sessionExpired: state => ({ ...state, isSignedIn: false }),
+    accountDeleted: state => ({ ...state, isAccountDeleted: true }),
   },
   selectors: {
     selectUserId: state => (state.isSignedIn ? state.userId : null),
     selectDataOwnerId: state => state.userId,
     selectIsSessionExpired: state => !state.isSignedIn && state.userId !== null,
+    selectIsAccountDeleted: state => state.isAccountDeleted === true,
   },
 });
 
-export const { signedIn, signedOut, sessionExpired } = authSlice.actions;
-export const { selectUserId, selectDataOwnerId, selectIsSessionExpired } = authSlice.selectors;
+export const { signedIn, signedOut, sessionExpired, accountDeleted } = authSlice.actions;
+export const { selectUserId, selectDataOwnerId, selectIsSessionExpired, selectIsAccountDeleted } =
+  authSlice.selectors;

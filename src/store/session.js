@@ -1,6 +1,13 @@
 import { cacheAccount } from '../api/account';
 import { api } from '../api/baseApi';
-import { selectDataOwnerId, selectUserId, sessionExpired, signedIn, signedOut } from './authSlice';
+import {
+  accountDeleted,
+  selectDataOwnerId,
+  selectUserId,
+  sessionExpired,
+  signedIn,
+  signedOut,
+} from './authSlice';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 
@@ -84,5 +91,6 @@ export function deleteAccount() {
   return async (dispatch, _getState, { sendRequest }) => {
     await sendRequest({ method: 'DELETE', url: '/users/me' });
     await dispatch(forgetAccount());
+    dispatch(accountDeleted());
   };
 }

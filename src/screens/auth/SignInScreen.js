@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Notice, Screen, Stack, Text } from '../../components';
-import { selectIsSessionExpired } from '../../store/authSlice';
+import { selectIsAccountDeleted, selectIsSessionExpired } from '../../store/authSlice';
 import { languageChanged } from '../../store/settingsSlice';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { SignInFooter } from './SignInFooter';
@@ -21,6 +21,7 @@ export function SignInScreen() {
   const insets = useSafeAreaInsets();
   const dispatch = useDispatch();
   const isSessionExpired = useSelector(selectIsSessionExpired);
+  const isAccountDeleted = useSelector(selectIsAccountDeleted);
   const [isLanguageChosen, setIsLanguageChosen] = useState(false);
 
   function chooseLanguage(language) {
@@ -43,6 +44,7 @@ export function SignInScreen() {
               {t('auth.title')}
             </Text>
             {isSessionExpired && <Notice message={t('auth.sessionExpired')} />}
+            {isAccountDeleted && <Notice tone="success" message={t('deletion.done')} />}
             <SignInForm isLanguageChosen={isLanguageChosen} />
           </Stack>
           <SignInFooter onLanguageChange={chooseLanguage} />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { showToast, useConfirm } from '../../components';
+import { useConfirm } from '../../components';
 import { deleteAccount } from '../../store/session';
 
 export function useDeleteAccount() {
@@ -27,7 +27,6 @@ export function useDeleteAccount() {
     setIsDeleting(true);
     try {
       await dispatch(deleteAccount());
-      showToast(t('deletion.done'));
     } catch (deletionError) {
       setError(deletionError);
       setIsDeleting(false);

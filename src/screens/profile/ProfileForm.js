@@ -45,6 +45,7 @@ function PhotoField() {
  * @param {object} props Also takes the props of FormScreen.
  * @param {() => void} [props.onSaved]
  * @param {object} [props.extraValues] The initial values of the fields in `children`.
+ * @param {import('react').ReactNode} [props.footer] Below the last section.
  */
 export function ProfileForm({ onSaved, extraValues, children, footer, ...screenProps }) {
   const { t } = useTranslation();
