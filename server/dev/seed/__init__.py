@@ -11,6 +11,7 @@ from dev.seed.experts import seed_experts
 from dev.seed.feed import seed_feed
 from dev.seed.members import seed_members
 from dev.seed.messaging import seed_messaging
+from dev.seed.moderation import seed_moderation
 from dev.seed.organisations import seed_organisations
 from dev.seed.products import seed_products
 from dev.seed.rates import seed_rates
@@ -33,6 +34,7 @@ SEEDERS = [
     seed_earlier_calls,
     seed_messaging,
     seed_recent_calls,
+    seed_moderation,
 ]
 
 

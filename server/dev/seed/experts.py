@@ -1,9 +1,9 @@
 """Two demo experts are certified, and one waits for the moderator."""
 
 from dev.seed.context import SeedContext, backdate, upload_demo_file
+from dev.seed.moderation import approve_demo_case
 from dev.seed.verification import render_document
 from ortak.experts.models import ExpertProfile
-from ortak.experts.review import approve_case
 from ortak.experts.services import save_profile
 
 # Expert type, languages, countries and certificate titles, by member key.
@@ -18,7 +18,7 @@ def seed_experts(context: SeedContext) -> None:
     with backdate(days=90):
         for key in ("murat", "resad"):
             profile = submit_demo_application(context, key)
-            approve_case(context.members["selin"], profile.user_id, version=profile.version)
+            approve_demo_case(context, "certificate", profile.user_id)
     with backdate(days=1, hours=6):
         submit_demo_application(context, "aizada")
 

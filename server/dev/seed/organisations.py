@@ -4,9 +4,9 @@ from dataclasses import dataclass
 from uuid import uuid4
 
 from dev.seed.context import SeedContext, backdate
+from dev.seed.moderation import approve_demo_case
 from ortak.organisations.joining import approve_join_request, request_membership
 from ortak.organisations.models import Organisation
-from ortak.organisations.review import approve_case
 from ortak.organisations.services import create_organisation
 
 
@@ -63,7 +63,7 @@ def create_demo_organisation(context: SeedContext, demo: DemoOrganisation) -> Or
     values = {"name": demo.name, "kind": demo.kind, "description": demo.description}
     organisation = create_organisation(admin, client_id=str(uuid4()), country=admin.country, city=admin.city, **values)
     if organisation.is_pending and not demo.is_pending:
-        approve_case(context.members["selin"], organisation.id, version=organisation.version)
+        approve_demo_case(context, "organisation", organisation.id)
     for member in members:
         request_membership(member, organisation.id)
         approve_join_request(admin, organisation.id, member.id)

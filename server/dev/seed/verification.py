@@ -6,8 +6,8 @@ from PIL import Image, ImageDraw, ImageFont
 
 from dev.config import PROJECT_DIRECTORY
 from dev.seed.context import SeedContext, backdate, upload_demo_file
+from dev.seed.moderation import approve_demo_case
 from ortak.verification.models import VerificationCase
-from ortak.verification.review import approve_case
 from ortak.verification.services import submit_verification
 
 FONT_PATH = PROJECT_DIRECTORY / "assets" / "fonts" / "Inter-Medium.ttf"
@@ -27,7 +27,7 @@ def seed_verification(context: SeedContext) -> None:
     with backdate(days=95):
         for key, tax_number in VERIFIED_TAX_NUMBER_BY_KEY.items():
             case = submit_demo_case(context, key, tax_number)
-            approve_case(context.members["selin"], case.company_id, version=case.version)
+            approve_demo_case(context, "verification", case.company_id)
     for index, (key, tax_number) in enumerate(PENDING_TAX_NUMBER_BY_KEY.items()):
         with backdate(days=2 - index):
             submit_demo_case(context, key, tax_number)

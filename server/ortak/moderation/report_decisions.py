@@ -11,7 +11,7 @@ from ortak.moderation.report_queue import get_visible_case, has_reported
 from ortak.moderation.suspensions import suspend_member
 from ortak.notifications.services import notify_users
 from ortak.reports.models import Report, ReportCase
-from ortak.reports.snapshots import schedule_snapshot_deletion
+from ortak.reports.snapshots import schedule_snapshot_deletion, unpublish_files
 from ortak.reports.targets import TARGET_BY_TYPE
 from ortak.users.models import User
 
@@ -59,6 +59,7 @@ def _remove_content(case: ReportCase, reason: str) -> None:
     else:
         owner_ids = [case.author.id] if case.author and not case.author.is_deleted else []
     TARGET_BY_TYPE[case.target_type].remove_content(case.target_id)
+    unpublish_files(case.id)
     kind = notifications.REMOVAL_KIND_BY_TARGET_TYPE[case.target_type]
     notify_users(owner_ids, kind, path=notifications.LIST_PATH, actor_id=None, reason=reason)
 

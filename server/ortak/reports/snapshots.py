@@ -1,5 +1,6 @@
 """The copies of reported content, which outlive an edit or a deletion by its author."""
 
+from collections import Counter
 from collections.abc import Sequence
 from datetime import timedelta
 
@@ -27,6 +28,14 @@ def save_snapshot(case_id: int, content: Content) -> None:
 def list_snapshots(case_id: int, *, limit: int | None = None) -> Sequence[Snapshot]:
     statement = select(Snapshot).filter_by(case_id=case_id).order_by(Snapshot.id).limit(limit)
     return db.session.scalars(statement).unique().all()
+
+
+def unpublish_files(case_id: int) -> None:
+    """Take the files that only this case still refers to off their permanent URLs."""
+    reference_counts = Counter(media for snapshot in list_snapshots(case_id) for media in snapshot.media)
+    for media, reference_count in reference_counts.items():
+        if media.reference_count == reference_count:
+            media.is_public = False
 
 
 def schedule_snapshot_deletion(case_id: int) -> None:
