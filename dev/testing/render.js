@@ -16,7 +16,7 @@ async function renderTree(createTree, options) {
   const { platform, server } = runtime;
   const navigation = createNavigationContainerRef();
   const view = render(<AppProviders runtime={runtime}>{createTree(navigation)}</AppProviders>);
-  await waitFor(() => expect(screen.queryByTestId('launch-view')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('launch-view')).not.toBeOnTheScreen());
 
   return {
     ...runtime,
