@@ -8,7 +8,6 @@ function pressButton(page, name) {
 }
 
 async function openStory({ page, t }, name) {
-  // A scene of another language or theme may have seen the story already.
   await page.getByRole('button', { name }).first().click();
   await pressButton(page, t('feed.pause'));
 }
@@ -20,7 +19,7 @@ async function openVideoComposer({ page, t }) {
 
 export default [
   { ...BUYER, name: 'discover' },
-  { ...BUYER, name: 'posts', height: 2600 },
+  { ...BUYER, name: 'posts', height: 1800 },
   { name: 'empty', member: () => createMember({ sectors: ['leather'] }) },
   {
     ...BUYER,
@@ -36,7 +35,15 @@ export default [
       await pressButton(scene.page, scene.t('feed.story.next'));
     },
   },
-  { ...BUYER, name: 'videos', prepare: ({ page, t }) => pressButton(page, t('feed.video.open')) },
+  {
+    ...BUYER,
+    name: 'videos',
+    async prepare({ page, t }) {
+      await page.getByText('Dilnoza Karimova').hover();
+      await page.mouse.wheel(0, 1200);
+      await pressButton(page, t('feed.video.open'));
+    },
+  },
   {
     ...SUPPLIER,
     name: 'composer',

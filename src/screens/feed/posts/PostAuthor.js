@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, MetaText, Row, Stack, Text, Touchable, VerifiedName } from '../../../components';
 import { useFormatters } from '../../../hooks';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 
 // The two links are on adjacent lines, so each extends its touch target away from the other.
 const NAME_HIT_SLOP = { top: spacing.xl };
@@ -37,6 +37,7 @@ export function PostAuthor({ post }) {
   const navigation = useNavigation();
   const { formatRelativeTime } = useFormatters();
   const { name, avatar, verified, route, affiliation } = describeSource(post);
+  const { country, city } = post.author;
   const openSource = () => navigation.navigate(...route);
   return (
     <Row grow>
@@ -48,19 +49,18 @@ export function PostAuthor({ post }) {
           <VerifiedName name={name} verified={verified} />
         </Touchable>
         <Row gap="xs">
-          {affiliation && (
+          {affiliation ? (
             <Touchable
               role="link"
               hitSlop={AFFILIATION_HIT_SLOP}
               onPress={() => navigation.navigate(...affiliation.route)}
               style={styles.affiliation}
             >
-              <Text variant="caption" weight="medium" color="textMuted" numberOfLines={1}>
-                {affiliation.name}
-              </Text>
+              <MetaText country={country}>{affiliation.name}</MetaText>
             </Touchable>
+          ) : (
+            <MetaText country={country}>{city}</MetaText>
           )}
-          <MetaText country={post.author.country}>{post.author.city}</MetaText>
           <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.time}>
             · {formatRelativeTime(post.createdAt)}
           </Text>
@@ -71,6 +71,6 @@ export function PostAuthor({ post }) {
 }
 
 const styles = StyleSheet.create({
-  affiliation: { flexShrink: 1, minWidth: sizes.touchTarget },
+  affiliation: { flexShrink: 1 },
   time: { flexShrink: 0 },
 });
