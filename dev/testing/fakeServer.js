@@ -7,6 +7,13 @@ import { createRecordStore, Refusal } from './recordStore';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 
+// The schema's default snapshot has no rates at all, which the real server never returns.
+const INITIAL_HANDLERS = {
+  getRates() {
+    throw new Refusal({ status: 503, code: 'rates_unavailable' });
+  },
+};
+
 let tokenCount = 0;
 
 /** Returns unsigned tokens with the claims that the app reads. */
@@ -46,7 +53,7 @@ function readRequest(operation, { url, params: query = {}, data, headers }) {
 export function createFakeServer() {
   const { answer, ...records } = createRecordStore();
   const socket = createFakeSocketServer();
-  const handlers = new Map();
+  const handlers = new Map(Object.entries(INITIAL_HANDLERS));
   const requests = [];
   const contractErrors = [];
   let isReachable = true;
