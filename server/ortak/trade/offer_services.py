@@ -9,7 +9,7 @@ from ortak.errors import ConflictError, ForbiddenError
 from ortak.trade import delivery, notifications
 from ortak.trade.access import check_offer_action, check_request_action, get_readable_request, get_side, lock_offer
 from ortak.trade.deadlines import calculate_expiry
-from ortak.trade.models import UNDECIDED_OFFER_STATUSES, Offer, Revision
+from ortak.trade.models import UNDECIDED_OFFER_STATUSES, Offer, RequestMatch, Revision
 from ortak.trade.transitions import finish_offer_change, set_offer_decision, set_request_status
 from ortak.translation.detection import detect_language
 from ortak.users.models import User
@@ -70,11 +70,7 @@ def accept_offer(user: User, offer_id: int, *, revision_number: int) -> Offer:
         _check_latest_revision(offer, revision_number)
     check_offer_action(user, offer, "accept")
 
-    db.session.execute(
-        update(Company)
-        .where(Company.id.in_(offer.company_ids))
-        .values(awarded_deal_count=Company.awarded_deal_count + 1)
-    )
+    _count_awarded_deal(offer)
     set_offer_decision(offer, "accepted", user)
     other_offers = db.session.scalars(
         select(Offer).where(Offer.request_id == request.id, Offer.status.in_(UNDECIDED_OFFER_STATUSES))
@@ -108,6 +104,19 @@ def withdraw_offer(user: User, offer_id: int) -> Offer:
 def record_withdrawal(offer: Offer, actor: User | None) -> None:
     set_offer_decision(offer, "withdrawn", actor)
     finish_offer_change(offer, notifications.OFFER_WITHDRAWN, "supplier", actor)
+
+
+def _count_awarded_deal(offer: Offer) -> None:
+    # Ending the request's matches takes a shared lock on each matched company, through the foreign key. Two awards
+    # that had each locked only their own companies would deadlock there, so all are locked first, in id order.
+    matched_ids = db.session.scalars(select(RequestMatch.company_id).filter_by(request_id=offer.request_id))
+    company_ids = [offer.buyer_company_id, *matched_ids]
+    db.session.execute(select(Company.id).where(Company.id.in_(company_ids)).order_by(Company.id).with_for_update())
+    db.session.execute(
+        update(Company)
+        .where(Company.id.in_(offer.company_ids))
+        .values(awarded_deal_count=Company.awarded_deal_count + 1)
+    )
 
 
 def _is_retry(offer: Offer, client_id: str, terms: dict[str, Any]) -> bool:
