@@ -20,7 +20,7 @@ test('acceptance 10: Markets shows the cached snapshot offline, with its time', 
   await page.context().setOffline(true);
   await openLink(page, 'ortak://markets');
 
-  await expect(getVisibleText(page, /^As of: /)).toBeVisible();
+  await expect(getVisibleText(page, /^As of /)).toBeVisible();
   await expect(page.getByRole('button', { name: /^TRY .*Turkish lira/ })).toContainText(
     (rates.AZN / rates.TRY).toPrecision(4),
   );

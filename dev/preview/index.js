@@ -2,9 +2,15 @@ import { AppRegistry } from 'react-native';
 
 import { name as appName } from '../../app.json';
 import App from '../../src/App';
+import { i18n } from '../../src/i18n';
 import { createBrowserPlatform } from './platform';
 
 const platform = createBrowserPlatform(window.previewSettings);
+
+// Screenshots switch the language of a loaded page.
+window.ortakPreview.changeLanguage = async language => {
+  await i18n.changeLanguage(language);
+};
 
 /** `app.html#accessToken=…&refreshToken=…` starts as a fresh installation that holds the tokens. */
 async function storeTokensFromUrl() {

@@ -4,7 +4,9 @@ import path from 'node:path';
 import { getTranslator, signInDemoMember, test } from '../../e2e/support';
 import { OUTPUT_DIRECTORY } from '../settings';
 import { writeContactSheets } from './contactSheets';
-import { takeStableScreenshot, trackRequests } from './stability';
+import { trackRecordTexts } from './recordTexts';
+import { trackRequests } from './stability';
+import { capturePage, hasFixedText, listVariants, switchVariant } from './variants';
 
 /**
  * A file in scenes/ exports an array of these by default.
@@ -18,15 +20,18 @@ import { takeStableScreenshot, trackRequests } from './stability';
  *   loaded app to the state to capture. `t` translates a key into the captured language.
  * @property {number} [height] A taller viewport, to show the whole of a long screen.
  * @property {string[]} [permissions] Browser permissions to grant.
+ * @property {boolean} [hasServerText] Shows text that the server wrote in the member's language.
  * @property {boolean} [isLoading] Captures without waiting for requests to end.
  */
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const SCREENSHOT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots');
-const scenePattern = new RegExp(JSON.parse(process.env.SCREENSHOT_OPTIONS).scene);
+const options = JSON.parse(process.env.SCREENSHOT_OPTIONS);
+const scenePattern = new RegExp(options.scene);
+const variants = listVariants(options);
 
-function getScreenshotPath(domain, scene) {
-  return path.join(SCREENSHOT_DIRECTORY, test.info().project.name, domain, `${scene.name}.png`);
+function getScreenshotPath(domain, scene, variant) {
+  return path.join(SCREENSHOT_DIRECTORY, variant.name, domain, `${scene.name}.png`);
 }
 
 async function signInSceneMember(scene, language) {
@@ -39,17 +44,20 @@ async function signInSceneMember(scene, language) {
   return { ...member, language };
 }
 
-async function captureScene(scene, { openApp, locale, viewport }) {
-  const member = await signInSceneMember(scene, locale);
-  const context = { member, api: member?.api, openApp, t: getTranslator(locale) };
+async function openScene(scene, { language, theme, width }, { openApp, viewport }) {
+  const member = await signInSceneMember(scene, language);
+  const context = { member, api: member?.api, openApp, t: getTranslator(language) };
   let waitForRequests;
+  let recordTexts;
   const page = await openApp(member, {
     link: typeof scene.link === 'function' ? await scene.link(context) : scene.link,
-    locale,
+    locale: language,
     permissions: scene.permissions,
-    viewport: { ...viewport, height: scene.height ?? viewport.height },
+    colorScheme: theme,
+    viewport: { width, height: scene.height ?? viewport.height },
     async beforeLoad(blankPage) {
       waitForRequests = trackRequests(blankPage);
+      recordTexts = trackRecordTexts(blankPage);
       await scene.beforeLoad?.(blankPage);
     },
   });
@@ -57,25 +65,54 @@ async function captureScene(scene, { openApp, locale, viewport }) {
   if (!scene.isLoading) {
     await waitForRequests();
   }
-  return takeStableScreenshot(page);
+  await page.mouse.move(0, 0);
+  return { page, recordTexts };
+}
+
+function saveCapture(domain, scene, variant, { image, faults }) {
+  const imagePath = getScreenshotPath(domain, scene, variant);
+  fs.mkdirSync(path.dirname(imagePath), { recursive: true });
+  fs.writeFileSync(imagePath, image);
+  for (const fault of new Set(faults.map(({ kind, text }) => `${kind}: ${text}`))) {
+    console.log(`Fault in ${variant.name}/${domain}/${scene.name}: ${fault}`);
+  }
+}
+
+/** Loads the app once for all variants, or once per language if its texts cannot be switched. */
+async function captureScene(domain, scene, fixtures) {
+  variants.forEach(variant =>
+    fs.rmSync(getScreenshotPath(domain, scene, variant), { force: true }),
+  );
+  let [currentVariant] = variants;
+  let { page, recordTexts } = await openScene(scene, currentVariant, fixtures);
+  const loadsPerLanguage = scene.hasServerText || (await hasFixedText(page));
+  for (const variant of variants) {
+    if (loadsPerLanguage && variant.language !== currentVariant.language) {
+      await page.close();
+      ({ page, recordTexts } = await openScene(scene, variant, fixtures));
+    } else {
+      await switchVariant(page, currentVariant, variant);
+    }
+    currentVariant = variant;
+    saveCapture(domain, scene, variant, await capturePage(page, variant.stressCase, recordTexts));
+  }
 }
 
 function declareScenes(domain, scenes) {
   for (const scene of scenes) {
-    test(scene.name, async ({ openApp, locale, viewport }) => {
-      const screenshotPath = getScreenshotPath(domain, scene);
-      fs.rmSync(screenshotPath, { force: true });
-      const image = await captureScene(scene, { openApp, locale, viewport });
-      fs.mkdirSync(path.dirname(screenshotPath), { recursive: true });
-      fs.writeFileSync(screenshotPath, image);
-    });
+    test(scene.name, ({ openApp, viewport }) => captureScene(domain, scene, { openApp, viewport }));
   }
 
   test.afterAll(async ({ browser }) => {
-    const imagePaths = scenes.map(scene => getScreenshotPath(domain, scene)).filter(fs.existsSync);
-    const sheetName = `${domain}-${test.info().project.name}`;
-    const pathPrefix = path.join(SCREENSHOT_DIRECTORY, 'sheets', sheetName);
-    await writeContactSheets(browser, imagePaths, pathPrefix);
+    for (const variant of options.hasSheets ? variants : []) {
+      const imagePaths = scenes.map(scene => getScreenshotPath(domain, scene, variant));
+      const sheetName = `${domain}-${variant.name}`;
+      const pathPrefix = path.join(SCREENSHOT_DIRECTORY, 'sheets', sheetName);
+      await writeContactSheets(browser, imagePaths.filter(fs.existsSync), {
+        pathPrefix,
+        scale: options.scale,
+      });
+    }
   });
 }
 

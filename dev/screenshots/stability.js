@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 
-const QUIET_PERIOD_MS = 500;
-const MAX_SCREENSHOT_ATTEMPTS = 4;
+const QUIET_PERIOD_MS = 300;
 
 /** Returns a function that waits until `page` has had no request for `QUIET_PERIOD_MS`. */
 export function trackRequests(page) {
@@ -30,16 +29,16 @@ export function trackRequests(page) {
   return () => expect.poll(isQuiet, { message: 'the page loads', intervals: [100] }).toBe(true);
 }
 
-/** Returns a PNG once two in a row are equal, or the last one if the page keeps moving. */
-export async function takeStableScreenshot(page) {
-  await page.mouse.move(0, 0);
-  let image = await page.screenshot();
-  for (let attempt = 1; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
-    const previousImage = image;
-    image = await page.screenshot();
-    if (image.equals(previousImage)) {
-      break;
+/** Waits until the page has not changed for three frames, or for 30 if it keeps moving. */
+export function waitForLayout(page) {
+  return page.evaluate(async () => {
+    let quietFrameCount = 0;
+    const observer = new MutationObserver(() => (quietFrameCount = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    for (let frame = 0; frame < 30 && quietFrameCount < 3; frame += 1) {
+      await new Promise(requestAnimationFrame);
+      quietFrameCount += 1;
     }
-  }
-  return image;
+    observer.disconnect();
+  });
 }

@@ -85,5 +85,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: 3,
     backgroundColor: colors.primary,
   },
-  badge: { position: 'absolute', top: -7, left: 14 },
+  badge: { position: 'absolute', top: -7, left: 19 },
 }));

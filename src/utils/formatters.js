@@ -68,6 +68,9 @@ function createDateFormatters(t, language) {
     /** `Today, 09:05`, `8 Jan, 10:12` */
     formatDateTime: value => `${formatDay(value)}, ${formatTime(value)}`,
 
+    /** `As of 8 Jan, 10:12` */
+    formatAsOf: value => t('markets.asOf', { date: formatDate(value), time: formatTime(value) }),
+
     /** For a list row: `09:12`, `Yesterday`, `Friday`, `6 Jan`. */
     formatListTime(value) {
       const ageInDays = -getDaysUntil(value);

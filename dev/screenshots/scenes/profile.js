@@ -40,6 +40,11 @@ export default [
     prepare: openFromProfile('profile.blocked.title'),
   },
   { name: 'sign-out', member: DEMO_MEMBER, prepare: openFromProfile('auth.signOut.action') },
-  { name: 'notifications', member: DEMO_MEMBER, link: 'ortak://notifications' },
+  {
+    name: 'notifications',
+    hasServerText: true,
+    member: DEMO_MEMBER,
+    link: 'ortak://notifications',
+  },
   { name: 'notifications-empty', member: createMember, link: 'ortak://notifications' },
 ];

@@ -8,7 +8,7 @@ JOIN_REQUESTED = define_kind(
     "organisation_join_requested",
     "community",
     tr=("Üyelik isteği", "{name}, {organisation} üyesi olmak istiyor."),
-    az=("Üzvlük sorğusu", "{name} {organisation} təşkilatına qoşulmaq istəyir."),
+    az=("Üzvlük müraciəti", "{name} {organisation} təşkilatına qoşulmaq istəyir."),
     ru=("Заявка на вступление", "{name} хочет вступить в организацию «{organisation}»."),
     en=("Request to join", "{name} asked to join {organisation}."),
 )
@@ -24,7 +24,7 @@ JOIN_DECLINED = define_kind(
     "organisation_join_declined",
     "community",
     tr=("Üyelik isteği reddedildi", "{organisation} üyelik isteğinizi kabul etmedi."),
-    az=("Üzvlük sorğusu rədd edildi", "{organisation} üzvlük sorğunuzu qəbul etmədi."),
+    az=("Üzvlük müraciəti rədd edildi", "{organisation} üzvlük müraciətinizi qəbul etmədi."),
     ru=("Заявка отклонена", "Организация «{organisation}» отклонила вашу заявку."),
     en=("Request declined", "{organisation} declined your request to join."),
 )

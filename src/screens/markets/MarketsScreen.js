@@ -66,14 +66,14 @@ export function MarketsScreen() {
 /** Says "As of" in place of "Updated" for a snapshot that could not be confirmed as current. */
 function useUpdateText({ data: snapshot, isError }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatAsOf, formatTime } = useFormatters();
   const isOnline = useIsOnline();
   if (!snapshot) {
     return undefined;
   }
-  const time = formatDateTime(getSnapshotDate(snapshot));
+  const date = getSnapshotDate(snapshot);
   const isCurrent = isOnline && !isError && !isSnapshotStale(snapshot);
-  return isCurrent ? t('markets.updatedAt', { time }) : t('markets.asOf', { time });
+  return isCurrent ? t('markets.updatedAt', { time: formatTime(date) }) : formatAsOf(date);
 }
 
 function BaseCurrencyChip({ value, onChange }) {

@@ -15,7 +15,7 @@ export function RatesStrip({ style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { baseCurrency } = useAccount();
-  const { formatDateTime, formatRate } = useFormatters();
+  const { formatAsOf, formatRate } = useFormatters();
   const snapshot = useRates();
   if (!snapshot) {
     return null;
@@ -44,7 +44,7 @@ export function RatesStrip({ style }) {
       </Row>
       {isSnapshotStale(snapshot) && (
         <MetaText icon="clock-alert-outline" color="warning">
-          {t('markets.asOf', { time: formatDateTime(getSnapshotDate(snapshot)) })}
+          {formatAsOf(getSnapshotDate(snapshot))}
         </MetaText>
       )}
     </Card>
