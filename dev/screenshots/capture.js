@@ -21,6 +21,7 @@ import { capturePage, hasFixedText, listVariants, switchVariant } from './varian
  * @property {number} [height] A taller viewport, to show the whole of a long screen.
  * @property {string[]} [permissions] Browser permissions to grant.
  * @property {boolean} [hasServerText] Shows text that the server wrote in the member's language.
+ * @property {boolean} [isOffline] Disconnects the device once the screen has loaded.
  * @property {boolean} [isLoading] Captures without waiting for requests to end.
  */
 
@@ -64,6 +65,9 @@ async function openScene(scene, { language, theme, width }, { openApp, viewport 
   await scene.prepare?.({ ...context, page });
   if (!scene.isLoading) {
     await waitForRequests();
+  }
+  if (scene.isOffline) {
+    await page.context().setOffline(true);
   }
   await page.mouse.move(0, 0);
   return { page, recordTexts };

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Flag } from './Flag';
 import { Icon } from './Icon';
@@ -6,13 +6,15 @@ import { Row } from './Stack';
 import { Text } from './Text';
 
 /**
- * One muted line after a flag or a small icon: a location, a deadline, a status.
+ * Muted text after a flag or a small icon: a location, a deadline, a status. It takes one line,
+ * or two with large text.
  *
  * @param {object} props Also takes the props of Text.
  * @param {string} [props.country]
  * @param {string} [props.icon]
  */
 export function MetaText({ country, icon, color = 'textMuted', ...textProps }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row gap="xs" style={styles.shrink}>
       {country && <Flag country={country} />}
@@ -20,7 +22,7 @@ export function MetaText({ country, icon, color = 'textMuted', ...textProps }) {
       <Text
         variant="caption"
         color={color}
-        numberOfLines={1}
+        numberOfLines={fontScale > 1 ? 2 : 1}
         style={styles.shrink}
         {...textProps}
       />

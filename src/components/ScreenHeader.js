@@ -77,6 +77,7 @@ export function ScreenHeader({
                   role="heading"
                   variant={large ? 'title' : 'heading'}
                   name={title}
+                  numberOfLines={subtitle || verified ? 1 : 2}
                   verified={verified}
                 />
               )}

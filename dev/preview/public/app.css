@@ -26,6 +26,12 @@ textarea {
   outline: none;
 }
 
+/* On a phone, text is never wider than its parent and shrinks only when its style says so. */
+:where([dir='auto']:not(input, textarea)) {
+  flex-shrink: 0;
+  max-width: 100%;
+}
+
 /* A multiline TextInput starts at one line and grows with its text, as on a phone. */
 textarea {
   field-sizing: content;
