@@ -62,7 +62,9 @@ db = SQLAlchemy(
         # A query after a row lock must see what the lock's previous holder committed.
         "isolation_level": "READ COMMITTED",
         "pool_pre_ping": True,
-        "pool_size": 10,
+        # No overflow: opening a connection blocks the process for about 35 ms, just when it is busiest.
+        "pool_size": 20,
+        "max_overflow": 0,
         "pool_timeout": 10,
         # The session ends every transaction itself, so the pool's extra rollback is redundant.
         "pool_reset_on_return": None,
