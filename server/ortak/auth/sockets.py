@@ -29,6 +29,8 @@ class SocketGrant:
 grants: dict[str, SocketGrant] = {}
 # The payload schema of each event that a client may send.
 event_schemas: dict[str, Schema] = {}
+# The schema of the `data` in each event's ack.
+ack_schemas: dict[str, Schema | None] = {}
 
 
 def socket_event(
@@ -39,7 +41,7 @@ def socket_event(
     The ack is `{data}`, the handler's result dumped with `response`, or `{error}`.
     """
     event_schemas[event] = payload()
-    response_schema = response() if response else None
+    response_schema = ack_schemas[event] = response() if response else None
 
     def register_handler(handler: Handler) -> Handler:
         def run_handler(raw_payload: Any) -> Any:
