@@ -2,11 +2,11 @@ const MODERATOR = 'selin@example.com';
 
 const getButton = (page, name) => page.getByRole('button', { name });
 
-/** Returns a scene's `link` to the newest case of a queue. */
-function linkToCase(queue) {
+/** Returns a scene's `link` to the case at `index` of a queue. */
+function linkToCase(queue, index = 0) {
   return async ({ api }) => {
     const { items } = await api.get(`/moderation/${queue}`);
-    return `ortak://moderation/${queue}/${items.at(-1).id}`;
+    return `ortak://moderation/${queue}/${items[index].id}`;
   };
 }
 
@@ -27,11 +27,11 @@ export default [
   { name: 'verification-case', member: MODERATOR, link: linkToCase('verifications') },
   { name: 'certificate-case', member: MODERATOR, link: linkToCase('certificates') },
   { name: 'organisation-case', member: MODERATOR, link: linkToCase('organisations') },
-  { name: 'report-case', member: MODERATOR, link: linkToCase('reports'), height: 1150 },
+  { name: 'report-case', member: MODERATOR, link: linkToCase('reports', 1), height: 1150 },
   {
     name: 'uphold',
     member: MODERATOR,
-    link: linkToCase('reports'),
+    link: linkToCase('reports', 1),
     prepare: ({ page, t }) => getButton(page, t('moderation.uphold.action')).click(),
   },
   { name: 'log', member: MODERATOR, link: 'ortak://moderation/decisions' },

@@ -859,6 +859,7 @@ def upgrade() -> None:
         sa.Column("case_id", sa.BigInteger(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("source_lang", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("delete_after", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(["case_id"], ["report_cases.id"], name=op.f("fk_report_snapshots_case_id")),

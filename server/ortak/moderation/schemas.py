@@ -11,7 +11,7 @@ from ortak.media.schemas import MediaSchema
 from ortak.moderation.models import CATEGORIES, OUTCOMES
 from ortak.organisations.schemas import OrganisationSchema, OrganisationSummarySchema
 from ortak.pagination import PageQuerySchema
-from ortak.reference import EXPERT_TYPES, MAX_REASON_LENGTH, REPORT_REASONS
+from ortak.reference import EXPERT_TYPES, LANGUAGES, MAX_REASON_LENGTH, REPORT_REASONS
 from ortak.reports.models import CASE_STATUSES, TARGET_TYPES
 from ortak.schemas import RequestSchema, ResponseSchema
 from ortak.users.schemas import MemberSummarySchema
@@ -92,6 +92,7 @@ class ReportSnapshotSchema(ResponseSchema):
     id = Id()
     title = fields.String()
     text = fields.String()
+    source_lang = Choice(LANGUAGES)
     media = fields.Nested(MediaSchema, many=True)
     created_at = Timestamp()
 

@@ -64,6 +64,7 @@ class Snapshot(Model):
     case_id: Mapped[ReportCaseId] = mapped_column(index=True)
     title: Mapped[LongText]
     text: Mapped[LongText]
+    source_lang: Mapped[Code]
     created_at: Mapped[CreationTime]
     # Set by the decision.
     delete_after: Mapped[datetime | None] = mapped_column(index=True)

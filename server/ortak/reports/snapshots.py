@@ -11,6 +11,7 @@ from ortak.database import db
 from ortak.media.services import release_media, retain_media
 from ortak.reports.models import Snapshot, SnapshotFile
 from ortak.reports.targets import Content
+from ortak.translation.services import delete_translations
 
 RETENTION_PERIOD = timedelta(days=90)
 
@@ -22,7 +23,8 @@ def save_snapshot(case_id: int, content: Content) -> None:
         return
     retain_media(content.media_ids)
     file_rows = [SnapshotFile(position=index, media_id=media_id) for index, media_id in enumerate(content.media_ids)]
-    db.session.add(Snapshot(case_id=case_id, title=content.title, text=content.text, file_rows=file_rows))
+    texts = {"title": content.title, "text": content.text, "source_lang": content.source_lang}
+    db.session.add(Snapshot(case_id=case_id, file_rows=file_rows, **texts))
 
 
 def list_snapshots(case_id: int, *, limit: int | None = None) -> Sequence[Snapshot]:
@@ -56,4 +58,5 @@ def delete_snapshots(snapshots: Sequence[Snapshot]) -> None:
         # One call per snapshot, because two snapshots can refer to the same file.
         release_media(snapshot.media_ids)
         db.session.delete(snapshot)
+    delete_translations("snapshot", [snapshot.id for snapshot in snapshots])
     db.session.flush()

@@ -1,6 +1,7 @@
 """What can be reported: how each type is read on a reporter's behalf, and how it is removed."""
 
 from collections.abc import Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from functools import partial
 
@@ -29,6 +30,7 @@ class Content:
     author_id: int | None
     title: str
     text: str
+    source_lang: str
     media_ids: list[str]
     company_id: int | None = None
 
@@ -52,26 +54,27 @@ def _read_post(reader: User, post_id: int, *, is_story: bool) -> Content:
     if (post.kind == "story") != is_story:
         raise NotFoundError("Post", post_id)
     title = post.organisation.name if post.organisation else ""
-    return Content(post.author_id, title, post.text, [media.id for media in post.media])
+    return Content(post.author_id, title, post.text, post.source_lang, [media.id for media in post.media])
 
 
 def _read_product(reader: User, product_id: int) -> Content:
     product = get_visible_product(reader, product_id)
     photo_ids = [row.media_id for row in product.photo_rows]
-    company_id = product.company_id
-    return Content(_find_senior_admin_id(company_id), product.title, product.description, photo_ids, company_id)
+    admin_id = _find_senior_admin_id(product.company_id)
+    return Content(admin_id, product.title, product.description, product.source_lang, photo_ids, product.company_id)
 
 
 def _read_company(_reader: User, company_id: int) -> Content:
     company = get_visible_company(company_id)
     media_ids = _omit_missing(company.logo_id, company.cover_id)
-    return Content(_find_senior_admin_id(company_id), company.name, company.description, media_ids, company_id)
+    admin_id = _find_senior_admin_id(company_id)
+    return Content(admin_id, company.name, company.description, company.source_lang, media_ids, company_id)
 
 
 def _read_member(_reader: User, member_id: int) -> Content:
     """A block does not matter here: blocking a member must not stop them from reporting the blocker."""
     member = get_visible_user(member_id)
-    return Content(member.id, member.name or "", member.title, _omit_missing(member.photo_id))
+    return Content(member.id, member.name or "", member.title, member.language, _omit_missing(member.photo_id))
 
 
 def _read_message(reader: User, message_id: int) -> Content:
@@ -79,25 +82,22 @@ def _read_message(reader: User, message_id: int) -> Content:
     if message.is_removed or message.type == "call":
         raise NotFoundError("Message", message_id)
     title = get_record(Product, message.ref_id).title if message.type == "product" and message.ref_id else ""
-    return Content(message.sender_id, title, message.text or "", _omit_missing(message.media_id))
+    source_lang = message.source_lang or reader.language
+    return Content(message.sender_id, title, message.text or "", source_lang, _omit_missing(message.media_id))
 
 
 def _remove_post(post_id: int) -> None:
-    if _lock_post(post_id):
+    with suppress(NotFoundError):
         remove_post(post_id)
 
 
 def _set_post_report_count(post_id: int, report_count: int) -> None:
-    if post := _lock_post(post_id):
+    # The author may have deleted the post, or the story may have expired.
+    if post := db.session.get(Post, post_id, with_for_update=True, populate_existing=True):
         was_under_review = post.is_under_review
         post.report_count = report_count
         if post.is_under_review != was_under_review:
             emit_post_changed(post)
-
-
-def _lock_post(post_id: int) -> Post | None:
-    """Return None if the author deleted the post or the story expired."""
-    return db.session.get(Post, post_id, with_for_update=True, populate_existing=True)
 
 
 def _clear_card(member_id: int) -> None:

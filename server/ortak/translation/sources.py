@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from ortak.users.models import User
 
-SOURCE_TYPES = ("message", "product", "company", "request", "revision", "organisation", "post")
+SOURCE_TYPES = ("message", "product", "company", "request", "revision", "organisation", "post", "snapshot")
 
 
 @dataclass(frozen=True)

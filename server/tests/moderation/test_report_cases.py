@@ -64,6 +64,23 @@ def test_snapshot_is_deleted_90_days_after_the_decision(client, clock, days, is_
     assert (photo.delete_after is None) is is_kept
 
 
+def translate_reported_message(reader_client, moderator_client):
+    recipient = create_user()
+    message = create_message(create_user(), recipient, "Fiyat listenizi yarın gönderebilir misiniz?")
+    (snapshot,) = get_case(moderator_client, create_report("message", message.id, recipient))["snapshots"]
+    return reader_client.get("/translations", sourceType="snapshot", sourceId=snapshot["id"], language="en")
+
+
+def test_moderator_reads_a_snapshot_in_their_language(client):
+    response = translate_reported_message(client, client)
+
+    assert response.json["texts"]["text"] == "Can you send your price list tomorrow?"
+
+
+def test_member_cannot_read_the_translation_of_a_snapshot(client, sign_in):
+    assert translate_reported_message(sign_in(create_user()), client).status_code == 404
+
+
 def test_upholding_removes_a_post(client):
     post_id = create_post(create_user()).id
 

@@ -21,6 +21,7 @@ import { Text } from '../Text';
  * @param {import('react').ReactNode} [props.header] Fixed beneath the title, such as a search.
  * @param {import('react').ReactNode} [props.footer] Fixed buttons, laid out in a row.
  * @param {boolean} [props.padded] False for ListRows, which have their own margins.
+ * @param {boolean} [props.hasInput] A swipe or a tap outside no longer discards what was typed.
  * @param {boolean} [props.tall] Keeps a fixed height while the content changes.
  */
 export function Sheet({
@@ -30,6 +31,7 @@ export function Sheet({
   header,
   footer,
   padded = true,
+  hasInput = false,
   tall = false,
   children,
 }) {
@@ -50,7 +52,9 @@ export function Sheet({
     <ActionSheet
       ref={sheetRef}
       onClose={() => onClose()}
-      gestureEnabled
+      gestureEnabled={!hasInput}
+      closeOnTouchBackdrop={!hasInput}
+      headerAlwaysVisible
       animated={!isMotionReduced}
       drawUnderStatusBar={false}
       defaultOverlayOpacity={0.5}

@@ -16,7 +16,7 @@ export function DecisionCard({ decision, onPress }) {
         <IconTile {...CATEGORY_TILES[category]} />
         <Stack gap="xs" grow>
           <Text variant="subheading">
-            {(company ?? organisation)?.name ?? formatMemberName(member)}
+            {(company ?? organisation)?.name || formatMemberName(member)}
           </Text>
           <Row wrap>
             <Badge tone={OUTCOME_TONES[outcome]} label={t(`moderation.outcomes.${outcome}`)} />

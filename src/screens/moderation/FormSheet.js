@@ -11,6 +11,7 @@ export function FormSheet({ form, title, submitLabel, destructive, onSubmit, onC
     <Sheet
       {...sheetProps}
       title={title}
+      hasInput={form.formState.isDirty}
       header={errorMessage && <Notice tone="error" message={errorMessage} />}
       footer={
         <Button

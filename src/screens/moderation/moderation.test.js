@@ -16,6 +16,11 @@ async function submitSheet() {
   await userEvent.press(await screen.findByTestId('submit-button'));
 }
 
+async function submitAndCloseSheet() {
+  await submitSheet();
+  await waitFor(() => expect(screen.queryByTestId('submit-button')).not.toBeOnTheScreen());
+}
+
 async function fillField(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
@@ -48,7 +53,7 @@ describe('the Report sheet', () => {
 
     await chooseReason();
     await fillField('Details', 'Asks for a deposit');
-    await submitSheet();
+    await submitAndCloseSheet();
 
     expect(server.getRequests('createReport').map(request => request.body)).toEqual([
       { targetType: 'post', targetId: '7', reason: 'fraud', comment: 'Asks for a deposit' },
@@ -88,7 +93,9 @@ describe('the row in Profile', () => {
   });
 
   test('is hidden from a member', async () => {
-    const { server } = await renderComponent(<ModerationCard />, { account: { roles: ['member'] } });
+    const { server } = await renderComponent(<ModerationCard />, {
+      account: { roles: ['member'] },
+    });
 
     expect(screen.queryByText('Moderation')).not.toBeOnTheScreen();
     expect(server.getRequests('getQueueCounts')).toEqual([]);
@@ -118,7 +125,7 @@ describe('a verification case', () => {
 
     await pressButton('Reject');
     await fillField('Reason', 'The scan is unreadable');
-    await submitSheet();
+    await submitAndCloseSheet();
 
     expect(server.getRequests('decideVerificationCase')[0].body).toEqual({
       version: 2,
@@ -133,11 +140,10 @@ describe('a verification case', () => {
     server.fail('decideVerificationCase', { status: 409, code: 'case_changed' });
     server.on('getVerificationCase', { ...PENDING_CASE, version: 3, taxNumber: '999999' });
 
-    await submitSheet();
+    await submitAndCloseSheet();
 
     expect(await screen.findByText('999999')).toBeOnTheScreen();
     expect(screen.getByText(/This case changed while you were reading it/)).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByTestId('submit-button')).not.toBeOnTheScreen());
   });
 
   test("the moderator's own case has no decision buttons", async () => {
@@ -170,7 +176,7 @@ test('upholding a report can suspend its author', async () => {
   await pressButton('Uphold');
   await fillField('Reason', 'Fraud');
   await fireEvent(screen.getByLabelText('Also suspend Orhan Kaya'), 'valueChange', true);
-  await submitSheet();
+  await submitAndCloseSheet();
 
   expect(server.getRequests('decideReportCase')[0].body).toEqual({
     version: 3,

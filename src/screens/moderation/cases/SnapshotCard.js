@@ -16,6 +16,7 @@ import {
 import { useFormatters } from '../../../hooks';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { radii } from '../../../theme';
+import { TranslatedText } from '../../translation/TranslatedText';
 
 const isImage = media => media.mimeType.startsWith('image/');
 const isRecording = media => media.durationSeconds !== null;
@@ -55,7 +56,7 @@ function RecordingButton({ media }) {
 }
 
 /** The reported content as it was at one moment. */
-export function SnapshotCard({ snapshot: { title, text, media, createdAt } }) {
+export function SnapshotCard({ snapshot: { id, title, text, sourceLang, media, createdAt } }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const images = media.filter(isImage);
@@ -64,6 +65,12 @@ export function SnapshotCard({ snapshot: { title, text, media, createdAt } }) {
       {images.length > 0 && <Gallery images={images} aspectRatio={1.7} style={styles.gallery} />}
       {Boolean(title) && <Text variant="subheading">{title}</Text>}
       {Boolean(text) && <Text selectable>{text}</Text>}
+      <TranslatedText
+        sourceType="snapshot"
+        sourceId={id}
+        sourceLang={sourceLang}
+        texts={{ title, text }}
+      />
       {media
         .filter(file => !isImage(file))
         .map(file =>
