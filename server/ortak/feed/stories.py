@@ -6,7 +6,7 @@ from sqlalchemy.dialects.mysql import insert
 
 from ortak.database import db
 from ortak.errors import NotFoundError
-from ortak.feed.access import build_seen_condition, load_readable_posts, select_readable
+from ortak.feed.access import IS_SEEN, execute_for_reader, load_readable_posts, select_readable
 from ortak.feed.models import Post, StoryView
 from ortak.feed.services import POST_LIMIT
 from ortak.feed.streams import AUTHOR_STREAM, SECTOR_STREAM, read_streams
@@ -15,6 +15,10 @@ from ortak.users.models import User
 # The row is chosen from this many of the newest stories in the followed sectors.
 MAX_CANDIDATE_COUNT = 150
 MAX_AUTHOR_COUNT = 20
+
+SELECT_CANDIDATES = select_readable(Post.id, Post.author_id, IS_SEEN)
+# The shared lock keeps the story from being deleted before a view refers to it.
+LOCK_STORY = select_readable(Post.id).where(Post.kind == "story").with_for_update(read=True)
 
 
 @dataclass
@@ -34,9 +38,7 @@ def list_story_groups(reader: User) -> list[StoryGroup]:
 
 
 def mark_story_seen(reader: User, story_id: int) -> None:
-    statement = select_readable(reader, [story_id], Post.id).where(Post.kind == "story")
-    # The shared lock keeps the story from being deleted before the view refers to it.
-    if db.session.scalar(statement.with_for_update(read=True)) is None:
+    if execute_for_reader(LOCK_STORY, reader, [story_id]).scalar() is None:
         raise NotFoundError("Story", story_id)
     view = insert(StoryView).values(viewer_id=reader.id, post_id=story_id)
     db.session.execute(view.on_duplicate_key_update(post_id=story_id))
@@ -51,8 +53,7 @@ def _choose_stories(reader: User) -> dict[int, list[int]]:
 
     story_ids_by_author: dict[int, list[int]] = {}
     unseen_author_ids = set()
-    statement = select_readable(reader, candidate_ids, Post.id, Post.author_id, build_seen_condition(reader))
-    for story_id, author_id, is_seen in db.session.execute(statement):
+    for story_id, author_id, is_seen in execute_for_reader(SELECT_CANDIDATES, reader, candidate_ids):
         story_ids_by_author.setdefault(author_id, []).append(story_id)
         if not is_seen:
             unseen_author_ids.add(author_id)
