@@ -19,7 +19,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
   transform: {
-    '\\.mjs$': 'babel-jest',
+    '\\.(m?js|tsx?)$': '<rootDir>/dev/testing/babelTransformer.js',
     '\\.(ttf|mp3|wav)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],

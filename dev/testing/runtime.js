@@ -20,7 +20,8 @@ const DEFAULT_ACCOUNT = {
 
 const runningRuntimes = new Set();
 
-afterEach(async () => {
+/** Unmounts and stops every app of the test, and throws if one broke server/openapi.json. */
+export async function stopTestRuntimes() {
   cleanup();
   const runtimes = [...runningRuntimes];
   await Promise.all(runtimes.map(runtime => runtime.stop()));
@@ -28,7 +29,7 @@ afterEach(async () => {
   if (contractError) {
     throw contractError;
   }
-});
+}
 
 /**
  * @typedef {object} RuntimeOptions

@@ -1,6 +1,8 @@
 import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
 
+import { stopTestRuntimes } from './runtime';
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -10,3 +12,5 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+afterEach(stopTestRuntimes);
