@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DarkThemeScope, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
+import { ToastHost } from '../overlays/toasts';
 import { Screen } from '../Screen';
 import { Row } from '../Stack';
 import { Text } from '../Text';
@@ -32,6 +33,7 @@ export function ViewerModal({ title, actions, onClose, children }) {
             </Row>
             {children}
           </Screen>
+          <ToastHost />
         </DarkThemeScope>
       </GestureHandlerRootView>
     </Modal>

@@ -8,6 +8,7 @@ import { createThemedStyles, radii, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Row } from '../Stack';
 import { Text } from '../Text';
+import { ToastHost } from './toasts';
 
 /**
  * A bottom sheet whose content scrolls and stays above the keyboard. `onClose` is called after the
@@ -61,6 +62,7 @@ export function Sheet({
       backdropProps={{ 'aria-hidden': true }}
       containerStyle={tall ? { ...styles.container, height: '85%' } : styles.container}
       indicatorStyle={styles.indicator}
+      ExtraOverlayComponent={<ToastHost />}
     >
       {Boolean(title) && (
         <Row style={styles.titleRow}>

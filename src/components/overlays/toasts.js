@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
+import FlashMessage from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,34 @@ const TOAST_TONES = {
   error: { icon: 'alert-circle', duration: 5000 },
 };
 
+// A native modal covers the app's own views, so each modal has a ToastHost, and the last one that
+// mounted shows the toast.
+let hosts = [];
+let currentToast = null;
+
+function hideToast() {
+  currentToast = null;
+  hosts.at(-1)?.hideMessage();
+}
+
+function registerHost(host) {
+  if (currentToast) {
+    hosts.at(-1).hideMessage();
+    host.showMessage(currentToast);
+  }
+  hosts = [...hosts, host];
+
+  return function unregisterHost() {
+    const wasOnTop = host === hosts.at(-1);
+    hosts = hosts.filter(otherHost => otherHost !== host);
+    if (hosts.length === 0) {
+      currentToast = null;
+    } else if (wasOnTop && currentToast) {
+      hosts.at(-1).showMessage(currentToast);
+    }
+  };
+}
+
 /**
  * Shows a short message at the top of the screen.
  *
@@ -23,7 +51,10 @@ const TOAST_TONES = {
  * @param {keyof typeof TOAST_TONES} [tone]
  */
 export function showToast(message, tone = 'success') {
-  showMessage({ message, tone });
+  if (hosts.length > 0) {
+    currentToast = { message, tone };
+    hosts.at(-1).showMessage(currentToast);
+  }
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -39,13 +70,13 @@ function Toast({ message: toast }) {
 
   // The library's own `autoHide` timer is not cleared when the host unmounts.
   useEffect(() => {
-    const timer = setTimeout(() => hideMessage(), TOAST_TONES[toast.tone].duration);
+    const timer = setTimeout(hideToast, TOAST_TONES[toast.tone].duration);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
     <View style={[styles.frame, { marginTop: insets.top + spacing.sm }]}>
-      <Touchable role="alert" onPress={() => hideMessage()} style={styles.toast}>
+      <Touchable role="alert" onPress={hideToast} style={styles.toast}>
         <Icon name={TOAST_TONES[tone].icon} color={tone} />
         <Text weight="medium" style={styles.message}>
           {message}
@@ -55,10 +86,12 @@ function Toast({ message: toast }) {
   );
 }
 
-/** Renders the current toast. OverlayProvider includes one. */
+/** Renders the current toast. OverlayProvider includes one, and so must every native modal. */
 export function ToastHost() {
   return (
     <FlashMessage
+      ref={registerHost}
+      canRegisterAsDefault={false}
       position="top"
       autoHide={false}
       animated={!useReducedMotion()}

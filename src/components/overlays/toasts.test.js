@@ -1,6 +1,9 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
+import '../../i18n/i18n';
 import { ThemeProvider } from '../../theme';
+import { Sheet } from './Sheet';
 import { showToast, ToastHost } from './toasts';
 
 beforeEach(() => {
@@ -29,4 +32,36 @@ test('a second toast is shown for its full duration', () => {
   advanceClock(2000);
 
   expect(screen.getByText('Sent')).toBeOnTheScreen();
+});
+
+describe('with a sheet', () => {
+  function renderTree(isSheetOpen) {
+    screen.rerender(
+      <>
+        <ToastHost />
+        {isSheetOpen && (
+          <Sheet visible onClose={() => {}}>
+            {null}
+          </Sheet>
+        )}
+      </>,
+    );
+  }
+
+  test('a toast is shown inside the open sheet', () => {
+    renderTree(true);
+
+    act(() => showToast('Not sent', 'error'));
+
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText('Not sent')).toBeOnTheScreen();
+  });
+
+  test('a toast outlasts the sheet in which it appeared', () => {
+    renderTree(true);
+    act(() => showToast('Sent'));
+
+    renderTree(false);
+
+    expect(screen.getByText('Sent')).toBeOnTheScreen();
+  });
 });
