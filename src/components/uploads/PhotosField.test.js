@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { FormScreen, PhotosField } from '..';
-import { createFakeFile, renderComponent } from '../../../dev/testing';
+import { createFakeFile, pressControl, Refusal, renderComponent } from '../../../dev/testing';
 
 function SampleForm({ onSave }) {
   const form = useForm({ defaultValues: { photos: [] } });
@@ -20,13 +20,6 @@ async function renderForm(onSave = jest.fn()) {
   const app = await renderComponent(<SampleForm onSave={onSave} />);
   app.server.on('uploadMedia', createMedia);
   return { ...app, onSave };
-}
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => {
-    fireEvent.press(control);
-  });
 }
 
 async function pickPhotos(platform, ...files) {
@@ -51,7 +44,7 @@ test('a photo can be made the first', async () => {
 
   await pressControl('button', 'Photo 2 of 2');
   await pressControl('menuitem', 'Make it the first');
-  await waitFor(() => expect(screen.queryByRole('menuitem')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('menuitem')).not.toBeOnTheScreen());
   await pressControl('button', 'Save');
 
   expect(onSave).toHaveBeenCalledWith(['b.jpg', 'a.jpg']);
@@ -99,6 +92,25 @@ test('a failed upload can be retried', async () => {
   await pressControl('button', 'Upload again: a.jpg');
 
   expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+});
+
+test('a retried photo keeps its position', async () => {
+  const { platform, server, onSave } = await renderForm();
+  server.on('uploadMedia', request => {
+    if (request.body.file.name === 'a.jpg') {
+      throw new Refusal({ status: 503, code: 'service_unavailable' });
+    }
+    return createMedia(request);
+  });
+  await pickPhotos(platform, { name: 'a.jpg' }, { name: 'b.jpg' });
+  await screen.findByRole('button', { name: 'Photo 1 of 1' });
+  server.on('uploadMedia', createMedia);
+
+  await pressControl('button', 'Upload again: a.jpg');
+  await screen.findByRole('button', { name: 'Photo 2 of 2' });
+  await pressControl('button', 'Save');
+
+  expect(onSave).toHaveBeenCalledWith(['a.jpg', 'b.jpg']);
 });
 
 test("the server's error for photoIds appears beside the photos", async () => {

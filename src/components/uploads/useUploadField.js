@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,8 +20,19 @@ export function useUploadField(fieldProps, { purpose, multiple }) {
   const { getValues, setValue, clearErrors } = useFormContext();
   const { trackUpload } = useFormHost();
 
-  const uploader = useUploads(purpose, media =>
-    setValue(name, multiple ? [...(getValues(name) ?? []), media] : media, { shouldDirty: true }),
+  const [pickIndexByMediaId] = useState(() => new Map());
+
+  /** A retried upload finishes late, but belongs before the files that were picked after it. */
+  function insertInPickOrder(media, { pickIndex }) {
+    pickIndexByMediaId.set(media.id, pickIndex);
+    const records = getValues(name) ?? [];
+    const nextIndex = records.findIndex(({ id }) => pickIndexByMediaId.get(id) > pickIndex);
+    const index = nextIndex === -1 ? records.length : nextIndex;
+    return [...records.slice(0, index), media, ...records.slice(index)];
+  }
+
+  const uploader = useUploads(purpose, (media, upload) =>
+    setValue(name, multiple ? insertInPickOrder(media, upload) : media, { shouldDirty: true }),
   );
   const isUploading = uploader.uploads.some(upload => !upload.error);
   const hasFailed = uploader.uploads.some(upload => upload.error);

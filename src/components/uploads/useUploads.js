@@ -7,6 +7,7 @@ import { createClientId, findFileError } from '../../utils';
  * @typedef {object} Upload
  * @property {string} id
  * @property {import('../../platform/types').LocalFile} file
+ * @property {number} pickIndex How many files were picked before it.
  * @property {number} progress From 0 to 1.
  * @property {object | null} error Set when the upload failed.
  */
@@ -16,7 +17,7 @@ import { createClientId, findFileError } from '../../utils';
  * An upload leaves `uploads` when it succeeds. Unmounting cancels the rest.
  *
  * @param {string} purpose
- * @param {(media: object) => void} onUploaded
+ * @param {(media: object, upload: Upload) => void} onUploaded
  * @returns {{uploads: Upload[], refusals: {file: object, error: object}[],
  *   addFiles: (files: object[]) => void, retryUpload: (upload: Upload) => void,
  *   removeUpload: (upload: Upload) => void}} `refusals` are the last files that failed the checks.
@@ -27,6 +28,7 @@ export function useUploads(purpose, onUploaded) {
   const [refusals, setRefusals] = useState([]);
   const [abortControllers] = useState(() => new Map());
   const queueRef = useRef(Promise.resolve());
+  const pickCountRef = useRef(0);
 
   useEffect(
     () => () => abortControllers.forEach(controller => controller.abort()),
@@ -45,13 +47,14 @@ export function useUploads(purpose, onUploaded) {
     setUploads(current => current.filter(upload => upload.id !== id));
   }
 
-  async function sendFile({ id, file }, signal) {
+  async function sendFile(upload, signal) {
+    const { id, file } = upload;
     try {
       const onProgress = progress => updateUpload(id, { progress });
       const media = await uploadMedia(file, purpose, { onProgress, signal });
       if (!signal.aborted) {
-        onUploaded(media);
-        removeUpload({ id });
+        onUploaded(media, upload);
+        removeUpload(upload);
       }
     } catch (error) {
       updateUpload(id, { error });
@@ -68,7 +71,13 @@ export function useUploads(purpose, onUploaded) {
     const checkedFiles = files.map(file => ({ file, error: findFileError(file, purpose) }));
     const newUploads = checkedFiles
       .filter(({ error }) => !error)
-      .map(({ file }) => ({ id: createClientId(), file, progress: 0, error: null }));
+      .map(({ file }) => ({
+        id: createClientId(),
+        file,
+        pickIndex: pickCountRef.current++,
+        progress: 0,
+        error: null,
+      }));
     setRefusals(checkedFiles.filter(({ error }) => error));
     setUploads(current => [...current, ...newUploads]);
     newUploads.forEach(enqueueUpload);
