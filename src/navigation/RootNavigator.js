@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { ErrorBoundary, ScreenHeader } from '../components';
 import { useAccount } from '../hooks/useAccount';
 import { selectUserId } from '../store/authSlice';
 import { useTheme } from '../theme';
@@ -12,6 +13,11 @@ import { SESSION_COMPONENTS } from './sessionComponents';
 
 const Stack = createNativeStackNavigator();
 
+/** A screen that throws leaves the others, and a call, running. Its header leads back. */
+function renderScreenLayout({ children }) {
+  return <ErrorBoundary header={<ScreenHeader />}>{children}</ErrorBoundary>;
+}
+
 function StackNavigation({ routes, initialRouteName, children, ...containerProps }) {
   const { navigationTheme } = useTheme();
   return (
@@ -20,7 +26,11 @@ function StackNavigation({ routes, initialRouteName, children, ...containerProps
       documentTitle={{ enabled: false }}
       {...containerProps}
     >
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName={initialRouteName}
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+      >
         {routes.map(({ name, getComponent, options }) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
         ))}

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from '../components';
 import { usePendingLink } from './PendingLink';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
@@ -12,7 +13,7 @@ function TabScreenLayout({ children }) {
   const insets = useSafeAreaInsets();
   return (
     <SafeAreaInsetsContext.Provider value={{ ...insets, bottom: 0 }}>
-      {children}
+      <ErrorBoundary>{children}</ErrorBoundary>
     </SafeAreaInsetsContext.Provider>
   );
 }

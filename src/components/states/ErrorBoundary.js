@@ -4,7 +4,10 @@ import { i18n } from '../../i18n';
 import { Screen } from '../Screen';
 import { ErrorState } from './EmptyState';
 
-/** Replaces `children` with an error screen when they throw during rendering. A retry remounts. */
+/**
+ * Replaces `children` with an error screen when they throw during rendering. A retry remounts them.
+ * The prop `header` goes above the error.
+ */
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 
@@ -18,6 +21,7 @@ export class ErrorBoundary extends Component {
     }
     return (
       <Screen>
+        {this.props.header}
         <ErrorState
           title={i18n.t('common.states.crashed')}
           onRetry={() => this.setState({ hasError: false })}

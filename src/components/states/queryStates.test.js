@@ -40,7 +40,7 @@ describe('QueryView', () => {
     await renderView(createQuery({ currentData: 'Denim', ...createFailure(404, 'not_found') }));
 
     expect(screen.getByText('No longer available')).toBeOnTheScreen();
-    expect(screen.queryByText('Denim')).toBeNull();
+    expect(screen.queryByText('Denim')).not.toBeOnTheScreen();
   });
 });
 
@@ -72,7 +72,7 @@ describe('PagedList', () => {
     await renderList(query);
 
     expect(query.fetchNextPage).toHaveBeenCalled();
-    expect(screen.queryByText('No items')).toBeNull();
+    expect(screen.queryByText('No items')).not.toBeOnTheScreen();
   });
 
   test('loads a failed page again only on request', async () => {
