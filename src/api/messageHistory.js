@@ -4,6 +4,7 @@ import { api } from './baseApi';
 import { messagingApi } from './generated/messaging';
 import { dropBeforeGap, getLastContiguousSequence, mergeMessages } from './messageSequences';
 import { keepOffline } from './offlineCache';
+import { hasUrlExpired } from './signedUrls';
 
 // An infinite query would refetch every loaded page after a reconnect. A history is one cache
 // entry instead, `{messages}` from oldest to newest, and a refetch loads only what it lacks.
@@ -11,7 +12,6 @@ import { keepOffline } from './offlineCache';
 export const HISTORY_PAGE_SIZE = 30;
 export const OFFLINE_CHAT_COUNT = 30;
 const MAX_CATCH_UP_COUNT = 100;
-const URL_EXPIRY_MARGIN_MS = 60_000;
 
 /** Resolves `{data}`, the `limit` messages below sequence `cursor` in ascending order, or `{error}`. */
 async function fetchMessages(baseQuery, userId, params) {
@@ -110,8 +110,7 @@ export function trimHistory(userId) {
 /** A thunk that resolves the attachment of `message`, signed again if its URL has expired. */
 export function loadAttachment({ id, attachment }) {
   return async dispatch => {
-    const expiresAt = Number(/[?&]expires=(\d+)/.exec(attachment.url)?.[1]) * 1000;
-    if (expiresAt > Date.now() + URL_EXPIRY_MARGIN_MS) {
+    if (!hasUrlExpired(attachment.url)) {
       return attachment;
     }
     const options = { subscribe: false, forceRefetch: true };

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../platform/PlatformContext';
 import { createThemedStyles } from '../theme';
 import { Icon } from './Icon';
+import { useMediaFailure } from './media/useMediaFailure';
 
 /**
  * An image on a muted background, sized by `style`. Without `uri`, or when loading fails, it shows
@@ -14,19 +14,20 @@ import { Icon } from './Icon';
  * @param {string} [props.label] The accessible description; omit it for decoration.
  * @param {'cover'|'contain'} [props.resizeMode]
  * @param {import('react').ReactNode} [props.fallback]
+ * @param {() => void} [props.onExpired] See useMediaFailure.
  */
-export function Photo({ uri, label, resizeMode, fallback, style, testID }) {
+export function Photo({ uri, label, resizeMode, fallback, onExpired, style, testID }) {
   const styles = useStyles();
   const { Image } = usePlatform().components;
-  const [failedUri, setFailedUri] = useState(null);
+  const { hasFailed, handleError } = useMediaFailure(uri, onExpired);
   return (
     <View style={[styles.frame, style]} testID={testID}>
-      {uri && uri !== failedUri ? (
+      {uri && !hasFailed ? (
         <Image
           uri={uri}
           resizeMode={resizeMode}
           accessibilityLabel={label}
-          onError={() => setFailedUri(uri)}
+          onError={handleError}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
+  buildRecord,
   createFakeChat,
   createFakeFile,
   createFakeServer,
@@ -58,7 +59,7 @@ describe('the list', () => {
     const status = { readSequence: 2, lastSequence: 2, unreadCount: 0 };
     await server.socket.emit('message:status', { readerId: '1', senderId: '2', ...status });
 
-    await waitFor(() => expect(screen.queryByLabelText('1 unread message')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('1 unread message')).not.toBeOnTheScreen());
   });
 
   test('typing in a chat re-renders no row of the list', async () => {
@@ -105,6 +106,12 @@ describe('the chat', () => {
   async function sendText(text) {
     fireEvent.changeText(await screen.findByLabelText('Message'), text);
     await pressButton('Send');
+  }
+
+  function receiveCall({ chat, server }) {
+    const call = buildRecord('Call', { peer: chat.peer, state: 'ringing' });
+    server.socket.on('call:heartbeat', () => ({ data: call }));
+    return server.socket.emit('call:incoming', call);
   }
 
   /** Each render of a bubble calls the hook once, with the bubble's message. */
@@ -189,12 +196,12 @@ describe('the chat', () => {
     await chat.emit('message:removed', { ...chat.messages[0], text: null, isRemoved: true });
 
     expect(await screen.findByText('This message was removed')).toBeOnTheScreen();
-    expect(screen.queryByText('Merhaba')).toBeNull();
+    expect(screen.queryByText('Merhaba')).not.toBeOnTheScreen();
   });
 
   test('a block replaces the composer with a notice that can lift it', async () => {
     const { server } = await renderChat(undefined, { restriction: 'blocked_by_caller' });
-    expect(screen.queryByLabelText('Message')).toBeNull();
+    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
 
     await pressButton('Unblock');
     await userEvent.press(screen.getAllByRole('button', { name: 'Unblock' }).at(-1));
@@ -226,6 +233,16 @@ describe('the chat', () => {
     await waitFor(() => expect(platform.files.download).toHaveBeenCalledWith(expected));
   });
 
+  test('a photo whose URL has expired is loaded from a new one', async () => {
+    const attachment = { mimeType: 'image/jpeg', url: '/a?expires=1' };
+    const { server } = await renderChat([{ type: 'image', attachment }]);
+    server.on('getMessage', { attachment: { ...attachment, url: '/a?expires=9999999999' } });
+
+    fireEvent(screen.getByTestId('platform-Image'), 'error');
+
+    expect(await screen.findByTestId('platform-Image')).toHaveProp('uri', '/a?expires=9999999999');
+  });
+
   test('an oversize document is refused before it is attached', async () => {
     const { platform } = await renderChat();
     const file = createFakeFile({ mimeType: 'application/pdf', size: 11 * 1024 * 1024 });
@@ -244,6 +261,27 @@ describe('the chat', () => {
     await pressButton('Record a voice note');
 
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
+  test('a voice note cannot be recorded during a call', async () => {
+    const { platform, ...app } = await renderChat();
+    await receiveCall(app);
+
+    await pressButton('Record a voice note');
+
+    expect(screen.getByText('Voice notes are unavailable during a call.')).toBeOnTheScreen();
+    expect(platform.voiceRecorder.start).not.toHaveBeenCalled();
+  });
+
+  test('an incoming call stops the recorder and keeps the note', async () => {
+    const { platform, ...app } = await renderChat();
+    await pressButton('Record a voice note');
+    await screen.findByLabelText('Recording');
+
+    await receiveCall(app);
+
+    expect(platform.voiceRecorder.stop).toHaveBeenCalled();
+    expect(platform.voiceRecorder.cancel).not.toHaveBeenCalled();
   });
 
   test('leaving the chat during a recording releases the microphone', async () => {

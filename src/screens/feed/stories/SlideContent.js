@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { cancelAnimation, Easing, ReduceMotion, withTiming } from 'react-native-reanimated';
 
-import { BrandPattern, Text } from '../../../components';
+import { BrandPattern, Text, useMediaFailure } from '../../../components';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { radii, spacing, useTheme } from '../../../theme';
 import { isVideo } from '../posts/media';
@@ -65,21 +65,22 @@ function PhotoContent(props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { Image } = usePlatform().components;
-  const [loadStatus, setLoadStatus] = useState('loading');
-  useSlideTimer({ ...props, isPlaying: props.isPlaying && loadStatus !== 'loading' });
+  const { url } = props.slide.media;
+  const [isLoaded, setIsLoaded] = useState(false);
+  const { hasFailed, handleError } = useMediaFailure(url);
+  const isLoading = !isLoaded && !hasFailed;
+  useSlideTimer({ ...props, isPlaying: props.isPlaying && !isLoading });
   return (
     <View style={styles.centre}>
       <Image
-        uri={props.slide.media.url}
+        uri={url}
         resizeMode="contain"
-        onLoad={() => setLoadStatus('loaded')}
-        onError={() => setLoadStatus('failed')}
+        onLoad={() => setIsLoaded(true)}
+        onError={handleError}
         style={StyleSheet.absoluteFill}
       />
-      {loadStatus === 'loading' && (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.white} />
-      )}
-      {loadStatus === 'failed' && (
+      {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={colors.white} />}
+      {hasFailed && (
         <Text role="alert" color="textMuted" align="center">
           {t('feed.story.photoFailed')}
         </Text>

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { Photo, Text } from '../../../components';
+import { Photo, Text, useMediaFailure } from '../../../components';
 import { useIsInView } from '../../../hooks';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { createThemedStyles, radii, spacing } from '../../../theme';
@@ -18,13 +17,13 @@ function Player(playerProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { Video } = usePlatform().components;
-  const [hasFailed, setHasFailed] = useState(false);
+  const { hasFailed, handleError } = useMediaFailure(playerProps.uri);
   return hasFailed ? (
     <Text role="alert" variant="label" color="white" align="center" style={styles.failure}>
       {t('feed.video.failed')}
     </Text>
   ) : (
-    <Video {...playerProps} onError={() => setHasFailed(true)} style={StyleSheet.absoluteFill} />
+    <Video {...playerProps} onError={handleError} style={StyleSheet.absoluteFill} />
   );
 }
 

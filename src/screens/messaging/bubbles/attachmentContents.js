@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -21,7 +22,9 @@ export function ImageContent({ message, onLongPress }) {
   const { t } = useTranslation();
   const { openFile } = useOpenFile();
   const loadImage = useAttachmentLoader(message);
-  const { url, thumbnailUrl, width, height } = getAttachment(message);
+  // A refetch of the history signs only its newest page, so a photo renews its own URL.
+  const [renewedImage, setRenewedImage] = useState(null);
+  const { url, thumbnailUrl, width, height } = renewedImage ?? getAttachment(message);
   const aspectRatio = Math.min(Math.max(width / height || 1, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
   return (
     <Touchable
@@ -29,7 +32,11 @@ export function ImageContent({ message, onLongPress }) {
       onPress={async () => openFile(await loadImage())}
       onLongPress={onLongPress}
     >
-      <Photo uri={thumbnailUrl ?? url} style={[styles.image, { aspectRatio }]} />
+      <Photo
+        uri={thumbnailUrl ?? url}
+        onExpired={async () => setRenewedImage(await loadImage())}
+        style={[styles.image, { aspectRatio }]}
+      />
     </Touchable>
   );
 }

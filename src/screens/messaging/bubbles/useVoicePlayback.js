@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components';
 import { usePlatform } from '../../../platform/PlatformContext';
+import { useCallGuard } from '../useCallGuard';
 import { useAttachmentLoader } from './attachmentContents';
 
 const IDLE = { state: 'idle', positionMs: 0 };
@@ -61,10 +62,18 @@ export function useVoicePlayback(message) {
     showToast(t('messaging.voice.playbackFailed'), 'error');
   }
 
+  const guardAction = useCallGuard(() => {
+    if (ownsPlayer.current) {
+      reset();
+      voicePlayer.stop().catch(reportFailure);
+    }
+  });
+
   return {
     ...playback,
-    toggle: () =>
+    toggle: guardAction(() =>
       (playback === IDLE ? start() : setPaused(playback.state === 'playing')).catch(reportFailure),
+    ),
     seek: positionMs => seek(positionMs).catch(reportFailure),
   };
 }

@@ -3,14 +3,15 @@ import { useEffect, useRef, useState } from 'react';
 import { MEDIA_PURPOSES } from '../../../api/generated/reference';
 import { usePlatformErrorHandler } from '../../../components';
 import { usePlatform } from '../../../platform/PlatformContext';
+import { useCallGuard } from '../useCallGuard';
 
 // A second short of the limit, because the recorder stops after its last progress report.
 const MAX_DURATION_MS = (MEDIA_PURPOSES.voice_note.maxDurationSeconds - 1) * 1000;
 const LEVEL_COUNT = 48;
 
 /**
- * Records a voice note for `onRecorded(file)`. At the length limit the recorder stops, and the
- * note waits for `send` or `cancel`.
+ * Records a voice note for `onRecorded(file)`. At the length limit, or when a call starts, the
+ * recorder stops, and the note waits for `send` or `cancel`.
  */
 export function useVoiceRecording(onRecorded) {
   const { voiceRecorder } = usePlatform();
@@ -47,13 +48,21 @@ export function useVoiceRecording(onRecorded) {
     return showPlatformError(error);
   }
 
+  function stopEarly() {
+    if (session.current) {
+      stopRecorder(session.current).catch(reportFailure);
+    }
+  }
+
+  const guardAction = useCallGuard(stopEarly);
+
   function handleProgress({ durationMs, level }) {
     setProgress(
       previous =>
         previous && { durationMs, levels: [...previous.levels, level].slice(-LEVEL_COUNT) },
     );
-    if (session.current && durationMs >= MAX_DURATION_MS) {
-      stopRecorder(session.current).catch(reportFailure);
+    if (durationMs >= MAX_DURATION_MS) {
+      stopEarly();
     }
   }
 
@@ -87,7 +96,7 @@ export function useVoiceRecording(onRecorded) {
     ...progress,
     isActive: progress !== null,
     isAtLimit: progress?.durationMs >= MAX_DURATION_MS,
-    start: () => start().catch(reportFailure),
+    start: guardAction(() => start().catch(reportFailure)),
     send: () => send().catch(reportFailure),
     cancel: () => cancel().catch(reportFailure),
   };
