@@ -141,5 +141,5 @@ test('an open sheet does not outlive the account', async () => {
 
   await act(() => store.dispatch(expireSession()));
 
-  expect(screen.queryByTestId('confirm-button')).toBeNull();
+  expect(screen.queryByTestId('confirm-button')).not.toBeOnTheScreen();
 });

@@ -14,4 +14,12 @@ callsApi.enhanceEndpoints({
 
 keepOffline(callsApi.endpoints.listCalls, { isKept: query => !query.q });
 
+/** Loads the permission beside a screen's own record, not after it. Skips without `userId`. */
+export function useCallPermissionPrefetch(userId) {
+  callsApi.endpoints.getCallPermission.useQuerySubscription(
+    { userId },
+    { refetchOnMountOrArgChange: true, skip: !userId },
+  );
+}
+
 export { callsApi, useGetCallPermissionQuery, useListCallsInfiniteQuery } from './generated/calls';

@@ -41,6 +41,11 @@ keepOffline(catalogueApi.endpoints.listProducts, {
 keepOffline(catalogueApi.endpoints.listSavedProducts);
 keepOffline(catalogueApi.endpoints.getSavedProductIds);
 
+/** Loads the state of the hearts beside a screen's products, not after them. */
+export function useSavedProductIdsPrefetch() {
+  catalogueApi.endpoints.getSavedProductIds.useQuerySubscription();
+}
+
 export {
   useGetSavedProductIdsQuery,
   useListCompaniesInfiniteQuery,

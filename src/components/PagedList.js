@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -69,6 +69,7 @@ function PagingFooter({ query }) {
  * @param {object} props Also takes the props of FlashList.
  * @param {object} props.query The result of an infinite query, or of a query that returns `{items}`.
  * @param {(info: {item: any, index: number}) => import('react').ReactElement} props.renderItem
+ *   A new function re-renders every row, so keep it stable on a screen with a search field.
  * @param {object} props.empty The props of the EmptyState.
  * @param {'cards'|'rows'} [props.layout] Cards get margins and gaps; rows get dividers.
  * @param {number} [props.columnCount] For the `cards` layout.
@@ -118,8 +119,11 @@ export function PagedList({
     }
   }, [items, canFetchNextPage, fetchNextPage]);
 
-  const renderCard = info => (
-    <View style={[styles.cell, getCardPadding(info.index, columnCount)]}>{renderItem(info)}</View>
+  const renderCard = useCallback(
+    info => (
+      <View style={[styles.cell, getCardPadding(info.index, columnCount)]}>{renderItem(info)}</View>
+    ),
+    [columnCount, renderItem],
   );
   const paddingBottom =
     spacing.lg + bottomInset + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);

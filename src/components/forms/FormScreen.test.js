@@ -89,7 +89,7 @@ test('leaving with changes asks first and keeps the input', async () => {
   await replaceScreen(navigation);
   await pressButton('Keep editing');
 
-  await waitFor(() => expect(screen.queryByText('Discard your changes?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen());
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Felt');
 });
 

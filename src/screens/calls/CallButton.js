@@ -8,6 +8,7 @@ export const CALL_KIND_ICONS = { voice: 'phone-outline', video: 'video-outline' 
 
 /**
  * Calls a member. Where that is not allowed it is dimmed, and a press says why and offers Connect.
+ * Its screen calls `useCallPermissionPrefetch`.
  *
  * @param {object} props Also takes the props of IconButton.
  * @param {import('../../api/generated/types').MemberSummary} props.member
@@ -15,10 +16,7 @@ export const CALL_KIND_ICONS = { voice: 'phone-outline', video: 'video-outline' 
  */
 export function CallButton({ member, kind, ...buttonProps }) {
   const { t } = useTranslation();
-  const { currentData: permission } = useGetCallPermissionQuery(
-    { userId: member.id },
-    { refetchOnMountOrArgChange: true },
-  );
+  const { currentData: permission } = useGetCallPermissionQuery({ userId: member.id });
   const startCall = useStartCall();
   return (
     <IconButton

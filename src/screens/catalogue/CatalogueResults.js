@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useListCompaniesInfiniteQuery, useListProductsInfiniteQuery } from '../../api/catalogue';
+import {
+  useListCompaniesInfiniteQuery,
+  useListProductsInfiniteQuery,
+  useSavedProductIdsPrefetch,
+} from '../../api/catalogue';
 import { Card, PagedList, SectionHeader } from '../../components';
 import { CompanyRow } from '../companies/CompanyRow';
 import { ProductGrid } from '../products/ProductGrid';
@@ -13,6 +17,7 @@ import { SectorTiles } from './SectorTiles';
 
 function ProductResults({ parameters, ...listProps }) {
   const query = useListProductsInfiniteQuery(parameters);
+  useSavedProductIdsPrefetch();
   return <ProductGrid query={query} renderAction={renderSaveButton} {...listProps} />;
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useListSavedProductsInfiniteQuery } from '../../api/catalogue';
+import { useListSavedProductsInfiniteQuery, useSavedProductIdsPrefetch } from '../../api/catalogue';
 import { Screen, ScreenHeader } from '../../components';
 import { ProductGrid } from '../products/ProductGrid';
 import { renderSaveButton } from './SaveProductButton';
@@ -8,6 +8,7 @@ import { renderSaveButton } from './SaveProductButton';
 export function SavedProductsScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useListSavedProductsInfiniteQuery();
+  useSavedProductIdsPrefetch();
   return (
     <Screen>
       <ScreenHeader title={t('catalogue.saved.title')} />

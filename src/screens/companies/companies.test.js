@@ -71,7 +71,7 @@ describe('the showcase', () => {
     });
 
     expect(await screen.findByText('Verification pending')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Verified company' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Verified company' })).not.toBeOnTheScreen();
   });
 
   test('a team member can neither edit nor request an offer', async () => {

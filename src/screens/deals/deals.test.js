@@ -59,7 +59,7 @@ test('without rates the comparison says so and marks no price as the lowest', as
 
   await screen.findByText(/No exchange rates are available/);
 
-  expect(screen.queryByText('Lowest price')).toBeNull();
+  expect(screen.queryByText('Lowest price')).not.toBeOnTheScreen();
 });
 
 test('the record is downloaded with the access token and shared', async () => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCallPermissionPrefetch } from '../../api/calls';
 import { useGetExpertQuery } from '../../api/experts';
 import {
   Badge,
@@ -14,7 +15,7 @@ import {
   ScreenHeader,
   SectionHeader,
 } from '../../components';
-import { useFormatters } from '../../hooks';
+import { useAccount, useFormatters } from '../../hooks';
 import { ShareLinkButton } from '../companies/ShareLinkButton';
 import { IdentityCard, IdentitySkeleton } from '../network/IdentityCard';
 import { ExpertActions } from './ExpertActions';
@@ -26,6 +27,7 @@ export function ExpertScreen({ route, navigation }) {
   const { formatDate } = useFormatters();
   const { formatLanguages } = useExpertOptions();
   const query = useGetExpertQuery({ userId });
+  useCallPermissionPrefetch(useAccount().id === userId ? null : userId);
 
   const renderExpert = expert => (
     <>

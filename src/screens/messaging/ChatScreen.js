@@ -3,6 +3,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
+import { useCallPermissionPrefetch } from '../../api/calls';
 import { selectConversation, useGetChatQuery } from '../../api/messaging';
 import { isUnavailable, Screen, ScreenHeader, UnavailableState } from '../../components';
 import { spacing } from '../../theme';
@@ -20,6 +21,7 @@ export function ChatScreen({ route }) {
 function Chat({ userId }) {
   const insets = useSafeAreaInsets();
   const chatQuery = useGetChatQuery({ userId }, { refetchOnMountOrArgChange: true });
+  useCallPermissionPrefetch(userId);
   const chat = chatQuery.currentData;
   const peer = useSelector(state => chat?.peer ?? selectConversation(state, userId)?.peer);
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -16,7 +17,18 @@ import { selectUserId } from '../../store/authSlice';
 import { useMemberSearch } from '../catalogue/useMemberSearch';
 import { useNoResultsState } from '../network/SearchControls';
 
-export function NewConversationScreen({ navigation }) {
+function RecipientRow({ member }) {
+  const navigation = useNavigation();
+  return (
+    <MemberRow member={member} onPress={() => navigation.replace('Chat', { userId: member.id })} />
+  );
+}
+
+function renderRecipient({ item }) {
+  return <RecipientRow member={item} />;
+}
+
+export function NewConversationScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const { query: searchQuery, isSearching } = useMemberSearch({ q: searchText });
@@ -49,12 +61,7 @@ export function NewConversationScreen({ navigation }) {
         layout="rows"
         keepPreviousItems
         selectItems={omitSelf}
-        renderItem={({ item: member }) => (
-          <MemberRow
-            member={member}
-            onPress={() => navigation.replace('Chat', { userId: member.id })}
-          />
-        )}
+        renderItem={renderRecipient}
         empty={isSearching ? noResultsState : searchHintState}
       />
     </Screen>

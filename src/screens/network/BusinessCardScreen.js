@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCallPermissionPrefetch } from '../../api/calls';
 import { useGetBusinessCardQuery } from '../../api/connections';
 import {
   Badge,
@@ -61,6 +62,7 @@ export function BusinessCardScreen({ route, navigation }) {
   const { t } = useTranslation();
   const query = useGetBusinessCardQuery({ userId });
   const isOwnCard = useAccount().id === userId;
+  useCallPermissionPrefetch(isOwnCard ? null : userId);
   const shownCard = !isUnavailable(query) && query.currentData;
 
   function renderCard(card) {

@@ -47,7 +47,7 @@ describe('the list', () => {
 
     await userEvent.press(button);
 
-    await waitFor(() => expect(screen.queryByLabelText('Mark all as read')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Mark all as read')).not.toBeOnTheScreen());
     expect(getBodies(server, 'markNotificationsRead')).toEqual([{}]);
   });
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSavedProductIdsPrefetch } from '../../api/catalogue';
 import { useGetProductQuery } from '../../api/products';
 import {
   Badge,
@@ -28,6 +29,7 @@ const GALLERY_ASPECT_RATIO = 1.15;
 
 export function ProductDetailScreen({ route }) {
   const query = useGetProductQuery({ productId: route.params.productId });
+  useSavedProductIdsPrefetch();
   return (
     <CoverScreen query={query} coverAspectRatio={GALLERY_ASPECT_RATIO}>
       {product => <ProductDetail product={product} onRefresh={query.refetch} />}

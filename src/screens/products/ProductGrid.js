@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { PagedList } from '../../components';
 import { ProductCard } from './ProductCard';
 
@@ -8,11 +10,9 @@ import { ProductCard } from './ProductCard';
  * @param {(product: object) => import('react').ReactNode} [props.renderAction] See ProductCard.
  */
 export function ProductGrid({ renderAction, ...listProps }) {
-  return (
-    <PagedList
-      columnCount={2}
-      renderItem={({ item }) => <ProductCard product={item} action={renderAction?.(item)} />}
-      {...listProps}
-    />
+  const renderProduct = useCallback(
+    ({ item }) => <ProductCard product={item} action={renderAction?.(item)} />,
+    [renderAction],
   );
+  return <PagedList columnCount={2} renderItem={renderProduct} {...listProps} />;
 }

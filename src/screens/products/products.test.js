@@ -54,7 +54,7 @@ describe('the product', () => {
     await renderProductScreen('ProductDetail', { contact: null });
 
     expect(await screen.findByRole('button', { name: 'Request an offer' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Contact seller' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Contact seller' })).not.toBeOnTheScreen();
   });
 
   test('Share sends the link of the product', async () => {

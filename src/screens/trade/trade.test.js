@@ -90,7 +90,7 @@ describe('the Trade tab', () => {
 
     await screen.findByText('No active requests');
 
-    expect(screen.queryByRole('button', { name: 'New request' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'New request' })).not.toBeOnTheScreen();
   });
 });
 
@@ -182,7 +182,7 @@ describe('the offer thread', () => {
     await renderThread(buildOffer([TERMS, { ...COUNTER_TERMS, currency: 'EUR' }]));
 
     expect(await screen.findByLabelText('was $3.35')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^Price down/)).toBeNull();
+    expect(screen.queryByLabelText(/^Price down/)).not.toBeOnTheScreen();
   });
 
   test('a deleted author is named as such', async () => {

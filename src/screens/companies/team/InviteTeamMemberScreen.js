@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useInviteTeamMemberMutation } from '../../../api/companies';
@@ -16,16 +17,14 @@ import { ROLE_ICONS } from './useTeamMemberMenu';
 
 const ROLES = ['member', 'admin'];
 
-export function InviteTeamMemberScreen({ route, navigation }) {
-  const { companyId } = route.params;
+function CandidateRow({ member, companyId }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const { runAction } = useAction();
   const showActionMenu = useActionMenu();
-  const [text, setText] = useState('');
-  const { query } = useMemberSearch({ q: text }, { listsAll: true });
   const [inviteTeamMember] = useInviteTeamMemberMutation();
 
-  async function invite(member, role) {
+  async function invite(role) {
     const body = { userId: member.id, role };
     const successMessage = t('companies.invite.sent', { name: member.name });
     if (await runAction(() => inviteTeamMember({ companyId, body }), { successMessage })) {
@@ -33,29 +32,35 @@ export function InviteTeamMemberScreen({ route, navigation }) {
     }
   }
 
-  function chooseRole(member) {
+  function chooseRole() {
     const actions = ROLES.map(role => ({
       label: t(`companies.invite.withRole.${role}`),
       description: t(`companies.roleDescriptions.${role}`),
       icon: ROLE_ICONS[role],
-      onPress: () => invite(member, role),
+      onPress: () => invite(role),
     }));
     showActionMenu({ title: member.name, actions });
   }
 
-  const renderMember = ({ item: member }) =>
-    member.companyId ? (
-      <MemberRow
-        member={member}
-        subtitle={t('companies.invite.alreadyInCompany', { name: member.companyName })}
-      />
-    ) : (
-      <MemberRow
-        member={member}
-        endIcon="account-plus-outline"
-        onPress={() => chooseRole(member)}
-      />
-    );
+  return member.companyId ? (
+    <MemberRow
+      member={member}
+      subtitle={t('companies.invite.alreadyInCompany', { name: member.companyName })}
+    />
+  ) : (
+    <MemberRow member={member} endIcon="account-plus-outline" onPress={chooseRole} />
+  );
+}
+
+export function InviteTeamMemberScreen({ route }) {
+  const { companyId } = route.params;
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const { query } = useMemberSearch({ q: text }, { listsAll: true });
+  const renderMember = useCallback(
+    ({ item }) => <CandidateRow member={item} companyId={companyId} />,
+    [companyId],
+  );
 
   return (
     <Screen background="surface">

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { startScreenTour, TOUR_SCREEN_NAMES } from '../../dev/testing';
+import { moderationRoutes } from './moderation/routes';
+
+const MAX_REQUEST_COUNT = 3;
+
+jest.useFakeTimers();
+
+/** Other moderators change the cases without an event, so those screens always load anew. */
+function isCachedScreen(name) {
+  return !moderationRoutes.some(route => route.name === name);
+}
+
+test.each(TOUR_SCREEN_NAMES)('%s loads in one round trip', async name => {
+  const tour = await startScreenTour();
+  tour.holdReplies();
+
+  const firstRequests = await tour.openScreen(name);
+  const laterRequests = await tour.releaseReplies();
+
+  expect(laterRequests).toEqual([]);
+  expect(firstRequests.length).toBeLessThanOrEqual(MAX_REQUEST_COUNT);
+  expect(screen.queryByText('This screen could not be shown')).not.toBeOnTheScreen();
+});
+
+test('a screen that was seen before shows no skeleton', async () => {
+  const tour = await startScreenTour();
+  const loadingScreenNames = [];
+
+  for (const name of TOUR_SCREEN_NAMES.filter(isCachedScreen)) {
+    await tour.openScreen(name);
+    await tour.returnToStart();
+    tour.holdReplies();
+    await tour.openScreen(name);
+    if (screen.queryAllByLabelText('Loading').length > 0) {
+      loadingScreenNames.push(name);
+    }
+    await tour.releaseReplies();
+    await tour.returnToStart();
+  }
+
+  expect(loadingScreenNames).toEqual([]);
+});
