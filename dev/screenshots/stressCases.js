@@ -10,7 +10,7 @@ export const LONG_NAMES = [SPACED_NAME, UNSPACED_NAME];
 
 /** Runs in the page. Enlarges text as the phone's setting does, which leaves icons as they are. */
 function scaleText(scale) {
-  const sizes = [...document.querySelectorAll('[dir], input, textarea')]
+  const sizes = [...document.querySelectorAll('[dir], span, input, textarea')]
     .map(element => ({ element, style: getComputedStyle(element) }))
     .filter(({ element, style }) => !element.closest('svg') && style.fontFamily.includes('Inter'))
     .map(({ element, style }) => ({

@@ -31,5 +31,5 @@ export function MetaText({ country, icon, color = 'textMuted', ...textProps }) {
 }
 
 const styles = StyleSheet.create({
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -57,6 +57,7 @@ export function ScreenHeader({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const compactVariant = leading ? 'subheading' : 'heading';
   const TitleContainer = onTitlePress ? Touchable : View;
   return (
     <View>
@@ -67,7 +68,7 @@ export function ScreenHeader({
           { paddingTop: insets.top + spacing.sm },
         ]}
       >
-        <Row gap="md" style={styles.row}>
+        <Row gap={leading ? 'sm' : 'md'} style={styles.row}>
           {showBack && <BackButton onPress={onBack} />}
           <TitleContainer style={styles.title} onPress={onTitlePress}>
             {leading}
@@ -75,7 +76,7 @@ export function ScreenHeader({
               {Boolean(title) && (
                 <VerifiedName
                   role="heading"
-                  variant={large ? 'title' : 'heading'}
+                  variant={large ? 'title' : compactVariant}
                   name={title}
                   numberOfLines={subtitle || verified ? 1 : 2}
                   verified={verified}

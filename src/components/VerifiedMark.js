@@ -33,5 +33,5 @@ export function VerifiedName({ name, verified = false, children, ...textProps })
 }
 
 const styles = StyleSheet.create({
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -6,6 +6,7 @@ import { joinParts } from './text';
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const DAYS_PER_WEEK = 7;
+const SECONDS_PER_MINUTE = 60;
 
 function createNumberFormatters(t, language) {
   const getUnitSymbol = unit => t(`reference.unitSymbols.${unit}`);
@@ -64,6 +65,12 @@ function createDateFormatters(t, language) {
     formatDay,
     formatTime,
     formatDuration,
+
+    /** `42 s`, `4 min`: a duration that cannot be mistaken for the time of day beside it. */
+    formatCallDuration: seconds =>
+      seconds < SECONDS_PER_MINUTE
+        ? t('common.dates.seconds', { total: seconds })
+        : t('common.dates.minutes', { total: Math.round(seconds / SECONDS_PER_MINUTE) }),
 
     /** `Today, 09:05`, `8 Jan, 10:12` */
     formatDateTime: value => `${formatDay(value)}, ${formatTime(value)}`,

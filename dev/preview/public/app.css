@@ -29,6 +29,7 @@ textarea {
 /* On a phone, text is never wider than its parent and shrinks only when its style says so. */
 :where([dir='auto']:not(input, textarea)) {
   flex-shrink: 0;
+  min-width: 0;
   max-width: 100%;
 }
 
@@ -42,33 +43,21 @@ body > [style*='safe-area-inset-top'] {
   padding: var(--top-inset) 0 var(--bottom-inset) !important;
 }
 
+/* Black over a light background and white over a dark one. */
 .status-bar,
 .home-indicator {
   position: fixed;
   z-index: 10000;
-  color: white;
-  mix-blend-mode: difference;
+  backdrop-filter: blur(12px) grayscale(1) contrast(100) invert(1);
   pointer-events: none;
 }
 
 .status-bar {
   inset: 0 28px auto;
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
   height: var(--top-inset);
-}
-
-.status-bar::before {
-  content: '9:41';
-  font: 15px Inter-SemiBold;
-}
-
-/* The signal, Wi-Fi and battery icons. */
-.status-bar::after {
-  content: '\F08BE\F0928\F0079';
-  font: 16px MaterialDesignIcons;
-  letter-spacing: 3px;
+  mask:
+    url('/status-bar-start.svg') left center no-repeat,
+    url('/status-bar-end.svg') right center no-repeat;
 }
 
 .home-indicator {
@@ -77,5 +66,4 @@ body > [style*='safe-area-inset-top'] {
   width: 128px;
   height: 5px;
   border-radius: 3px;
-  background: currentcolor;
 }

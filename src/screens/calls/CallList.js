@@ -13,7 +13,7 @@ import { useStartCall } from './useStartCall';
 function CallRow({ call, onCallBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime, formatDuration, formatMemberName } = useFormatters();
+  const { formatDateTime, formatCallDuration, formatMemberName } = useFormatters();
   const { peer, kind, state, isOutgoing } = call;
   const { labelKey, isMissed } = describeCall({ kind, outcome: state }, isOutgoing);
   const name = formatMemberName(peer);
@@ -29,7 +29,10 @@ function CallRow({ call, onCallBack }) {
             variant="secondary"
             color={isMissed ? 'error' : 'textMuted'}
           >
-            {joinParts([t(labelKey), state === 'ended' && formatDuration(call.durationSeconds)])}
+            {joinParts([
+              t(labelKey),
+              state === 'ended' && formatCallDuration(call.durationSeconds),
+            ])}
           </MetaText>
           <MetaText>
             {joinParts([

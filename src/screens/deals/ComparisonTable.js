@@ -14,8 +14,9 @@ const COLUMN_WIDTH = 150;
 
 function SupplierCell({ entry }) {
   const { supplier, status, isYourTurn } = entry.offer;
+  const styles = useStyles();
   return (
-    <Stack gap="xs" align="flex-start">
+    <Stack gap="xs" align="flex-start" style={styles.supplier}>
       <Avatar name={supplier.name} uri={supplier.logoUrl} shape="square" />
       <Text role="heading" variant="label" numberOfLines={3}>
         {supplier.name}
@@ -138,6 +139,7 @@ function Cell({ label, isFirst, children }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flexGrow: 1 },
+  supplier: { alignSelf: 'stretch' },
   laterRow: { borderTopWidth: 1, borderTopColor: colors.border },
   cell: {
     flexGrow: 1,

@@ -60,10 +60,11 @@ export function RateChart({ values, label, selectedIndex, onSelect }) {
   );
 }
 
-export function Sparkline({ values }) {
+/** The line takes the colour of `change`, the figure that is shown beside it. */
+export function Sparkline({ values, change }) {
   const { colors } = useTheme();
   const { width, height } = SPARKLINE_BOX;
-  const color = colors[getTrend(values.at(-1) - values[0]).color];
+  const color = colors[getTrend(change).color];
   return (
     <Svg aria-hidden width={width} height={height}>
       <SeriesLine points={getChartPoints(values, SPARKLINE_BOX)} color={color} width={1.5} />

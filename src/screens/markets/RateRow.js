@@ -11,6 +11,7 @@ export function RateRow({ snapshot, history, currency, baseCurrency, isSelected,
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatRate } = useFormatters();
+  const change = getDailyChange(snapshot, currency, baseCurrency);
   const name = t(`reference.currencies.${currency}`);
   return (
     <Touchable
@@ -26,6 +27,7 @@ export function RateRow({ snapshot, history, currency, baseCurrency, isSelected,
           </Text>
           {history.length > 1 && (
             <Sparkline
+              change={change}
               values={history.map(({ rates }) => getCrossRate(rates, currency, baseCurrency))}
             />
           )}
@@ -37,7 +39,7 @@ export function RateRow({ snapshot, history, currency, baseCurrency, isSelected,
           <Text variant="caption" color="textMuted" style={styles.fill}>
             {joinParts([name, currency === 'TMT' && t('markets.officialPeg')], ', ')}
           </Text>
-          <DailyChange change={getDailyChange(snapshot, currency, baseCurrency)} />
+          <DailyChange change={change} />
         </Row>
       </Stack>
     </Touchable>

@@ -56,20 +56,24 @@ function HistoryChart({ history, values, ...chartProps }) {
     low: formatRate(Math.min(...values), 2),
     high: formatRate(Math.max(...values), 2),
   });
-  const captions = [
-    formatDate(getSnapshotDate(history[0]), { withYear: false }),
-    rangeText,
-    formatDate(getSnapshotDate(history.at(-1)), { withYear: false }),
-  ];
+  const [startDate, endDate] = [history[0], history.at(-1)].map(snapshot =>
+    formatDate(getSnapshotDate(snapshot), { withYear: false }),
+  );
   return (
     <Stack gap="xs">
       <RateChart values={values} label={`${t('markets.chart')}. ${rangeText}`} {...chartProps} />
-      <Row justify="space-between" gap="xs" wrap>
-        {captions.map(caption => (
-          <Text key={caption} variant="caption" color="textMuted" tabular>
-            {caption}
+      <Row align="flex-start">
+        <Text variant="caption" color="textMuted">
+          {startDate}
+        </Text>
+        <Stack grow>
+          <Text variant="caption" color="textMuted" align="center" tabular>
+            {rangeText}
           </Text>
-        ))}
+        </Stack>
+        <Text variant="caption" color="textMuted">
+          {endDate}
+        </Text>
       </Row>
     </Stack>
   );

@@ -28,9 +28,11 @@ export function ProductCard({ product, action, style }) {
       >
         <Photo uri={product.thumbnailUrl} style={styles.photo} />
         <Stack gap="xs" style={[styles.fill, styles.body]}>
-          <Text variant="label" numberOfLines={2} style={styles.fill}>
-            {product.title}
-          </Text>
+          <View style={styles.fill}>
+            <Text variant="label" numberOfLines={2}>
+              {product.title}
+            </Text>
+          </View>
           <ProductPrice product={product} />
           <ApproximatePrice
             minimum={product.priceMin}

@@ -9,7 +9,7 @@ import { describeCall } from '../messageDetails';
 
 export function CallContent({ message: { call, sentAt }, isOwn }) {
   const { t } = useTranslation();
-  const { formatDuration, formatTime } = useFormatters();
+  const { formatCallDuration, formatTime } = useFormatters();
   const { icon, labelKey, isMissed } = describeCall(call, isOwn);
   const wasConnected = call.outcome === 'ended';
   const unconnectedTone = isMissed ? 'error' : 'neutral';
@@ -20,7 +20,10 @@ export function CallContent({ message: { call, sentAt }, isOwn }) {
         <Stack gap="none" style={styles.shrink}>
           <Text variant="label">{t(labelKey)}</Text>
           <Text variant="caption" color="textMuted" tabular>
-            {joinParts([formatTime(sentAt), wasConnected && formatDuration(call.durationSeconds)])}
+            {joinParts([
+              formatTime(sentAt),
+              wasConnected && formatCallDuration(call.durationSeconds),
+            ])}
           </Text>
         </Stack>
       </Row>
