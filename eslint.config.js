@@ -14,6 +14,50 @@ const reactNativeGlobals = {
   XMLHttpRequest: 'readonly',
 };
 
+/** A directory of src/screens/ imports only from earlier layers, so the domains form no cycle. */
+const SCREEN_LAYERS = [
+  [
+    'auth',
+    'connections',
+    'deletion',
+    'markets',
+    'notifications',
+    'reports',
+    'search',
+    'translation',
+    'verification',
+  ],
+  ['calls', 'feed', 'products', 'trade'],
+  ['catalogue', 'companies', 'messaging', 'network'],
+  ['experts', 'organisations'],
+  ['moderation'],
+  ['profile'],
+  ['onboarding'],
+];
+
+const screenLayerConfigs = SCREEN_LAYERS.flatMap((layer, index) =>
+  layer.map(domain => {
+    const forbiddenDomains = SCREEN_LAYERS.slice(index)
+      .flat()
+      .filter(other => other !== domain);
+    const pattern = {
+      regex: `^(\\.\\./)+(${forbiddenDomains.join('|')})/`,
+      message: `${domain} may import only from earlier SCREEN_LAYERS. Move the shared part down.`,
+    };
+    return {
+      files: [`src/screens/${domain}/**`],
+      rules: { 'no-restricted-imports': ['error', { patterns: [pattern] }] },
+    };
+  }),
+);
+
+/** Node and Chromium have these, so no test would notice that a phone lacks them. */
+const MISSING_IN_HERMES = {
+  globals: ['BroadcastChannel', 'crypto', 'ReadableStream', 'structuredClone', 'TextDecoder'],
+  Intl: ['DisplayNames', 'DurationFormat', 'ListFormat', 'Segmenter'],
+  AbortSignal: ['any', 'timeout'],
+};
+
 module.exports = [
   {
     ignores: [
@@ -54,6 +98,20 @@ module.exports = [
     rules: {
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+  ...screenLayerConfigs,
+  {
+    files: ['src/**'],
+    ignores: ['**/*.test.js', '**/__tests__/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_IN_HERMES.globals],
+      'no-restricted-properties': [
+        'error',
+        ...['Intl', 'AbortSignal'].flatMap(object =>
+          MISSING_IN_HERMES[object].map(property => ({ object, property })),
+        ),
+      ],
     },
   },
   {

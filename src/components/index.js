@@ -5,6 +5,8 @@ export { BrandPattern, Logo } from './Brand';
 export { Button } from './Button';
 export { Card, Divider, ListCard } from './Card';
 export { Chip, ChipRow } from './Chip';
+export { CompanyRow } from './CompanyRow';
+export { CoverHeader, CoverScreen, useCoverScroll } from './CoverScreen';
 export { ExpandableText } from './ExpandableText';
 export { FactTiles } from './FactTiles';
 export { Flag, FlagRow } from './Flag';
@@ -33,6 +35,7 @@ export { Field, useFormField } from './forms/Field';
 export { FieldRow } from './forms/FieldRow';
 export { Form, useFormSubmit } from './forms/Form';
 export { FormScreen, FormSection } from './forms/FormScreen';
+export { FormSheet } from './forms/FormSheet';
 export {
   CountryField,
   CurrencyField,

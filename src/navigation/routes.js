@@ -1,12 +1,11 @@
 import { authRoutes, webPageRoute } from '../screens/auth/routes';
 import { catalogueRoutes } from '../screens/catalogue/routes';
 import { companyRoutes } from '../screens/companies/routes';
-import { dealRoutes } from '../screens/deals/routes';
 import { deleteAccountRoute } from '../screens/deletion/routes';
 import { expertRoutes } from '../screens/experts/routes';
 import { feedRoutes } from '../screens/feed/routes';
-import { messagingRoutes } from '../screens/messaging/routes';
 import { marketRoutes } from '../screens/markets/routes';
+import { messagingRoutes } from '../screens/messaging/routes';
 import { moderationRoutes } from '../screens/moderation/routes';
 import { networkRoutes } from '../screens/network/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
@@ -14,6 +13,7 @@ import { companyPromptRoute, onboardingRoutes } from '../screens/onboarding/rout
 import { organisationRoutes } from '../screens/organisations/routes';
 import { productRoutes } from '../screens/products/routes';
 import { profileRoutes } from '../screens/profile/routes';
+import { dealRoutes } from '../screens/trade/deals/routes';
 import { tradeRoutes } from '../screens/trade/routes';
 import { verificationRoutes } from '../screens/verification/routes';
 

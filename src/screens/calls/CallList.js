@@ -6,8 +6,8 @@ import { useListCallsInfiniteQuery } from '../../api/calls';
 import { Avatar, IconButton, ListRow, MetaText, PagedList, VerifiedName } from '../../components';
 import { useFormatters } from '../../hooks';
 import { joinParts } from '../../utils';
-import { describeCall } from '../messaging/messageDetails';
 import { CALL_KIND_ICONS } from './CallButton';
+import { describeCall } from './describeCall';
 import { useStartCall } from './useStartCall';
 
 function CallRow({ call, onCallBack }) {

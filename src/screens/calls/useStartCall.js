@@ -5,7 +5,7 @@ import { callsApi } from '../../api/calls';
 import { showErrorToast, useConfirm } from '../../components';
 import { getErrorMessage } from '../../i18n';
 import { callRequested, selectIsInCall } from '../../store/callSlice';
-import { useConnectionActions } from '../network/useConnectionActions';
+import { useConnectionActions } from '../connections/useConnectionActions';
 
 /** Asks the server first, so that a refused call prompts for no device. Resolves an error or null. */
 function requestCall(peer, kind) {

@@ -7,12 +7,11 @@ import {
   useListProductsInfiniteQuery,
   useSavedProductIdsPrefetch,
 } from '../../api/catalogue';
-import { Card, PagedList, SectionHeader } from '../../components';
-import { CompanyRow } from '../companies/CompanyRow';
+import { Card, CompanyRow, PagedList, SectionHeader } from '../../components';
 import { ProductGrid } from '../products/ProductGrid';
-import { hasFilters, omitEmptyFilters } from './filterFields';
+import { renderSaveButton } from '../products/SaveProductButton';
+import { hasFilters, omitEmptyFilters } from '../search/filterFields';
 import { RecentSearches } from './RecentSearches';
-import { renderSaveButton } from './SaveProductButton';
 import { SectorTiles } from './SectorTiles';
 
 function ProductResults({ parameters, ...listProps }) {

@@ -11,9 +11,9 @@ import {
   SegmentedControl,
 } from '../../components';
 import { searchAdded } from '../../store/recentSearchesSlice';
+import { FilterButton, FilterChips } from '../search/FilterControls';
+import { useSearchText } from '../search/useSearchText';
 import { CatalogueResults } from './CatalogueResults';
-import { FilterButton, FilterChips } from './FilterControls';
-import { useSearchText } from './useSearchText';
 
 const FILTER_FIELDS_BY_TAB = {
   products: ['verified', 'hsCode', 'country', 'exportCountry', 'sector'],

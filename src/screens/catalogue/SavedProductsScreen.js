@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useListSavedProductsInfiniteQuery, useSavedProductIdsPrefetch } from '../../api/catalogue';
 import { Screen, ScreenHeader } from '../../components';
 import { ProductGrid } from '../products/ProductGrid';
-import { renderSaveButton } from './SaveProductButton';
+import { renderSaveButton } from '../products/SaveProductButton';
 
 export function SavedProductsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { buildRecord, createFakeServer, renderComponent, renderScreen } from '..
 import { Text } from '../../components';
 import { recentSearchesSlice, searchAdded } from '../../store/recentSearchesSlice';
 import { ProductCard } from '../products/ProductCard';
-import { useMemberSearch } from './useMemberSearch';
+import { useMemberSearch } from '../search/useMemberSearch';
 
 jest.mock('../products/ProductCard', () => ({
   ProductCard: jest.fn(jest.requireActual('../products/ProductCard').ProductCard),

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, IconButton, useActionMenu } from '../../components';
-import { useReportAction } from '../moderation/useReport';
-import { useSanctions } from '../moderation/useSanctions';
-import { ShareLinkButton } from './ShareLinkButton';
+import { ShareLinkButton } from '../../navigation/ShareLinkButton';
+import { useReportAction } from '../reports/useReport';
+import { useSanctions } from '../reports/useSanctions';
 
 export function ShowcaseHeaderActions({ company }) {
   const { t } = useTranslation();

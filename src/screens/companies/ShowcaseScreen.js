@@ -3,10 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetCompanyQuery } from '../../api/companies';
 import { useListCompanyProductsInfiniteQuery } from '../../api/products';
-import { ChipRow, SegmentedControl } from '../../components';
+import {
+  ChipRow,
+  CoverHeader,
+  CoverScreen,
+  SegmentedControl,
+  useCoverScroll,
+} from '../../components';
 import { ProductGrid } from '../products/ProductGrid';
 import { AboutPanel } from './AboutPanel';
-import { CoverHeader, CoverScreen, useCoverScroll } from './CoverScreen';
 import { ShowcaseActionBar, ShowcaseHeaderActions } from './ShowcaseActions';
 import { COVER_ASPECT_RATIO, ShowcaseHero } from './ShowcaseHero';
 import { TeamPanel } from './team/TeamPanel';

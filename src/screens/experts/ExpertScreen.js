@@ -16,7 +16,7 @@ import {
   SectionHeader,
 } from '../../components';
 import { useAccount, useFormatters } from '../../hooks';
-import { ShareLinkButton } from '../companies/ShareLinkButton';
+import { ShareLinkButton } from '../../navigation/ShareLinkButton';
 import { IdentityCard, IdentitySkeleton } from '../network/IdentityCard';
 import { ExpertActions } from './ExpertActions';
 import { useExpertOptions } from './useExpertOptions';

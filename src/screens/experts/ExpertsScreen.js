@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useListExpertsInfiniteQuery } from '../../api/experts';
 import { ChipRow, PagedList, Screen, ScreenHeader } from '../../components';
-import { hasFilters, omitEmptyFilters } from '../catalogue/filterFields';
-import { useSearchText } from '../catalogue/useSearchText';
-import { SearchControls, useNoResultsState } from '../network/SearchControls';
+import { hasFilters, omitEmptyFilters } from '../search/filterFields';
+import { SearchControls, useNoResultsState } from '../search/SearchControls';
+import { useSearchText } from '../search/useSearchText';
 import { ExpertCard } from './ExpertCard';
 import { useExpertOptions } from './useExpertOptions';
 

@@ -18,8 +18,8 @@ import {
   useReferenceOptions,
 } from '../../components';
 import { useFormatters, useIsOnline } from '../../hooks';
+import { useAccountSetting } from '../../hooks/useAccountSetting';
 import { getSnapshotDate, isSnapshotStale } from '../../utils';
-import { useAccountSetting } from '../profile/useAccountSetting';
 import { RateRow } from './RateRow';
 import { SelectedRateCard } from './SelectedRateCard';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen, ScreenHeader, SearchField, SegmentedControl } from '../../components';
 import { CallList } from '../calls/CallList';
-import { useSearchText } from '../catalogue/useSearchText';
+import { useSearchText } from '../search/useSearchText';
 import { ConversationList } from './list/ConversationList';
 
 const SEGMENTS = ['all', 'unread', 'calls'];

@@ -14,8 +14,8 @@ import {
   SectionHeader,
 } from '../../components';
 import { selectUserId } from '../../store/authSlice';
-import { useMemberSearch } from '../catalogue/useMemberSearch';
-import { useNoResultsState } from '../network/SearchControls';
+import { useNoResultsState } from '../search/SearchControls';
+import { useMemberSearch } from '../search/useMemberSearch';
 
 function RecipientRow({ member }) {
   const navigation = useNavigation();

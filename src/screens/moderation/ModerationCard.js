@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetQueueCountsQuery } from '../../api/moderation';
 import { ListCard, ListRow } from '../../components';
+import { useIsModerator } from '../reports/useIsModerator';
 import { formatCaseCount, MAX_EXACT_COUNT } from './formatCaseCount';
-import { useIsModerator } from './useIsModerator';
 
 /** The Profile tab's way to the moderation screens. Other members see nothing. */
 export function ModerationCard() {

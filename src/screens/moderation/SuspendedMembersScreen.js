@@ -6,7 +6,7 @@ import {
 } from '../../api/moderation';
 import { Button, MemberRow, PagedList, Screen, ScreenHeader } from '../../components';
 import { useFormatters } from '../../hooks';
-import { useDecision } from './useDecision';
+import { useDecision } from '../reports/useDecision';
 
 export function SuspendedMembersScreen() {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { createFakeServer, renderComponent, renderScreen } from '../../../dev/testing';
 import { Button } from '../../components';
+import { useReport } from '../reports/useReport';
 import { ModerationCard } from './ModerationCard';
-import { useReport } from './useReport';
 
 const MODERATOR = { roles: ['member', 'moderator'] };
 const PENDING_CASE = { status: 'pending', version: 2, taxNumber: '1234567890', isOwnCase: false };

@@ -4,6 +4,7 @@ import { useCallPermissionPrefetch } from '../../api/calls';
 import { useGetBusinessCardQuery } from '../../api/connections';
 import {
   Badge,
+  CompanyRow,
   IconButton,
   isUnavailable,
   ListCard,
@@ -15,8 +16,7 @@ import {
   ScreenHeader,
 } from '../../components';
 import { useAccount } from '../../hooks';
-import { CompanyRow } from '../companies/CompanyRow';
-import { ShareLinkButton } from '../companies/ShareLinkButton';
+import { ShareLinkButton } from '../../navigation/ShareLinkButton';
 import { CardActions, OwnCardActions } from './CardActions';
 import { CardCode } from './CardCode';
 import { IdentityCard, IdentitySkeleton } from './IdentityCard';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, Notice, Row, Stack, Text } from '../../components';
 import { CallButton } from '../calls/CallButton';
-import { useBlockActions } from './useBlockActions';
-import { useConnectionActions } from './useConnectionActions';
+import { useBlockActions } from '../connections/useBlockActions';
+import { useConnectionActions } from '../connections/useConnectionActions';
 
 export function MessageButton({ userId, ...buttonProps }) {
   const { t } = useTranslation();

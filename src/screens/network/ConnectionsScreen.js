@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useListConnectionsInfiniteQuery } from '../../api/connections';
 import { PagedList, Screen, ScreenHeader, SearchField } from '../../components';
-import { useSearchText } from '../catalogue/useSearchText';
-import { ConnectionRow } from './memberRows';
-import { useNoResultsState } from './SearchControls';
+import { ConnectionRow } from '../connections/memberRows';
+import { useNoResultsState } from '../search/SearchControls';
+import { useSearchText } from '../search/useSearchText';
 
 function renderConnection({ item }) {
   return <ConnectionRow member={item} />;

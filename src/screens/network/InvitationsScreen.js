@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useListConnectionInvitationsInfiniteQuery } from '../../api/connections';
 import { PagedList, Screen, ScreenHeader, SegmentedControl } from '../../components';
-import { ReceivedInvitationRow, SentInvitationRow } from './memberRows';
+import { ReceivedInvitationRow, SentInvitationRow } from '../connections/memberRows';
 import { useInvitationCount } from './useInvitationCount';
 
 export function InvitationsScreen({ route }) {

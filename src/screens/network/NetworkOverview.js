@@ -25,7 +25,7 @@ import {
   Text,
 } from '../../components';
 import { spacing } from '../../theme';
-import { ConnectionRow, ReceivedInvitationRow } from './memberRows';
+import { ConnectionRow, ReceivedInvitationRow } from '../connections/memberRows';
 
 const INVITATION_PREVIEW_COUNT = 3;
 const CONNECTION_PREVIEW_COUNT = 10;

@@ -2,10 +2,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, PagedList, Screen, ScreenHeader } from '../../components';
-import { useMemberSearch } from '../catalogue/useMemberSearch';
-import { LinkedMemberRow } from './memberRows';
+import { LinkedMemberRow } from '../connections/memberRows';
+import { SearchControls, useNoResultsState } from '../search/SearchControls';
+import { useMemberSearch } from '../search/useMemberSearch';
 import { NetworkOverview } from './NetworkOverview';
-import { SearchControls, useNoResultsState } from './SearchControls';
 
 const FILTER_FIELDS = ['sector', 'country', 'verified'];
 

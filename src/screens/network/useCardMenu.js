@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast, useActionMenu } from '../../components';
 import { createLink } from '../../navigation/links';
 import { usePlatform } from '../../platform/PlatformContext';
-import { useReportAction } from '../moderation/useReport';
-import { useSanctions } from '../moderation/useSanctions';
-import { useBlockActions } from './useBlockActions';
-import { useConnectionActions } from './useConnectionActions';
+import { useBlockActions } from '../connections/useBlockActions';
+import { useConnectionActions } from '../connections/useConnectionActions';
+import { useReportAction } from '../reports/useReport';
+import { useSanctions } from '../reports/useSanctions';
 
 /** Returns `showCardMenu(card)`, which lists the less frequent actions on another member. */
 export function useCardMenu() {

@@ -12,8 +12,8 @@ import {
   SwitchRow,
   Text,
 } from '../../components';
+import { useAccountSetting } from '../../hooks/useAccountSetting';
 import { usePlatform } from '../../platform/PlatformContext';
-import { useAccountSetting } from '../profile/useAccountSetting';
 import { CATEGORY_TILES } from './categories';
 
 /** Checks again on each return to the app, as from the phone's settings. */

@@ -7,7 +7,7 @@ import {
   useListJoinRequestsInfiniteQuery,
 } from '../../api/organisations';
 import { PagedList, Screen, ScreenHeader, useAction } from '../../components';
-import { AnswerRow } from '../network/memberRows';
+import { AnswerRow } from '../connections/memberRows';
 
 function JoinRequestRow({ organisationId, member }) {
   const { t } = useTranslation();

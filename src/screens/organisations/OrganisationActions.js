@@ -8,7 +8,7 @@ import {
 } from '../../api/organisations';
 import { ActionBar, Button, IconButton, Notice, useAction, useActionMenu } from '../../components';
 import { useAccount } from '../../hooks';
-import { ShareLinkButton } from '../companies/ShareLinkButton';
+import { ShareLinkButton } from '../../navigation/ShareLinkButton';
 
 function useLeaveOrganisation({ id: organisationId, name, memberCount }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import {
 } from '../../api/organisations';
 import { IconButton, PagedList, Screen, ScreenHeader } from '../../components';
 import { joinParts } from '../../utils';
-import { LinkedMemberRow } from '../network/memberRows';
+import { LinkedMemberRow } from '../connections/memberRows';
 import { useMemberMenu } from './useMemberMenu';
 
 export function OrganisationMembersScreen({ route }) {

@@ -6,9 +6,9 @@ import {
   useListOrganisationsInfiniteQuery,
 } from '../../api/organisations';
 import { IconButton, PagedList, Screen, ScreenHeader, SegmentedControl } from '../../components';
-import { hasFilters, omitEmptyFilters } from '../catalogue/filterFields';
-import { useSearchText } from '../catalogue/useSearchText';
-import { SearchControls, useNoResultsState } from '../network/SearchControls';
+import { hasFilters, omitEmptyFilters } from '../search/filterFields';
+import { SearchControls, useNoResultsState } from '../search/SearchControls';
+import { useSearchText } from '../search/useSearchText';
 import { OrganisationCard } from './OrganisationCard';
 import { useKindOptions } from './useKindOptions';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteProductMutation, useUpdateProductMutation } from '../../api/products';
 import { ActionBar, Button, IconButton, useAction, useActionMenu } from '../../components';
-import { SaveProductButton } from '../catalogue/SaveProductButton';
-import { ShareLinkButton } from '../companies/ShareLinkButton';
-import { useReportAction } from '../moderation/useReport';
+import { ShareLinkButton } from '../../navigation/ShareLinkButton';
+import { useReportAction } from '../reports/useReport';
+import { SaveProductButton } from './SaveProductButton';
 
 export function ProductHeaderActions({ product }) {
   const { t } = useTranslation();

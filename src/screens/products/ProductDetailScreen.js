@@ -5,6 +5,9 @@ import { useGetProductQuery } from '../../api/products';
 import {
   Badge,
   Card,
+  CompanyRow,
+  CoverHeader,
+  CoverScreen,
   ExpandableText,
   FactTiles,
   FlagRow,
@@ -14,12 +17,11 @@ import {
   ScreenContent,
   Stack,
   Text,
+  useCoverScroll,
 } from '../../components';
 import { useFormatters } from '../../hooks';
 import { createThemedStyles, spacing } from '../../theme';
 import { formatHsCode } from '../../utils';
-import { CompanyRow } from '../companies/CompanyRow';
-import { CoverHeader, CoverScreen, useCoverScroll } from '../companies/CoverScreen';
 import { ApproximatePrice } from '../markets/ApproximatePrice';
 import { TranslatedText } from '../translation/TranslatedText';
 import { ProductActionBar, ProductHeaderActions } from './ProductActions';

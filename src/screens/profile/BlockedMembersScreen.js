@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useListBlockedMembersInfiniteQuery } from '../../api/account';
 import { Button, MemberRow, PagedList, Screen, ScreenHeader } from '../../components';
-import { useBlockActions } from '../network/useBlockActions';
+import { useBlockActions } from '../connections/useBlockActions';
 
 function BlockedMemberRow({ member }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, OptionSheet, useReferenceOptions } from '../../components';
+import { useAccountSetting } from '../../hooks/useAccountSetting';
 import { useAppliedLanguage } from '../../hooks/useAppliedLanguage';
-import { useAccountSetting } from './useAccountSetting';
 
 function ChoiceRow({ icon, title, options, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);

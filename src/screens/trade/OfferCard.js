@@ -13,14 +13,14 @@ import {
 } from '../../components';
 import { useFormatters } from '../../hooks';
 import { joinParts } from '../../utils';
-import { ConvertedAmount, RankBadges } from '../deals/ComparisonParts';
+import { ConvertedAmount, RankBadges } from './deals/ComparisonParts';
 import { OfferButtons } from './OfferButtons';
 import { isOfferUndecided, OfferStatusBadge } from './StatusBadges';
 
 /**
  * An offer on its request's screen. It has buttons while the reader has to answer it.
  *
- * @param {{entry: import('../deals/comparison').ComparedOffer, request: object}} props
+ * @param {{entry: import('./deals/comparison').ComparedOffer, request: object}} props
  */
 export function OfferCard({ entry, request }) {
   const { t } = useTranslation();

@@ -16,8 +16,8 @@ import {
   Stack,
   useActionMenu,
 } from '../../components';
-import { ShareRecordButton } from '../deals/ShareRecordButton';
 import { ApproximatePrice } from '../markets/ApproximatePrice';
+import { ShareRecordButton } from './deals/ShareRecordButton';
 import { DecisionItem } from './DecisionItem';
 import { getOtherCompany, OfferButtons } from './OfferButtons';
 import { RestrictionNotice } from './RestrictionNotice';

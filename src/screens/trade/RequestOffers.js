@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, SectionHeader } from '../../components';
-import { compareOffers } from '../deals/comparison';
-import { RateNote } from '../deals/ComparisonParts';
 import { useRates } from '../markets/useRates';
+import { compareOffers } from './deals/comparison';
+import { RateNote } from './deals/ComparisonParts';
 import { OfferCard } from './OfferCard';
 import { isRequestActive } from './StatusBadges';
 

@@ -12,7 +12,7 @@ import {
   useAction,
   useActionMenu,
 } from '../../../components';
-import { useMemberSearch } from '../../catalogue/useMemberSearch';
+import { useMemberSearch } from '../../search/useMemberSearch';
 import { ROLE_ICONS } from './useTeamMemberMenu';
 
 const ROLES = ['member', 'admin'];

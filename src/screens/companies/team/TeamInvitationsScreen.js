@@ -8,6 +8,7 @@ import {
 import {
   Button,
   Card,
+  CompanyRow,
   FactTiles,
   PagedList,
   Row,
@@ -18,7 +19,6 @@ import {
   Text,
 } from '../../../components';
 import { useFormatters } from '../../../hooks';
-import { CompanyRow } from '../CompanyRow';
 
 export function TeamInvitationsScreen({ navigation }) {
   const { t } = useTranslation();

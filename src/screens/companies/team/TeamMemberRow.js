@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { joinParts } from '../../../utils';
-import { LinkedMemberRow } from '../../network/memberRows';
+import { LinkedMemberRow } from '../../connections/memberRows';
 
 /** A LinkedMemberRow that shows the member's role. */
 export function TeamMemberRow({ member, role = member.companyRole, ...rowProps }) {

@@ -6,8 +6,8 @@ import { showErrorToast, useAction, useActionMenu } from '../../../components';
 import { useAccount } from '../../../hooks';
 import { createLink } from '../../../navigation/links';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { useReportAction } from '../../moderation/useReport';
-import { useBlockActions } from '../../network/useBlockActions';
+import { useBlockActions } from '../../connections/useBlockActions';
+import { useReportAction } from '../../reports/useReport';
 
 /** Returns `showPostMenu(post)`, which resolves once the chosen action has finished. */
 export function usePostMenu() {

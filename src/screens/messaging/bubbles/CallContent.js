@@ -5,7 +5,7 @@ import { IconTile, Row, Stack, Text } from '../../../components';
 import { useFormatters } from '../../../hooks';
 import { joinParts } from '../../../utils';
 import { CallBackArea } from '../../calls/CallBackArea';
-import { describeCall } from '../messageDetails';
+import { describeCall } from '../../calls/describeCall';
 
 export function CallContent({ message: { call, sentAt }, isOwn }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { showErrorToast, showToast, useActionMenu, useConfirm } from '../../../components';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { dequeueMessage } from '../../../store/outbox';
-import { useReportAction } from '../../moderation/useReport';
+import { useReportAction } from '../../reports/useReport';
 import { isInOutbox } from '../messageDetails';
 
 /** Returns `discardMessage(message)`, which asks before it takes a message out of the outbox. */

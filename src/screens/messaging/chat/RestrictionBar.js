@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionBar, Notice } from '../../../components';
-import { useBlockActions } from '../../network/useBlockActions';
+import { useBlockActions } from '../../connections/useBlockActions';
 
 /** Stands in for the composer, and says why the member cannot write to `peer`. */
 export function RestrictionBar({ peer, restriction }) {

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { ALL_CONVERSATIONS, useListConversationsInfiniteQuery } from '../../../api/messaging';
 import { PagedList } from '../../../components';
 import { selectOutboxMessages } from '../../../store/outboxSlice';
-import { useNoResultsState } from '../../network/SearchControls';
+import { useNoResultsState } from '../../search/SearchControls';
 import { ConversationRow } from './ConversationRow';
 
 /** Puts the chats that have unsent messages first, also those that the server does not know yet. */

@@ -8,13 +8,8 @@ import { useFormatters } from '../../../hooks';
 import { selectUserId } from '../../../store/authSlice';
 import { selectDraft } from '../../../store/draftsSlice';
 import { joinParts } from '../../../utils';
-import {
-  describeCall,
-  getAttachment,
-  getDeliveryStatus,
-  isOwnMessage,
-  STATUS_MARKS,
-} from '../messageDetails';
+import { describeCall } from '../../calls/describeCall';
+import { getAttachment, getDeliveryStatus, isOwnMessage, STATUS_MARKS } from '../messageDetails';
 
 /** Returns the `{icon, text, isAlert}` that stand for `message` on one line. */
 function summariseMessage(message, { t, formatters, userId }) {

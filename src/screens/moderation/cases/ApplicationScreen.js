@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../../components';
-import { useDecision } from '../useDecision';
+import { useDecision } from '../../reports/useDecision';
 import { CaseScreen } from './CaseScreen';
 
 function OutcomeNotice({ rejectReason }) {

@@ -5,8 +5,8 @@ import {
   useGetCertificateCaseQuery,
 } from '../../../api/moderation';
 import { ListCard, ListRow } from '../../../components';
+import { LinkedMemberRow } from '../../connections/memberRows';
 import { useExpertOptions } from '../../experts/useExpertOptions';
-import { LinkedMemberRow } from '../../network/memberRows';
 import { ApplicationScreen } from './ApplicationScreen';
 import { DocumentsSection } from './DocumentsSection';
 

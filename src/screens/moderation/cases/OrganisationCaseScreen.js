@@ -5,7 +5,7 @@ import {
   useGetOrganisationCaseQuery,
 } from '../../../api/moderation';
 import { ListCard, SectionHeader } from '../../../components';
-import { LinkedMemberRow } from '../../network/memberRows';
+import { LinkedMemberRow } from '../../connections/memberRows';
 import { OrganisationIdentity } from '../../organisations/OrganisationSummary';
 import { ApplicationScreen } from './ApplicationScreen';
 

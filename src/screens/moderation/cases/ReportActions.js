@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDecideReportCaseMutation } from '../../../api/moderation';
 import { Button, SwitchField } from '../../../components';
-import { useDecision } from '../useDecision';
+import { useDecision } from '../../reports/useDecision';
 
 export function ReportActions({ record }) {
   const { id: caseId, version, targetType, author, canSuspendAuthor } = record;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetReportCaseQuery } from '../../../api/moderation';
 import {
   Badge,
+  CompanyRow,
   ListCard,
   MemberRow,
   MetaText,
@@ -15,8 +16,7 @@ import {
 import { useFormatters } from '../../../hooks';
 import { spacing } from '../../../theme';
 import { joinParts } from '../../../utils';
-import { CompanyRow } from '../../companies/CompanyRow';
-import { LinkedMemberRow } from '../../network/memberRows';
+import { LinkedMemberRow } from '../../connections/memberRows';
 import { TARGET_ICONS } from '../categories';
 import { DecisionCard } from '../DecisionCard';
 import { CaseScreen } from './CaseScreen';

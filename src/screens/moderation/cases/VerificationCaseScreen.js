@@ -4,10 +4,17 @@ import {
   useDecideVerificationCaseMutation,
   useGetVerificationCaseQuery,
 } from '../../../api/moderation';
-import { Badge, Card, FactTiles, ListCard, Notice, SectionHeader } from '../../../components';
+import {
+  Badge,
+  Card,
+  CompanyRow,
+  FactTiles,
+  ListCard,
+  Notice,
+  SectionHeader,
+} from '../../../components';
 import { useFormatters } from '../../../hooks';
-import { CompanyRow } from '../../companies/CompanyRow';
-import { LinkedMemberRow } from '../../network/memberRows';
+import { LinkedMemberRow } from '../../connections/memberRows';
 import { ApplicationScreen } from './ApplicationScreen';
 import { DocumentsSection } from './DocumentsSection';
 

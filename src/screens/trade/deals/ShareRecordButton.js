@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { downloadOfferRecord } from '../../api/deals';
-import { IconButton, showToast } from '../../components';
-import { usePlatform } from '../../platform/PlatformContext';
+import { downloadOfferRecord } from '../../../api/deals';
+import { IconButton, showToast } from '../../../components';
+import { usePlatform } from '../../../platform/PlatformContext';
 
 export function ShareRecordButton({ offerId }) {
   const { t } = useTranslation();

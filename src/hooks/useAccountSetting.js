@@ -1,6 +1,6 @@
-import { useUpdateAccountMutation } from '../../api/account';
-import { showErrorToast } from '../../components';
-import { useAccount } from '../../hooks';
+import { useUpdateAccountMutation } from '../api/account';
+import { showErrorToast } from '../components';
+import { useAccount } from './useAccount';
 
 /**
  * Returns `[value, saveValue]` for the account's field `name`. A new value shows at once; if saving

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Avatar, Badge, Button, Card, MetaText, Row, Stack, Text } from '../../components';
-import { useFormatters } from '../../hooks';
-import { createThemedStyles, spacing } from '../../theme';
-import { OfferStatusBadge } from '../trade/StatusBadges';
-import { formatDelivery } from '../trade/TermsFacts';
+import { Avatar, Badge, Button, Card, MetaText, Row, Stack, Text } from '../../../components';
+import { useFormatters } from '../../../hooks';
+import { createThemedStyles, spacing } from '../../../theme';
+import { OfferStatusBadge } from '../StatusBadges';
+import { formatDelivery } from '../TermsFacts';
 import { ConvertedAmount, RankBadges } from './ComparisonParts';
 
 // Narrow enough that the edge of a third column shows on a small phone.

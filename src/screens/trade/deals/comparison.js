@@ -1,13 +1,13 @@
 import Big from 'big.js';
 
-import { compareDecimals, convertAmount } from '../../utils';
-import { formatDelivery } from '../trade/TermsFacts';
+import { compareDecimals, convertAmount } from '../../../utils';
+import { formatDelivery } from '../TermsFacts';
 
 const DECLINED_STATUSES = ['rejected', 'withdrawn'];
 
 /**
  * @typedef {object} ComparedOffer
- * @property {import('../../api/generated/types').OfferSummary} offer
+ * @property {import('../../../api/generated/types').OfferSummary} offer
  * @property {string | null} unitPrice In the request's currency; null without a rate.
  * @property {string | null} total Likewise.
  * @property {number} leadTimeDays
@@ -58,7 +58,7 @@ function findBest(entries, key) {
 /**
  * Converts the request's offers to its currency and marks the best of those that still stand.
  *
- * @param {import('../../api/generated/types').TradeRequest} request
+ * @param {import('../../../api/generated/types').TradeRequest} request
  * @param {object} [snapshot] The rate snapshot, if there is one.
  */
 export function compareOffers(request, snapshot) {

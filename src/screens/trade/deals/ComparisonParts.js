@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge, MetaText, Notice, Stack, Text } from '../../components';
-import { useFormatters } from '../../hooks';
-import { getSnapshotDate, isSnapshotStale, joinParts } from '../../utils';
+import { Badge, MetaText, Notice, Stack, Text } from '../../../components';
+import { useFormatters } from '../../../hooks';
+import { getSnapshotDate, isSnapshotStale, joinParts } from '../../../utils';
 
 /**
  * An amount of an offer in the request's currency, above the original. Without a rate, or in the

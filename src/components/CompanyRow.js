@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, ListRow, MetaText, VerifiedName } from '../../components';
-import { joinParts } from '../../utils';
+import { joinParts } from '../utils';
+import { Avatar } from './Avatar';
+import { ListRow } from './ListRow';
+import { MetaText } from './MetaText';
+import { VerifiedName } from './VerifiedMark';
 
 /**
  * A ListRow for a company summary, with its product count if it has one. It opens the showcase.
  *
- * @param {{company: import('../../api/generated/types').CompanyCard}} props Also takes the props
+ * @param {{company: import('../api/generated/types').CompanyCard}} props Also takes the props
  *   of ListRow.
  */
 export function CompanyRow({ company, ...rowProps }) {

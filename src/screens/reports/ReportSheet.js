@@ -4,9 +4,17 @@ import { StyleSheet } from 'react-native';
 
 import { LIMITS, REPORT_REASONS } from '../../api/generated/reference';
 import { useCreateReportMutation } from '../../api/reports';
-import { Field, Icon, Stack, Text, TextField, Touchable, useFormField } from '../../components';
+import {
+  Field,
+  FormSheet,
+  Icon,
+  Stack,
+  Text,
+  TextField,
+  Touchable,
+  useFormField,
+} from '../../components';
 import { sizes, spacing } from '../../theme';
-import { FormSheet } from './FormSheet';
 
 function ReasonOption({ reason, isSelected, onPress }) {
   const { t } = useTranslation();

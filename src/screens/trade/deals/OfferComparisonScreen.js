@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetRequestQuery } from '../../api/trade';
+import { useGetRequestQuery } from '../../../api/trade';
 import {
   EmptyState,
   Notice,
@@ -10,9 +10,9 @@ import {
   ScreenContent,
   ScreenHeader,
   SegmentedControl,
-} from '../../components';
-import { joinParts } from '../../utils';
-import { useRates } from '../markets/useRates';
+} from '../../../components';
+import { joinParts } from '../../../utils';
+import { useRates } from '../../markets/useRates';
 import { compareOffers, sortEntries } from './comparison';
 import { RateNote } from './ComparisonParts';
 import { ComparisonTable } from './ComparisonTable';

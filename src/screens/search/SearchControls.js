@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Row, SearchField } from '../../components';
-import { FilterButton, FilterChips } from '../catalogue/FilterControls';
-import { hasFilters } from '../catalogue/filterFields';
+import { FilterButton, FilterChips } from './FilterControls';
+import { hasFilters } from './filterFields';
 
 /**
  * A search field with its filter button and the filters that are set, for a ScreenHeader.
  *
  * @param {object} props Also takes the props of SearchField.
- * @param {import('../catalogue/FilterControls').FilterControlProps} props.filterProps
+ * @param {import('./FilterControls').FilterControlProps} props.filterProps
  */
 export function SearchControls({ filterProps, ...fieldProps }) {
   return (

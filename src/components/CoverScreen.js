@@ -2,17 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  FloatingHeader,
-  isUnavailable,
-  QueryView,
-  Screen,
-  ScreenHeader,
-  SkeletonBlock,
-  SkeletonGroup,
-  Stack,
-} from '../../components';
-import { radii, sizes, spacing } from '../../theme';
+import { radii, sizes, spacing } from '../theme';
+import { FloatingHeader } from './FloatingHeader';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { Stack } from './Stack';
+import { isUnavailable, QueryView } from './states/QueryView';
+import { SkeletonBlock, SkeletonGroup } from './states/Skeleton';
 
 const SCROLL_EVENT_INTERVAL_MS = 32;
 

@@ -1,4 +1,8 @@
-import { Button, Form, Notice, Sheet, useFormSubmit, useSheetResult } from '../../components';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { useSheetResult } from '../overlays/OverlayProvider';
+import { Sheet } from '../overlays/Sheet';
+import { Form, useFormSubmit } from './Form';
 
 /**
  * An overlay with a short form. It closes with the result of `onSubmit(values)`; if that rejects,

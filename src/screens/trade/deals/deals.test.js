@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer, renderComponent, renderScreen } from '../../../dev/testing';
+import { createFakeServer, renderComponent, renderScreen } from '../../../../dev/testing';
 import { ShareRecordButton } from './ShareRecordButton';
 
 function buildOffer(id, name, terms) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, showErrorToast } from '../../components';
-import { createLink } from '../../navigation/links';
-import { usePlatform } from '../../platform/PlatformContext';
+import { IconButton, showErrorToast } from '../components';
+import { usePlatform } from '../platform/PlatformContext';
+import { createLink } from './links';
 
 /** Shares `text` with the `ortak://` link of a route. */
 export function ShareLinkButton({ text, routeName, params }) {

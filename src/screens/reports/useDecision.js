@@ -2,8 +2,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../../api/generated/reference';
-import { showErrorToast, showToast, Text, TextField, useOverlay } from '../../components';
-import { FormSheet } from './FormSheet';
+import {
+  FormSheet,
+  showErrorToast,
+  showToast,
+  Text,
+  TextField,
+  useOverlay,
+} from '../../components';
 
 const FAVOURABLE_OUTCOMES = ['approved', 'dismissed', 'lifted'];
 const OUTCOMES_WITHOUT_REASON = ['approved', 'dismissed'];
