@@ -56,10 +56,11 @@ class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
 
         def register_view(view: View) -> View:
             handler = self.response(status or (200 if response else 204), response)(view)
+            # Given a class, webargs would instantiate the schema on every request.
             if query:
-                handler = self.arguments(query, location="query", arg_name="query")(handler)
+                handler = self.arguments(query(), location="query", arg_name="query")(handler)
             if body:
-                handler = self.arguments(body, arg_name="body")(handler)
+                handler = self.arguments(body() if isinstance(body, type) else body, arg_name="body")(handler)
             security: list[dict[str, list[str]]] = [] if token == "none" else [{f"{token}Token": []}]
             operation_id = convert_to_camel_case(view.__name__)
             handler = self.doc(operationId=operation_id, security=security, **(openapi or {}))(handler)

@@ -5,12 +5,12 @@ from collections.abc import Mapping
 from functools import lru_cache
 from typing import Any, cast
 
-from flask import g
-from flask_jwt_extended import decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
+import jwt
+from flask import current_app, g
 
 from ortak.errors import UnauthorizedError
+
+TOKEN_ALGORITHM = "HS256"
 
 Claims = Mapping[str, Any]
 
@@ -30,10 +30,11 @@ def get_claims() -> Claims:
     return cast(Claims, g.claims)
 
 
-# A phone sends one token for 15 minutes, and decoding it costs about as much as a database query.
+# A phone sends one token for 15 minutes.
 @lru_cache(maxsize=4096)
 def _decode_signed_token(token: str) -> Claims:
+    """Check the signature with PyJWT itself: Flask-JWT-Extended's `decode_token` parses a token three times."""
     try:
-        return decode_token(token, allow_expired=True)
-    except (PyJWTError, JWTExtendedException) as error:
+        return jwt.decode(token, current_app.extensions["token_key"], [TOKEN_ALGORITHM], {"verify_exp": False})
+    except jwt.PyJWTError as error:
         raise UnauthorizedError("unauthorized", "The token is missing or invalid.") from error

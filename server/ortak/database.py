@@ -5,20 +5,21 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from decimal import Decimal
-from functools import partial
+from functools import cache, partial
 from typing import Annotated, Any, ParamSpec, TypeVar
 
 from flask_sqlalchemy import SQLAlchemy
 from kombu.exceptions import OperationalError as BrokerError
 from pymysql.constants import ER
 from redis import RedisError
-from sqlalchemy import BigInteger, MetaData, Numeric, String, Table, Text, event
+from sqlalchemy import BigInteger, MetaData, Numeric, Select, String, Table, Text, bindparam, event, select
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from ortak.clock import get_utc_now
 from ortak.errors import NotFoundError
+from ortak.pool import POOL_EVENTS
 from ortak.reference import MAX_INTEGER_DIGITS, MAX_NAME_LENGTH, PRICE_DECIMALS, QUANTITY_DECIMALS
 
 logger = logging.getLogger(__name__)
@@ -61,7 +62,7 @@ db = SQLAlchemy(
     engine_options={
         # A query after a row lock must see what the lock's previous holder committed.
         "isolation_level": "READ COMMITTED",
-        "pool_pre_ping": True,
+        "pool_events": POOL_EVENTS,
         # No overflow: opening a connection blocks the process for about 35 ms, just when it is busiest.
         "pool_size": 20,
         "max_overflow": 0,
@@ -125,10 +126,21 @@ def run_after_commit(function: Callable[Parameters, Any], *args: Parameters.args
 
 def get_record(model: type[ModelType], record_id: int | str, *, lock: bool = False) -> ModelType:
     """Return the row or raise NotFoundError. With `lock`, reload it and hold it until the commit."""
-    record = db.session.get(model, record_id, with_for_update=lock or None, populate_existing=lock)
+    record: ModelType | None
+    if lock:
+        record = db.session.execute(_select_locked(model), {"record_id": record_id}).unique().scalar()
+    else:
+        record = db.session.get(model, record_id)
     if record is None:
         raise NotFoundError(model.__name__, record_id)
     return record
+
+
+@cache
+def _select_locked(model: type[Model]) -> Select[Any]:
+    (primary_key,) = model.__table__.primary_key
+    statement = select(model).where(primary_key == bindparam("record_id"))
+    return statement.with_for_update().execution_options(populate_existing=True)
 
 
 def assign_attributes(record: Model, values: dict[str, Any]) -> None:

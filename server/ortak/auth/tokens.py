@@ -9,6 +9,7 @@ from jwt import Key
 from sqlalchemy import bindparam, select
 
 from ortak.auth.models import DeviceSession
+from ortak.claims import TOKEN_ALGORITHM
 from ortak.database import db
 from ortak.errors import UnauthorizedError
 from ortak.users.current import set_current_user
@@ -17,7 +18,20 @@ from ortak.users.models import User
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=30)
 
-SELECT_SESSION_USER = select(User).join(DeviceSession).where(DeviceSession.id == bindparam("session_id"))
+# What most requests read of their caller. The other columns load together when the first of them is read.
+CALLER_COLUMNS = (
+    User.id,
+    User.name,
+    User.language,
+    User.is_moderator,
+    User.company_id,
+    User.company_role,
+    User.suspended_at,
+    User.deletion_requested_at,
+)
+SELECT_SESSION_USER = select(User).from_statement(
+    select(*CALLER_COLUMNS).join(DeviceSession).where(DeviceSession.id == bindparam("session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -29,10 +43,9 @@ class TokenPair:
 def init_tokens(app: Flask) -> None:
     app.config.update(JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME, JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME)
     manager = JWTManager(app)
-    key = Key.load(app.config["SECRET_KEY"], "HS256")
+    key = Key.load(app.config["SECRET_KEY"], TOKEN_ALGORITHM)
     manager.encode_key_loader(lambda _identity: key)
-    manager.decode_key_loader(lambda _header, _claims: key)
-    app.extensions["authenticate_session"] = authenticate_session
+    app.extensions.update(token_key=key, authenticate_session=authenticate_session)
 
 
 def issue_tokens(session: DeviceSession) -> TokenPair:
@@ -45,7 +58,7 @@ def issue_tokens(session: DeviceSession) -> TokenPair:
 
 def authenticate_session(session_id: int) -> User:
     """Make the session's member the current user, or raise if the session was revoked."""
-    user = db.session.scalar(SELECT_SESSION_USER, {"session_id": session_id})
+    user: User | None = db.session.scalar(SELECT_SESSION_USER, {"session_id": session_id})
     if user is None or user.suspended_at is not None or user.is_deleted:
         raise UnauthorizedError("session_revoked", f"Device session {session_id} was revoked.")
     set_current_user(user)

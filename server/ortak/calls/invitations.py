@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from limits import RateLimitItemPerMinute
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
 
 from ortak.calls.models import Call, CallParticipant
@@ -23,6 +23,17 @@ from ortak.users.models import User
 
 CALL_LIMIT = RateLimitItemPerMinute(10)
 
+SELECT_PLACED_CALL = select(Call).filter_by(caller_id=bindparam("caller_id"), client_id=bindparam("client_id"))
+SELECT_OVERDUE_CALLS = (
+    select(Call)
+    .join(Call.participants)
+    .where(
+        CallParticipant.user_id.in_(bindparam("user_ids")),
+        CallParticipant.is_live == True,  # noqa: E712
+        Call.expires_at <= bindparam("now"),
+    )
+)
+
 
 @dataclass(frozen=True)
 class Invitation:
@@ -38,7 +49,7 @@ def place_call(caller: User, session_id: int, invitation: Invitation) -> CallPar
     _finish_overdue_calls([caller.id, callee.id])
     conversation = lock_conversation(caller.id, callee.id)
 
-    stored_call = db.session.scalar(select(Call).filter_by(caller_id=caller.id, client_id=invitation.client_id))
+    stored_call = db.session.scalar(SELECT_PLACED_CALL, {"caller_id": caller.id, "client_id": invitation.client_id})
     if stored_call:
         return stored_call.get_participant(caller.id)
     if live_participant := find_live_participant(caller.id):
@@ -61,16 +72,7 @@ def place_call(caller: User, session_id: int, invitation: Invitation) -> CallPar
 
 def _finish_overdue_calls(user_ids: list[int]) -> None:
     """Free members whom no worker has freed. Each commit releases the lock of that call's conversation."""
-    statement = (
-        select(Call)
-        .join(Call.participants)
-        .where(
-            CallParticipant.user_id.in_(user_ids),
-            CallParticipant.is_live == True,  # noqa: E712
-            Call.expires_at <= get_utc_now(),
-        )
-    )
-    for call in db.session.scalars(statement).all():
+    for call in db.session.scalars(SELECT_OVERDUE_CALLS, {"user_ids": user_ids, "now": get_utc_now()}).all():
         lock_call(call)
         commit()
 

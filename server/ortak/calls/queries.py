@@ -12,6 +12,9 @@ from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
 SELECT_WITH_CALL = select(CallParticipant).options(joinedload(CallParticipant.call, innerjoin=True))
 SELECT_PARTICIPANT = SELECT_WITH_CALL.filter_by(user_id=bindparam("user_id"), call_id=bindparam("call_id"))
 SELECT_LIVE_PARTICIPANT = SELECT_WITH_CALL.filter_by(user_id=bindparam("user_id"), is_live=True)
+SELECT_CALL_LOG = SELECT_WITH_CALL.filter_by(user_id=bindparam("user_id"), is_live=None).options(
+    joinedload(CallParticipant.peer, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS)
+)
 
 
 def get_participant(user_id: int, call_id: int) -> CallParticipant:
@@ -27,10 +30,8 @@ def find_live_participant(user_id: int) -> CallParticipant | None:
 
 
 def list_calls(user: User, *, q: str, cursor: str | None, limit: int) -> Page[CallView]:
-    statement = SELECT_WITH_CALL.filter_by(user_id=user.id, is_live=None).options(
-        joinedload(CallParticipant.peer, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS)
-    )
+    statement = SELECT_CALL_LOG
     if q:
         statement = statement.where(MEMBER_INDEX.build_match_condition(CallParticipant.peer_id, q))
-    page = paginate(statement, CallParticipant.call_id, cursor=cursor, limit=limit)
+    page = paginate(statement, CallParticipant.call_id, cursor=cursor, limit=limit, user_id=user.id)
     return Page([build_call_view(participant) for participant in page.items], page.next_cursor)

@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from ortak.calls.models import Call
@@ -16,11 +17,18 @@ from ortak.realtime import emit_records_changed
 RING_TIMEOUT = timedelta(seconds=45)
 HEARTBEAT_TIMEOUT = timedelta(seconds=45)
 
+RELOAD_CALL = (
+    select(Call)
+    .filter_by(id=bindparam("call_id"))
+    .options(joinedload(Call.participants))
+    .execution_options(populate_existing=True)
+)
+
 
 def lock_call(call: Call) -> None:
     """Lock the call's conversation, reload `call`, and finish it if it is past its deadline."""
     lock_conversation(*call.member_ids)
-    db.session.get_one(Call, call.id, options=[joinedload(Call.participants)], populate_existing=True)
+    db.session.scalars(RELOAD_CALL, {"call_id": call.id}).unique().one()
     if call.expires_at is None or call.expires_at > get_utc_now():
         return
     if call.state == "ringing":

@@ -26,6 +26,7 @@ CATALOGUE_PRODUCT: Bundle[Any] = Bundle(
     *PRODUCT_SUMMARY_COLUMNS,
     Bundle("company", Company.id, *COMPANY_SUMMARY_COLUMNS, IS_VERIFIED_COMPANY.label("verified")),
 )
+SELECT_COMPANY_CARDS = select(Company).where(Company.hidden_at.is_(None)).options(load_only(*COMPANY_CARD_COLUMNS))
 
 
 @cache
@@ -44,8 +45,7 @@ def search_members(user: User, **query: Any) -> Page[User]:
 
 
 def search_companies(**query: Any) -> Page[Company]:
-    statement = select(Company).where(Company.hidden_at.is_(None)).options(load_only(*COMPANY_CARD_COLUMNS))
-    return COMPANY_INDEX.search(statement, Company.id, **query)
+    return COMPANY_INDEX.search(SELECT_COMPANY_CARDS, Company.id, **query)
 
 
 def search_products(**query: Any) -> Page[Any]:

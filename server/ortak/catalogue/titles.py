@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import and_, delete, select
+from sqlalchemy import and_, bindparam, delete, select
 
 from ortak.catalogue.models import IndexedTitle
 from ortak.clock import get_utc_now
@@ -18,6 +18,14 @@ from ortak.translation.sources import Source
 # Apart from the `product` source, so that indexing does not send whole descriptions to the translator.
 SOURCE_TYPE = "product_title"
 RETRY_DELAY = timedelta(minutes=1)
+
+SELECT_TITLES = (
+    select(IndexedTitle.product_id, IndexedTitle.title, IndexedTitle.source_lang, Translation.texts)
+    .outerjoin(
+        Translation, and_(Translation.source_type == SOURCE_TYPE, Translation.source_id == IndexedTitle.product_id)
+    )
+    .where(IndexedTitle.product_id.in_(bindparam("product_ids")))
+)
 
 
 def synchronise_titles(products: Sequence[Product]) -> dict[int, list[str]]:
@@ -39,14 +47,8 @@ def synchronise_titles(products: Sequence[Product]) -> dict[int, list[str]]:
 
 def _load_titles(product_ids: list[int]) -> dict[tuple[int, str, str], list[str]]:
     """Return the stored translations by product id, title and source language."""
-    is_translation = and_(Translation.source_type == SOURCE_TYPE, Translation.source_id == IndexedTitle.product_id)
-    statement = (
-        select(IndexedTitle.product_id, IndexedTitle.title, IndexedTitle.source_lang, Translation.texts)
-        .outerjoin(Translation, is_translation)
-        .where(IndexedTitle.product_id.in_(product_ids))
-    )
     translations_by_title: dict[tuple[int, str, str], list[str]] = defaultdict(list)
-    for product_id, title, source_lang, texts in db.session.execute(statement):
+    for product_id, title, source_lang, texts in db.session.execute(SELECT_TITLES, {"product_ids": product_ids}):
         translations_by_title[product_id, title, source_lang] += [texts["title"]] if texts else []
     return translations_by_title
 

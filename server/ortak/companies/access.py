@@ -2,12 +2,14 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ortak.companies.models import Company
 from ortak.database import db, get_record
 from ortak.errors import ForbiddenError, NotFoundError
 from ortak.users.models import User
+
+SELECT_TEAM_IDS = select(User.id).where(User.company_id == bindparam("company_id"))
 
 
 def get_administered_company_id(user: User) -> int:
@@ -45,4 +47,4 @@ def list_admin_ids(company_ids: Iterable[int]) -> list[int]:
 
 
 def list_team_ids(company_id: int) -> list[int]:
-    return list(db.session.scalars(select(User.id).where(User.company_id == company_id)))
+    return list(db.session.scalars(SELECT_TEAM_IDS, {"company_id": company_id}))

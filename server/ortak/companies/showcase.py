@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload, load_only
 
 from ortak.companies.models import Company
@@ -11,6 +11,16 @@ from ortak.database import db
 from ortak.errors import NotFoundError
 from ortak.users.blocks import build_block_condition
 from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
+
+SELECT_COMPANY = select(Company).filter_by(id=bindparam("company_id")).options(joinedload(Company.sector_rows))
+SELECT_CONTACT = (
+    select(User)
+    .where(User.company_id == bindparam("company_id"), User.company_role == "admin", IS_VISIBLE_USER)
+    .where(~build_block_condition(bindparam("viewer_id"), User.id))
+    .order_by(User.company_joined_at, User.id)
+    .options(load_only(*MEMBER_SUMMARY_COLUMNS))
+    .limit(1)
+)
 
 
 @dataclass(frozen=True)
@@ -31,7 +41,7 @@ class Showcase:
 
 
 def get_showcase(viewer: User, company_id: int) -> Showcase:
-    company = db.session.get(Company, company_id, options=[joinedload(Company.sector_rows)])
+    company = db.session.scalars(SELECT_COMPANY, {"company_id": company_id}).unique().one_or_none()
     if company is None or company.hidden_at is not None:
         raise NotFoundError("Company", company_id)
     return build_showcase(viewer, company)
@@ -47,12 +57,4 @@ def get_viewer_role(viewer: User, company_id: int) -> str | None:
 
 def find_contact(viewer: User, company_id: int) -> User | None:
     """Return the longest-serving admin whom `viewer` can message."""
-    statement = (
-        select(User)
-        .where(User.company_id == company_id, User.company_role == "admin", IS_VISIBLE_USER)
-        .where(~build_block_condition(viewer.id, User.id))
-        .order_by(User.company_joined_at, User.id)
-        .options(load_only(*MEMBER_SUMMARY_COLUMNS))
-        .limit(1)
-    )
-    return db.session.scalar(statement)
+    return db.session.scalar(SELECT_CONTACT, {"company_id": company_id, "viewer_id": viewer.id})

@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, exists, func, select
 from sqlalchemy.orm import load_only
 
 from ortak.connections.models import Connection, Contact
@@ -15,6 +15,26 @@ from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
 MAX_REPORTED_COUNT = 500
 
 Direction = Literal["received", "sent"]
+
+VISIBLE_MEMBERS = select(User).where(IS_VISIBLE_USER).options(load_only(*MEMBER_SUMMARY_COLUMNS))
+INVITED_MEMBERS = VISIBLE_MEMBERS.where(Connection.status == "pending")
+MEMBERS_BY_LIST = {
+    "connected": VISIBLE_MEMBERS.join(Contact, Contact.contact_id == User.id).where(
+        Contact.user_id == bindparam("user_id")
+    ),
+    "received": INVITED_MEMBERS.join(Connection, Connection.from_id == User.id).where(
+        Connection.to_id == bindparam("user_id")
+    ),
+    "sent": INVITED_MEMBERS.join(Connection, Connection.to_id == User.id).where(
+        Connection.from_id == bindparam("user_id")
+    ),
+}
+SELECT_COUNTS = select(
+    *(
+        build_capped_count(statement.with_only_columns(User.id), MAX_REPORTED_COUNT).label(name)
+        for name, statement in MEMBERS_BY_LIST.items()
+    )
+)
 
 
 def build_connected_condition(first_id: UserIdExpression, second_id: UserIdExpression) -> ColumnElement[bool]:
@@ -41,41 +61,17 @@ def get_connection_state(viewer_id: int, connection: Connection | None) -> str:
 
 
 def list_connections(user: User, *, q: str, cursor: str | None, limit: int) -> Page[User]:
-    statement = _select_connected_members(user).options(load_only(*MEMBER_SUMMARY_COLUMNS))
+    statement = MEMBERS_BY_LIST["connected"]
     if q:
         statement = statement.where(MEMBER_INDEX.build_match_condition(Contact.contact_id, q))
-    return paginate(statement, Contact.connected_at, Contact.contact_id, cursor=cursor, limit=limit)
+    return paginate(statement, Contact.connected_at, Contact.contact_id, cursor=cursor, limit=limit, user_id=user.id)
 
 
 def list_invitations(user: User, *, direction: Direction, cursor: str | None, limit: int) -> Page[User]:
-    statement = _select_invited_members(user, direction).options(load_only(*MEMBER_SUMMARY_COLUMNS))
-    return paginate(statement, Connection.at, Connection.id, cursor=cursor, limit=limit)
+    statement = MEMBERS_BY_LIST[direction]
+    return paginate(statement, Connection.at, Connection.id, cursor=cursor, limit=limit, user_id=user.id)
 
 
 def count_connections(user: User) -> dict[str, int]:
     """Return the length of each list, capped at MAX_REPORTED_COUNT."""
-    statement_by_name = {
-        "connected": _select_connected_members(user),
-        "received": _select_invited_members(user, "received"),
-        "sent": _select_invited_members(user, "sent"),
-    }
-    counts = [
-        build_capped_count(statement.with_only_columns(User.id), MAX_REPORTED_COUNT).label(name)
-        for name, statement in statement_by_name.items()
-    ]
-    return db.session.execute(select(*counts)).one()._asdict()
-
-
-def _select_connected_members(user: User) -> Select[User]:
-    return select(User).join(Contact, Contact.contact_id == User.id).where(Contact.user_id == user.id, IS_VISIBLE_USER)
-
-
-def _select_invited_members(user: User, direction: Direction) -> Select[User]:
-    own_column, other_column = (
-        (Connection.to_id, Connection.from_id) if direction == "received" else (Connection.from_id, Connection.to_id)
-    )
-    return (
-        select(User)
-        .join(Connection, other_column == User.id)
-        .where(own_column == user.id, Connection.status == "pending", IS_VISIBLE_USER)
-    )
+    return db.session.execute(SELECT_COUNTS, {"user_id": user.id}).one()._asdict()

@@ -31,6 +31,7 @@ def save_profile(
         ExpertCertificate(position=index, media_id=media_id) for index, media_id in enumerate(certificate_ids)
     ]
     db.session.add(profile)
+    db.session.flush()
     publish_profile_change(profile)
     return profile
 

@@ -5,17 +5,20 @@ so its cost depends on the page size and the stream count, and not on the number
 """
 
 from collections.abc import Sequence
-from typing import Literal
+from functools import lru_cache
+from typing import Any, Literal
 
-from sqlalchemy import insert, select, union
+from sqlalchemy import Select, bindparam, insert, select, union
 
 from ortak.database import db
 from ortak.feed.models import FeedEntry, Post
-from ortak.pagination import Page, paginate, restrict_to_page
+from ortak.pagination import STATEMENT_CACHE_SIZE, Page, paginate, restrict_to_page
 
 Feed = Literal["posts", "videos", "stories"]
 
 FEEDS_BY_KIND: dict[str, tuple[Feed, ...]] = {"post": ("posts",), "video": ("posts", "videos"), "story": ("stories",)}
+
+MAX_POST_ID = 2**63 - 1
 
 AUTHOR_STREAM = "author/{author_id}"
 SECTOR_STREAM = "sector/{sector}"
@@ -48,9 +51,17 @@ def read_streams(
     feed: Feed, streams: Sequence[str], *, limit: int, cursor: str | None = None, before_id: int | None = None
 ) -> Page[int]:
     """Return the ids of the newest posts in any of `streams`, whoever may read them."""
-    entries = select(FeedEntry.post_id).where(FeedEntry.feed == feed)
-    if before_id is not None:
-        entries = entries.where(FeedEntry.post_id < before_id)
-    newest_entries = restrict_to_page(entries, FeedEntry.post_id, cursor=cursor, limit=limit)
-    merged = union(*(newest_entries.where(FeedEntry.stream == stream) for stream in streams)).subquery()
-    return paginate(select(merged.c.post_id), merged.c.post_id, cursor=None, limit=limit)
+    statement = _select_merged_entries(len(streams), has_cursor=bool(cursor))
+    parameters: dict[str, Any] = {f"stream_{index}": stream for index, stream in enumerate(streams)}
+    parameters |= {"feed": feed, "before_id": MAX_POST_ID if before_id is None else before_id}
+    return paginate(statement, statement.selected_columns.post_id, cursor=cursor, limit=limit, **parameters)
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def _select_merged_entries(stream_count: int, *, has_cursor: bool) -> Select[int]:
+    entries = select(FeedEntry.post_id).where(
+        FeedEntry.feed == bindparam("feed"), FeedEntry.post_id < bindparam("before_id")
+    )
+    newest_entries = restrict_to_page(entries, FeedEntry.post_id, has_cursor=has_cursor)
+    selects = (newest_entries.where(FeedEntry.stream == bindparam(f"stream_{index}")) for index in range(stream_count))
+    return select(union(*selects).subquery().c.post_id)

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ortak.clock import get_utc_now
 from ortak.database import db, get_record
@@ -10,6 +10,13 @@ from ortak.errors import ForbiddenError, InvalidInputError, NotFoundError
 from ortak.media.models import Media
 from ortak.media.storage import get_storage
 from ortak.media.urls import is_signature_valid
+
+LOCK_MEDIA = (
+    select(Media)
+    .where(Media.id.in_(bindparam("media_ids")))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 
 
 def attach_media(uploader_id: int, media_ids: Sequence[str], *purposes: str) -> list[Media]:
@@ -87,8 +94,7 @@ def _lock_media(media_ids: Iterable[str | None]) -> Sequence[Media]:
     present_ids = [media_id for media_id in media_ids if media_id]
     if not present_ids:
         return []
-    statement = select(Media).where(Media.id.in_(present_ids)).with_for_update()
-    return db.session.scalars(statement.execution_options(populate_existing=True)).all()
+    return db.session.scalars(LOCK_MEDIA, {"media_ids": present_ids}).all()
 
 
 def _add_reference(media: Media) -> None:

@@ -7,7 +7,7 @@ from sqlalchemy import Row, bindparam, select
 
 from ortak.database import db
 from ortak.products.models import PRODUCT_SUMMARY_COLUMNS, Product
-from ortak.trade.access import build_offer_reader_condition
+from ortak.trade.access import IS_READABLE_OFFER
 from ortak.trade.models import Offer, Revision, TradeRequest
 from ortak.users.models import User
 
@@ -28,7 +28,7 @@ SELECT_OFFER_CARDS = (
     )
     .join(Offer.request)
     .join(Offer.latest_revision)
-    .where(Offer.id.in_(bindparam("ids")))
+    .where(Offer.id.in_(bindparam("ids")), IS_READABLE_OFFER)
 )
 
 
@@ -47,5 +47,5 @@ def load_offer_cards(offer_ids: Sequence[int], reader: User) -> CardById:
     """Return those of `offer_ids` whose buyer or supplier is the company of `reader`."""
     if not offer_ids:
         return {}
-    statement = SELECT_OFFER_CARDS.where(build_offer_reader_condition(reader))
-    return {card.id: card for card in db.session.execute(statement, {"ids": offer_ids})}
+    cards = db.session.execute(SELECT_OFFER_CARDS, {"ids": offer_ids, "reader_company_id": reader.company_id})
+    return {card.id: card for card in cards}

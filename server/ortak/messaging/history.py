@@ -1,6 +1,6 @@
 """Reading messages. Only the two members of a conversation can."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ortak.database import db
 from ortak.errors import NotFoundError
@@ -10,13 +10,16 @@ from ortak.pagination import Page, paginate
 from ortak.users.models import User
 
 IS_IN_CONVERSATION = Message.conversation_id == Participant.conversation_id
-SELECT_MESSAGES = select(MESSAGE_ROW).join_from(Participant, Message, IS_IN_CONVERSATION)
+SELECT_MESSAGES = (
+    select(MESSAGE_ROW)
+    .join_from(Participant, Message, IS_IN_CONVERSATION)
+    .where(Participant.user_id == bindparam("reader_id"), Participant.peer_id == bindparam("peer_id"))
+)
 
 
 def list_messages(reader: User, peer_id: int, *, cursor: str | None, limit: int) -> Page[MessageView]:
     """Return a page of the messages between `reader` and `peer_id`, newest first."""
-    statement = SELECT_MESSAGES.where(Participant.user_id == reader.id, Participant.peer_id == peer_id)
-    page = paginate(statement, Message.sequence, cursor=cursor, limit=limit)
+    page = paginate(SELECT_MESSAGES, Message.sequence, cursor=cursor, limit=limit, reader_id=reader.id, peer_id=peer_id)
     return Page(build_message_views(page.items, reader), page.next_cursor)
 
 

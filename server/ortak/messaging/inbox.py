@@ -50,7 +50,9 @@ SELECT_CONVERSATIONS: Select[Any] = (
     .join_from(Participant, User, User.id == Participant.peer_id)
     .join(Message, Message.id == Participant.last_message_id)
     .outerjoin(Media, Media.id == Message.media_id)
+    .where(Participant.user_id == bindparam("user_id"))
 )
+SELECT_UNREAD_CONVERSATIONS = SELECT_CONVERSATIONS.where(Participant.has_unread)
 UNREAD_COUNTS = (
     select(Participant.unread_count)
     .filter_by(user_id=bindparam("user_id"), has_unread=True)
@@ -74,12 +76,10 @@ class Chat:
 
 
 def list_conversations(user: User, *, q: str, is_unread: bool, cursor: str | None, limit: int) -> Page[dict[str, Any]]:
-    statement = SELECT_CONVERSATIONS.where(Participant.user_id == user.id)
+    statement = SELECT_UNREAD_CONVERSATIONS if is_unread else SELECT_CONVERSATIONS
     if q:
         statement = statement.where(MEMBER_INDEX.build_match_condition(Participant.peer_id, q))
-    if is_unread:
-        statement = statement.where(Participant.has_unread)
-    page = paginate(statement, Participant.last_message_id, cursor=cursor, limit=limit)
+    page = paginate(statement, Participant.last_message_id, cursor=cursor, limit=limit, user_id=user.id)
     offer_by_id = load_offer_cards(list_ref_ids([row.message for row in page.items], "offer"), user)
     return Page([_describe_conversation(row, offer_by_id) for row in page.items], page.next_cursor)
 

@@ -2,7 +2,7 @@
 
 import logging
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import load_only
 
 from ortak.auth.models import DeviceSession
@@ -16,6 +16,10 @@ from ortak.users.models import User
 
 logger = logging.getLogger(__name__)
 
+SELECT_RECIPIENTS = (
+    select(User).where(User.id.in_(bindparam("user_ids"))).options(load_only(User.language, User.muted_categories))
+)
+
 
 def register_push_token(session_id: int, token: str) -> None:
     get_record(DeviceSession, session_id).push_token = token
@@ -27,8 +31,7 @@ def register_push_token(session_id: int, token: str) -> None:
 
 
 def push_to_users(user_ids: list[int], kind_name: str, link: str, parameters: dict[str, str]) -> None:
-    statement = select(User).where(User.id.in_(user_ids)).options(load_only(User.language, User.muted_categories))
-    recipients = db.session.scalars(statement).all()
+    recipients = db.session.scalars(SELECT_RECIPIENTS, {"user_ids": user_ids}).all()
     commit()
     for recipient in recipients:
         push_to_user(recipient, kind_by_name[kind_name], link, parameters)

@@ -16,6 +16,8 @@ from ortak.users.models import User
 
 MAX_UNREAD_COUNT = 100
 
+INSERT_NOTIFICATION = insert(Notification).execution_options(dml_strategy="raw")
+
 
 @dataclass(frozen=True)
 class RenderedNotification:
@@ -41,7 +43,7 @@ def notify_users(
         return
     link = f"ortak://{path}"
     values = {"actor_id": actor_id, "kind": kind.name, "parameters": parameters, "link": link}
-    db.session.execute(insert(Notification), [{"user_id": user_id, **values} for user_id in recipient_ids])
+    db.session.execute(INSERT_NOTIFICATION, [{"user_id": user_id, **values} for user_id in recipient_ids])
     emit_records_changed(recipient_ids, ("notification", None))
     enqueue_task(send_pushes, recipient_ids, kind.name, link, parameters, argsrepr=kind.name)
 

@@ -1,6 +1,6 @@
 """Who may see an organisation and act for it."""
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 
 from ortak.database import db, get_record
 from ortak.errors import ForbiddenError, NotFoundError
@@ -10,6 +10,10 @@ from ortak.users.models import User
 # A member's memberships and join requests together, which bounds every query over them.
 MAX_ORGANISATION_COUNT = 100
 MAX_ADMIN_COUNT = 20
+
+SELECT_ROLE = select(Membership.role).filter_by(
+    organisation_id=bindparam("organisation_id"), user_id=bindparam("user_id")
+)
 
 
 def select_organisation_ids(user_id: int) -> Select[int]:
@@ -23,7 +27,7 @@ def find_membership(organisation_id: int, user_id: int) -> Membership | None:
 
 def get_role(organisation_id: int, user_id: int) -> str | None:
     """Return `admin`, `member`, or None for anyone else."""
-    return db.session.scalar(select(Membership.role).filter_by(organisation_id=organisation_id, user_id=user_id))
+    return db.session.scalar(SELECT_ROLE, {"organisation_id": organisation_id, "user_id": user_id})
 
 
 def list_admin_ids(organisation_id: int) -> list[int]:

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload, load_only
 
 from ortak.companies.access import get_visible_company
@@ -14,6 +14,17 @@ from ortak.errors import ForbiddenError, NotFoundError
 from ortak.pagination import Page, paginate
 from ortak.products.models import PRODUCT_SUMMARY_COLUMNS, Product
 from ortak.users.models import User
+
+SELECT_PRODUCT = (
+    select(Product)
+    .filter_by(id=bindparam("product_id"))
+    .options(joinedload(Product.company).load_only(*COMPANY_CARD_COLUMNS), joinedload(Product.export_country_rows))
+)
+SELECT_COMPANY_PRODUCTS = (
+    select(Product)
+    .filter_by(company_id=bindparam("company_id"), status=bindparam("status"))
+    .options(load_only(*PRODUCT_SUMMARY_COLUMNS))
+)
 
 
 @dataclass(frozen=True)
@@ -42,8 +53,7 @@ def get_visible_product(viewer: User, product_id: int) -> Product:
 
 
 def get_product_detail(viewer: User, product_id: int) -> ProductDetail:
-    options = [joinedload(Product.company).load_only(*COMPANY_CARD_COLUMNS), joinedload(Product.export_country_rows)]
-    product = db.session.get(Product, product_id, options=options)
+    product = db.session.scalars(SELECT_PRODUCT, {"product_id": product_id}).unique().one_or_none()
     if product is None:
         raise NotFoundError("Product", product_id)
     check_product_visible(viewer, product)
@@ -59,10 +69,9 @@ def list_company_products(
 ) -> Page[Product]:
     if status != "active" and viewer.company_id != company_id:
         raise ForbiddenError("team_required", f"Only the team of company {company_id} may list its {status} products.")
-    statement = (
-        select(Product).filter_by(company_id=company_id, status=status).options(load_only(*PRODUCT_SUMMARY_COLUMNS))
+    page = paginate(
+        SELECT_COMPANY_PRODUCTS, Product.id, cursor=cursor, limit=limit, company_id=company_id, status=status
     )
-    page = paginate(statement, Product.id, cursor=cursor, limit=limit)
     if not page.items:
         # A closed company has only removed products, so a page with items needs no such check.
         get_visible_company(company_id)

@@ -2,12 +2,13 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, select
 
 from ortak.database import db
-from ortak.pagination import Page
+from ortak.pagination import STATEMENT_CACHE_SIZE, AnySelect, Page
 from ortak.search.models import SearchDocument
 from ortak.search.scanning import scan_index
 from ortak.search.statements import build_criterion_condition
@@ -29,7 +30,7 @@ class SearchIndex:
 
     def search(
         self,
-        statement: Select[*tuple[Any, ...]],
+        statement: AnySelect,
         id_column: SQLColumnExpression[int],
         *,
         q: str,
@@ -47,7 +48,7 @@ class SearchIndex:
         page = scan_index(self.name, criteria, cursor=cursor, limit=limit)
         if not page.items:
             return page
-        rows = db.session.execute(statement.add_columns(id_column).where(id_column.in_(page.items))).all()
+        rows = db.session.execute(_select_by_ids(statement, id_column), {"record_ids": page.items}).all()
         record_by_id = {row[-1]: row[0] for row in rows}
         records = [record_by_id[record_id] for record_id in page.items if record_id in record_by_id]
         return Page(records, page.next_cursor)
@@ -67,6 +68,11 @@ class SearchIndex:
             .scalar_subquery()
         )
         return matching_id.is_not(None)
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def _select_by_ids(statement: AnySelect, id_column: SQLColumnExpression[int]) -> AnySelect:
+    return statement.add_columns(id_column).where(id_column.in_(bindparam("record_ids")))
 
 
 # The catalogue domain writes these three. Any domain may read them.

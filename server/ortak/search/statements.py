@@ -21,10 +21,9 @@ from sqlalchemy import (
     union_all,
 )
 
+from ortak.pagination import STATEMENT_CACHE_SIZE
 from ortak.search.models import SearchDocument, SearchPosting
 from ortak.search.terms import Criterion
-
-STATEMENT_CACHE_SIZE = 200
 
 Shape = tuple[int, ...]
 

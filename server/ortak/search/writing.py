@@ -2,12 +2,21 @@
 
 from collections.abc import Mapping
 
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import bindparam, delete, select, tuple_
 from sqlalchemy.dialects.mysql import insert
 
 from ortak.database import db
 from ortak.search.models import SearchDocument, SearchPosting
 from ortak.search.terms import Document, build_terms
+
+LOCK_DOCUMENTS = (
+    select(SearchDocument.record_id, SearchDocument.terms)
+    .where(SearchDocument.index_name == bindparam("index_name"), SearchDocument.record_id.in_(bindparam("record_ids")))
+    .with_for_update()
+)
+INSERT_DOCUMENT = insert(SearchDocument)
+UPSERT_DOCUMENT = INSERT_DOCUMENT.on_duplicate_key_update(terms=INSERT_DOCUMENT.inserted.terms)
+INSERT_POSTING = insert(SearchPosting).prefix_with("IGNORE")
 
 
 def write_documents(index_name: str, documents: Mapping[int, Document | None]) -> set[str]:
@@ -34,12 +43,8 @@ def join_terms(terms: set[str]) -> str:
 
 
 def _lock_stored_terms(index_name: str, record_ids: list[int]) -> dict[int, set[str]]:
-    statement = (
-        select(SearchDocument.record_id, SearchDocument.terms)
-        .where(SearchDocument.index_name == index_name, SearchDocument.record_id.in_(record_ids))
-        .with_for_update()
-    )
-    return {record_id: set(terms.split()) for record_id, terms in db.session.execute(statement)}
+    rows = db.session.execute(LOCK_DOCUMENTS, {"index_name": index_name, "record_ids": record_ids})
+    return {record_id: set(terms.split()) for record_id, terms in rows}
 
 
 def _store_terms(index_name: str, terms_by_id: dict[int, set[str]]) -> None:
@@ -49,8 +54,7 @@ def _store_terms(index_name: str, terms_by_id: dict[int, set[str]]) -> None:
         if terms
     ]
     if rows:
-        statement = insert(SearchDocument)
-        db.session.connection().execute(statement.on_duplicate_key_update(terms=statement.inserted.terms), rows)
+        db.session.connection().execute(UPSERT_DOCUMENT, rows)
     if removed_ids := [record_id for record_id, terms in terms_by_id.items() if not terms]:
         conditions = (SearchDocument.index_name == index_name, SearchDocument.record_id.in_(removed_ids))
         db.session.connection().execute(delete(SearchDocument).where(*conditions))
@@ -66,4 +70,4 @@ def _delete_postings(index_name: str, postings: list[tuple[str, int]]) -> None:
 def _insert_postings(index_name: str, postings: list[tuple[str, int]]) -> None:
     if postings:
         rows = [{"index_name": index_name, "term": term, "negated_id": key} for term, key in sorted(postings)]
-        db.session.connection().execute(insert(SearchPosting).prefix_with("IGNORE"), rows)
+        db.session.connection().execute(INSERT_POSTING, rows)

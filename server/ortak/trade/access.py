@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import ColumnElement, false, or_, select
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import joinedload
 
 from ortak.database import db, get_record
@@ -12,6 +12,30 @@ from ortak.trade.rules import ActionContext, check_action
 from ortak.users.blocks import build_block_condition, is_blocked
 from ortak.users.models import User
 
+# A member without a company binds NULL, which equals no company.
+IS_READABLE_OFFER = or_(
+    Offer.buyer_company_id == bindparam("reader_company_id"),
+    Offer.supplier_company_id == bindparam("reader_company_id"),
+)
+SELECT_OFFER = select(Offer).where(Offer.id == bindparam("offer_id"), IS_READABLE_OFFER)
+LOCK_OFFER_REQUEST = (
+    select(TradeRequest)
+    .where(TradeRequest.id == SELECT_OFFER.with_only_columns(Offer.request_id).scalar_subquery())
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
+RELOAD_OFFER = SELECT_OFFER.options(joinedload(Offer.latest_revision, innerjoin=True)).execution_options(
+    populate_existing=True
+)
+SELECT_MATCH = (
+    select(RequestMatch)
+    .filter_by(request_id=bindparam("request_id"), company_id=bindparam("company_id"))
+    .options(joinedload(RequestMatch.offer))
+)
+SELECT_BLOCKED_IDS = select(User.id).where(
+    User.id.in_(bindparam("member_ids")), build_block_condition(bindparam("user_id"), User.id)
+)
+
 
 def get_readable_request(
     user: User, request_id: int, *, lock: bool = False
@@ -20,22 +44,15 @@ def get_readable_request(
     request = get_record(TradeRequest, request_id, lock=lock)
     if request.company_id == user.company_id:
         return request, None
-    statement = select(RequestMatch).filter_by(request_id=request_id, company_id=user.company_id)
-    match = db.session.scalar(statement.options(joinedload(RequestMatch.offer)))
+    match = db.session.scalar(SELECT_MATCH, {"request_id": request_id, "company_id": user.company_id})
     if match is None:
         raise NotFoundError("TradeRequest", request_id)
     return request, match
 
 
-def build_offer_reader_condition(user: User) -> ColumnElement[bool]:
-    if user.company_id is None:
-        return false()
-    return or_(Offer.buyer_company_id == user.company_id, Offer.supplier_company_id == user.company_id)
-
-
 def get_readable_offer(user: User, offer_id: int) -> Offer:
     """Return the offer to a member of one of its two companies. Anyone else gets NotFoundError."""
-    offer = db.session.scalar(select(Offer).where(Offer.id == offer_id, build_offer_reader_condition(user)))
+    offer = db.session.scalar(SELECT_OFFER, {"offer_id": offer_id, "reader_company_id": user.company_id})
     if offer is None:
         raise NotFoundError("Offer", offer_id)
     return offer
@@ -43,14 +60,11 @@ def get_readable_offer(user: User, offer_id: int) -> Offer:
 
 def lock_offer(user: User, offer_id: int) -> Offer:
     """Lock the offer's request, and return the offer as the previous holder of that lock left it."""
-    readable_offer = select(Offer).where(Offer.id == offer_id, build_offer_reader_condition(user))
-    request_id = readable_offer.with_only_columns(Offer.request_id).scalar_subquery()
-    locked_request = select(TradeRequest).where(TradeRequest.id == request_id).with_for_update()
-    request = db.session.scalar(locked_request.execution_options(populate_existing=True))
+    parameters = {"offer_id": offer_id, "reader_company_id": user.company_id}
+    request = db.session.scalar(LOCK_OFFER_REQUEST, parameters)
     if request is None:
         raise NotFoundError("Offer", offer_id)
-    statement = readable_offer.options(joinedload(Offer.latest_revision, innerjoin=True))
-    offer = db.session.scalars(statement.execution_options(populate_existing=True)).one()
+    offer = db.session.scalars(RELOAD_OFFER, parameters).one()
     offer.request = request
     return offer
 
@@ -66,11 +80,10 @@ def get_counterpart_id(user: User, offer: Offer) -> int:
 
 def find_blocked_ids(user: User, member_ids: Iterable[int]) -> set[int]:
     """Return those of `member_ids` who have a block with `user`, in either direction."""
-    distinct_ids = set(member_ids)
+    distinct_ids = sorted(set(member_ids))
     if not distinct_ids:
         return set()
-    statement = select(User.id).where(User.id.in_(distinct_ids), build_block_condition(user.id, User.id))
-    return set(db.session.scalars(statement))
+    return set(db.session.scalars(SELECT_BLOCKED_IDS, {"user_id": user.id, "member_ids": distinct_ids}))
 
 
 def build_request_context(

@@ -2,8 +2,9 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import false, select
+from sqlalchemy import bindparam, false, select
 
+from ortak.companies.models import Company
 from ortak.database import db
 from ortak.notifications.kinds import NotificationKind
 from ortak.notifications.services import notify_users
@@ -13,9 +14,14 @@ from ortak.trade.models import UNDECIDED_OFFER_STATUSES, Offer, RequestMatch, Tr
 from ortak.users.blocks import build_block_condition
 from ortak.users.models import User
 
+SELECT_TEAM_MEMBERS = select(User.id, User.company_id, User.company_role).where(
+    User.company_id.in_(bindparam("company_ids"))
+)
+SELECT_COMPANY_NAME = select(Company.name).filter_by(id=bindparam("company_id"))
+
 
 def emit_request_changed(request: TradeRequest, company_ids: Collection[int]) -> None:
-    member_ids = db.session.scalars(select(User.id).where(User.company_id.in_(company_ids)))
+    member_ids = db.session.scalars(SELECT_TEAM_MEMBERS, {"company_ids": list(company_ids)})
     emit_records_changed(member_ids, ("request", request.id), ("offer", None))
 
 
@@ -45,16 +51,14 @@ def notify_of_request(request: TradeRequest, kind: NotificationKind, company_ids
 
 def deliver_offer_change(offer: Offer, kind: NotificationKind, acting_side: str, actor: User | None) -> None:
     request = offer.request
-    acting_company = request.company if acting_side == "buyer" else offer.supplier
-    members = db.session.execute(
-        select(User.id, User.company_id, User.company_role).where(User.company_id.in_(offer.company_ids))
-    ).all()
+    acting_company_id = offer.buyer_company_id if acting_side == "buyer" else offer.supplier_company_id
+    members = db.session.execute(SELECT_TEAM_MEMBERS, {"company_ids": offer.company_ids}).all()
     emit_records_changed((member.id for member in members), ("offer", offer.id), ("request", request.id))
     notify_users(
-        (member.id for member in members if member.company_id != acting_company.id and member.company_role == "admin"),
+        (member.id for member in members if member.company_id != acting_company_id and member.company_role == "admin"),
         kind,
         path=f"offers/{offer.id}",
         actor_id=actor.id if actor else None,
-        company=acting_company.name,
+        company=db.session.scalars(SELECT_COMPANY_NAME, {"company_id": acting_company_id}).one(),
         title=request.title,
     )

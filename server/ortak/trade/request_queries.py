@@ -1,49 +1,76 @@
 from collections import defaultdict
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import defer, joinedload, load_only
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.orm import joinedload, load_only
 
 from ortak.companies.models import COMPANY_SUMMARY_COLUMNS, Company
 from ortak.database import db
 from ortak.pagination import Page, paginate
 from ortak.trade.access import find_blocked_ids, get_readable_request
 from ortak.trade.models import Offer, RequestMatch, TradeRequest
-from ortak.trade.offer_queries import list_request_offers
+from ortak.trade.offer_queries import REQUEST_HEADING_COLUMNS, list_request_offers
 from ortak.trade.views import RequestView, create_buyer_view, create_supplier_view
 from ortak.users.models import User
 
 SHOWN_SUPPLIER_COUNT = 3
 
-REQUEST_SUMMARY_OPTIONS = (
-    defer(TradeRequest.description),
-    defer(TradeRequest.client_id),
-    defer(TradeRequest.created_at),
-    defer(TradeRequest.published_at),
-    defer(TradeRequest.reminded_at),
-    joinedload(TradeRequest.company, innerjoin=True).load_only(*COMPANY_SUMMARY_COLUMNS),
+# What TradeRequestSummarySchema reads for either side, and what only the buyer's `progress` reads.
+REQUEST_SUMMARY_COLUMNS = (
+    *REQUEST_HEADING_COLUMNS,
+    TradeRequest.sector,
+    TradeRequest.quantity,
+    TradeRequest.target_price,
+    TradeRequest.delivery_country,
+    TradeRequest.source_lang,
+)
+PROGRESS_COLUMNS = (
+    TradeRequest.match_count,
+    TradeRequest.offer_count,
+    TradeRequest.sent_offer_count,
+    TradeRequest.lowest_price,
+    TradeRequest.lowest_price_currency,
+    TradeRequest.preferred_company_id,
+)
+LOAD_BUYER = joinedload(TradeRequest.company, innerjoin=True).load_only(*COMPANY_SUMMARY_COLUMNS)
+
+SELECT_OWN_REQUESTS = (
+    select(TradeRequest)
+    .filter_by(company_id=bindparam("company_id"), stage=bindparam("stage"))
+    .options(load_only(*REQUEST_SUMMARY_COLUMNS, *PROGRESS_COLUMNS), LOAD_BUYER)
+)
+SELECT_MATCHES = (
+    select(RequestMatch)
+    .filter_by(company_id=bindparam("company_id"))
+    .options(
+        load_only(RequestMatch.stage, RequestMatch.is_new),
+        joinedload(RequestMatch.request, innerjoin=True).options(load_only(*REQUEST_SUMMARY_COLUMNS), LOAD_BUYER),
+        joinedload(RequestMatch.offer).load_only(Offer.status),
+    )
+)
+SELECT_NEW_MATCHES = SELECT_MATCHES.filter_by(is_new=True)
+SELECT_STAGE_MATCHES = SELECT_MATCHES.filter_by(stage=bindparam("stage"))
+SELECT_FIRST_SUPPLIERS = (
+    select(Offer.request_id, Company)
+    .join(Offer.supplier)
+    .where(Offer.request_id.in_(bindparam("request_ids")), Offer.position <= SHOWN_SUPPLIER_COUNT)
+    .order_by(Offer.request_id, Offer.position)
+    .options(load_only(*COMPANY_SUMMARY_COLUMNS))
 )
 
 
 def list_own_requests(user: User, *, stage: str, cursor: str | None, limit: int) -> Page[RequestView]:
-    statement = (
-        select(TradeRequest).filter_by(company_id=user.company_id, stage=stage).options(*REQUEST_SUMMARY_OPTIONS)
+    sort_columns = (TradeRequest.updated_at, TradeRequest.id)
+    page = paginate(
+        SELECT_OWN_REQUESTS, *sort_columns, cursor=cursor, limit=limit, company_id=user.company_id, stage=stage
     )
-    page = paginate(statement, TradeRequest.updated_at, TradeRequest.id, cursor=cursor, limit=limit)
     suppliers = _load_first_suppliers([request.id for request in page.items if request.offer_count])
     return Page([create_buyer_view(user, request, suppliers[request.id]) for request in page.items], page.next_cursor)
 
 
 def list_incoming_requests(user: User, *, stage: str, cursor: str | None, limit: int) -> Page[RequestView]:
-    statement = (
-        select(RequestMatch)
-        .filter_by(company_id=user.company_id)
-        .filter_by(**{"is_new": True} if stage == "new" else {"stage": stage})
-        .options(
-            joinedload(RequestMatch.request, innerjoin=True).options(*REQUEST_SUMMARY_OPTIONS),
-            joinedload(RequestMatch.offer).load_only(Offer.status),
-        )
-    )
-    page = paginate(statement, RequestMatch.matched_at, RequestMatch.request_id, cursor=cursor, limit=limit)
+    statement = SELECT_NEW_MATCHES if stage == "new" else SELECT_STAGE_MATCHES
+    sort_columns = (RequestMatch.matched_at, RequestMatch.request_id)
+    page = paginate(statement, *sort_columns, cursor=cursor, limit=limit, company_id=user.company_id, stage=stage)
     blocked_ids = find_blocked_ids(user, (match.request.owner_id for match in page.items))
     return Page([create_supplier_view(user, match, blocked_ids) for match in page.items], page.next_cursor)
 
@@ -80,13 +107,6 @@ def count_pending_actions(user: User) -> dict[str, int]:
 def _load_first_suppliers(request_ids: list[int]) -> defaultdict[int, list[Company]]:
     suppliers: defaultdict[int, list[Company]] = defaultdict(list)
     if request_ids:
-        statement = (
-            select(Offer.request_id, Company)
-            .join(Offer.supplier)
-            .where(Offer.request_id.in_(request_ids), Offer.position <= SHOWN_SUPPLIER_COUNT)
-            .order_by(Offer.request_id, Offer.position)
-            .options(load_only(*COMPANY_SUMMARY_COLUMNS))
-        )
-        for request_id, company in db.session.execute(statement):
+        for request_id, company in db.session.execute(SELECT_FIRST_SUPPLIERS, {"request_ids": request_ids}):
             suppliers[request_id].append(company)
     return suppliers

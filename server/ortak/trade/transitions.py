@@ -1,6 +1,6 @@
 """Status changes, with the stored stages and totals that follow from them. The request must be locked."""
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 
 from ortak.clock import get_utc_now
 from ortak.database import db
@@ -15,6 +15,15 @@ from ortak.trade.models import (
     TradeRequest,
 )
 from ortak.users.models import User
+
+SELECT_OFFER_TOTALS = (
+    select(
+        Offer.status, Revision.currency, func.count().label("offer_count"), func.min(Revision.unit_price).label("price")
+    )
+    .join(Offer.latest_revision)
+    .where(Offer.request_id == bindparam("request_id"), Offer.status.in_((*UNDECIDED_OFFER_STATUSES, "accepted")))
+    .group_by(Offer.status, Revision.currency)
+)
 
 
 def set_request_status(request: TradeRequest, status: str) -> None:
@@ -63,17 +72,7 @@ def _set_supplier_stages(request: TradeRequest, stage: str) -> None:
 
 
 def _update_offer_totals(request: TradeRequest) -> None:
-    groups = db.session.execute(
-        select(
-            Offer.status,
-            Revision.currency,
-            func.count().label("offer_count"),
-            func.min(Revision.unit_price).label("price"),
-        )
-        .join(Offer.latest_revision)
-        .where(Offer.request_id == request.id, Offer.status.in_((*UNDECIDED_OFFER_STATUSES, "accepted")))
-        .group_by(Offer.status, Revision.currency)
-    ).all()
+    groups = db.session.execute(SELECT_OFFER_TOTALS, {"request_id": request.id}).all()
     has_one_currency = len({group.currency for group in groups}) == 1
     request.undecided_offer_count = sum(group.offer_count for group in groups if group.status != "accepted")
     request.sent_offer_count = sum(group.offer_count for group in groups if group.status == "sent")

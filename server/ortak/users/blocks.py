@@ -1,6 +1,6 @@
 """A block is between two members and acts in both directions."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, delete, exists, or_, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import load_only
 
@@ -22,8 +22,11 @@ def build_block_condition(first_id: UserIdExpression, second_id: UserIdExpressio
     )
 
 
+SELECT_IS_BLOCKED = select(build_block_condition(bindparam("first_id"), bindparam("second_id")))
+
+
 def is_blocked(first_id: int, second_id: int) -> bool:
-    return bool(db.session.scalar(select(build_block_condition(first_id, second_id))))
+    return bool(db.session.scalar(SELECT_IS_BLOCKED, {"first_id": first_id, "second_id": second_id}))
 
 
 def check_not_blocked(first_id: int, second_id: int) -> None:

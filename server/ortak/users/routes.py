@@ -11,7 +11,7 @@ blueprint = Blueprint("users", __name__)
 @blueprint.operation("GET", "/users/me", response=AccountSchema)
 def get_account() -> User:
     """The caller's account."""
-    return get_current_account()
+    return services.load_account(get_current_account().id)
 
 
 @blueprint.operation("PATCH", "/users/me", body=AccountUpdateSchema(partial=True), response=AccountSchema)

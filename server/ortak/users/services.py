@@ -1,6 +1,9 @@
 from decimal import Decimal
 from typing import Any
 
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
+
 from ortak.database import assign_attributes, db, get_record
 from ortak.errors import InvalidFieldError, NotFoundError
 from ortak.media.services import replace_media
@@ -12,6 +15,8 @@ from ortak.users.signals import member_changed
 ONBOARDING_FIELDS = ("name", "country", "city", "sectors")
 CARD_FIELDS = {*ONBOARDING_FIELDS, "title", "photo_id"}
 
+SELECT_ACCOUNT = select(User).filter_by(id=bindparam("user_id")).options(joinedload(User.sector_rows))
+
 
 def get_visible_user(user_id: int) -> User:
     """Return a member whom others may see: onboarded, and neither deleted nor suspended."""
@@ -19,6 +24,11 @@ def get_visible_user(user_id: int) -> User:
     if not user.is_visible:
         raise NotFoundError("User", user_id)
     return user
+
+
+def load_account(user_id: int) -> User:
+    """Return the member with every column and the sectors, in one statement."""
+    return db.session.scalars(SELECT_ACCOUNT, {"user_id": user_id}).unique().one()
 
 
 def update_account(user: User, changes: dict[str, Any]) -> User:
