@@ -2,6 +2,7 @@ import socket
 
 import pytest
 
+from ortak.database import transaction
 from system_tests.deployment import run_deployment
 from system_tests.faults.phone import Phone
 from system_tests.faults.traffic import Partners
@@ -31,9 +32,10 @@ def create_partners(deployment):
     phones = []
 
     def create_connected_partners(buyer_api_index=0):
-        with deployment.app.app_context():
-            buyer = Phone(deployment.api_urls[buyer_api_index], sign_in(create_buyer()))
-            supplier = Phone(deployment.api_urls[1 - buyer_api_index], sign_in(create_supplier()))
+        with deployment.app.app_context(), transaction():
+            buyer_member, supplier_member = sign_in(create_buyer()), sign_in(create_supplier())
+        buyer = Phone(deployment.api_urls[buyer_api_index], buyer_member)
+        supplier = Phone(deployment.api_urls[1 - buyer_api_index], supplier_member)
         phones.extend([buyer, supplier])
         for phone, peer in ((buyer, supplier), (supplier, buyer)):
             phone.wait_for_connection()

@@ -8,6 +8,7 @@ import shutil
 import statistics
 
 from dev.config import PROJECT_DIRECTORY
+from ortak.database import transaction
 from system_tests.deployment import run_deployment
 from system_tests.load.workload import SUPPLIER_COUNT, Workload, create_members
 
@@ -55,7 +56,7 @@ def format_latencies(seconds):
 def run_load(deployment, arguments):
     """Print the figures, and return the count of each kind of failure."""
     api_workers = [worker for api in deployment.apis for worker in api.process.children()]
-    with deployment.app.app_context():
+    with deployment.app.app_context(), transaction():
         workload = Workload(deployment.api_urls, create_members(arguments.sockets))
 
     idle_bytes = sum(read_memory_bytes(api_workers))

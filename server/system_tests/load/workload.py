@@ -11,9 +11,10 @@ import socketio
 from gevent.pool import Pool
 
 from ortak.trade.listings import MAX_MATCH_COUNT as SUPPLIER_COUNT
+from ortak.users.models import User
 from system_tests.members import sign_in
 from system_tests.processes import TIMEOUT_SECONDS, wait_until
-from tests.support.factories import create_client_id, create_user
+from tests.support.factories import create_client_id, save
 from tests.trade.factories import build_request_body, create_buyer, create_supplier
 
 CONCURRENT_CONNECT_COUNT = 20
@@ -24,7 +25,9 @@ MESSAGE_TEXT = "Could you send the price of 12,000 metres of denim, delivered to
 def create_members(member_count):
     """Return the buyer, then the suppliers, then members without a company."""
     users = [create_buyer(), *(create_supplier() for _ in range(SUPPLIER_COUNT))]
-    users += [create_user() for _ in range(member_count - len(users))]
+    # Unlike `create_user`, this leaves out the search index, which would take minutes to fill.
+    profile = {"name": "Elif Yılmaz", "country": "TR", "city": "Bursa", "language": "en", "sectors": ["textiles"]}
+    users += [save(User(**profile)) for _ in range(member_count - len(users))]
     return [sign_in(user) for user in users]
 
 
