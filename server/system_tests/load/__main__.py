@@ -2,6 +2,7 @@
 
 import argparse
 import gc
+import logging
 import os
 import resource
 import shutil
@@ -80,6 +81,8 @@ def run_load(deployment, arguments):
 
 def main():
     arguments = parse_arguments()
+    # Each dropped socket would log a line. They are counted instead.
+    logging.getLogger("engineio.client").disabled = True
     raise_open_file_limit()
     shutil.rmtree(OUTPUT_DIRECTORY, ignore_errors=True)
     OUTPUT_DIRECTORY.mkdir(parents=True)

@@ -40,7 +40,8 @@ class Workload:
         self.receipt_times_by_client_id = defaultdict(list)
         self.publish_time_by_link = {}
         self.push_times_by_link = defaultdict(list)
-        self.acknowledged_count = 0
+        self.stored_client_ids = set()
+        self.refusal_count = 0
         self.disconnection_count = 0
 
     def connect_sockets(self):
@@ -68,15 +69,15 @@ class Workload:
     def count_failures(self):
         return {
             **self._count_outstanding(),
+            "refused": self.refusal_count,
             "repeated": sum(len(times) - 1 for times in self.receipt_times_by_client_id.values()),
             "disconnected": self.disconnection_count,
         }
 
     def _count_outstanding(self):
-        sent_count = len(self.send_time_by_client_id)
         return {
-            "unacknowledged": sent_count - self.acknowledged_count,
-            "lost": sent_count - len(self.receipt_times_by_client_id),
+            "unacknowledged": len(self.send_time_by_client_id) - len(self.stored_client_ids) - self.refusal_count,
+            "lost": len(self.stored_client_ids - self.receipt_times_by_client_id.keys()),
             "incomplete publishes": len(self.publish_time_by_link) - len(self.list_publish_latencies()),
         }
 
@@ -108,7 +109,10 @@ class Workload:
         self.publish_time_by_link[f"ortak://requests/{response.json()['id']}"] = scheduled_time
 
     def _receive_ack(self, ack):
-        self.acknowledged_count += "data" in ack
+        if "error" in ack:
+            self.refusal_count += 1
+        else:
+            self.stored_client_ids.add(ack["data"]["clientId"])
 
     def _receive_message(self, member, event):
         if event["message"]["senderId"] != member.id:
