@@ -15,7 +15,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from ortak.auth.tokens import init_tokens
 from ortak.config import Config
 from ortak.database import db
-from ortak.errors import convert_exception
+from ortak.error_conversion import convert_exception
 from ortak.gateways import Gateways
 from ortak.gateways.mail import init_mail
 from ortak.json_provider import OrjsonProvider

@@ -7,7 +7,7 @@ from ortak.api import Body
 from ortak.auth.schemas import SocketTokenSchema
 from ortak.auth.sockets import authorize_socket, close_expired_sockets, get_socket_id, grants, socket_event
 from ortak.database import transaction
-from ortak.errors import convert_exception
+from ortak.error_conversion import convert_exception
 from ortak.realtime import get_user_room, socketio
 
 EXPIRY_CHECK_INTERVAL_SECONDS = 5

@@ -11,7 +11,8 @@ from marshmallow import Schema
 from ortak.auth.tokens import ACCESS_TOKEN_LIFETIME, authenticate_session
 from ortak.claims import verify_token
 from ortak.database import run_in_transaction
-from ortak.errors import UnauthorizedError, convert_exception
+from ortak.error_conversion import convert_exception
+from ortak.errors import UnauthorizedError
 from ortak.realtime import socketio
 from ortak.redis_client import get_redis
 

@@ -1,44 +1,14 @@
 """What the negotiation record says, as text that is ready to lay out."""
 
-from dataclasses import dataclass, field
 
 from ortak.clock import get_utc_now
 from ortak.companies.models import Company
 from ortak.deals.formatter import RecordFormatter
+from ortak.deals.parts import Block, LabelledText, Party, RecordContent
 from ortak.trade.models import Revision, TradeRequest
 from ortak.trade.views import OfferView
 from ortak.translation.services import get_stored_translations
 from ortak.users.models import User
-
-LabelledText = tuple[str, str]
-
-
-@dataclass(frozen=True)
-class Block:
-    """A heading with a note at its right, a grid of short facts, and paragraphs."""
-
-    heading: str
-    aside: str = ""
-    facts: list[LabelledText] = field(default_factory=list)
-    paragraphs: list[LabelledText] = field(default_factory=list)
-    is_highlighted: bool = False
-
-
-@dataclass(frozen=True)
-class Party:
-    role: str
-    name: str
-    details: str
-
-
-@dataclass(frozen=True)
-class RecordContent:
-    title: str
-    subtitle: str
-    footer: str
-    language: str
-    parties: list[Party]
-    blocks_by_section: dict[str, list[Block]]
 
 
 def build_record_content(reader: User, offer: OfferView) -> RecordContent:

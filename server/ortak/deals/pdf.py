@@ -6,7 +6,7 @@ from typing import NamedTuple
 from anyascii import anyascii
 from fpdf import FPDF
 
-from ortak.deals.content import Block, LabelledText, Party, RecordContent
+from ortak.deals.parts import Block, LabelledText, Party, RecordContent
 
 FONTS_DIRECTORY = Path(__file__).with_name("fonts")
 MARGIN = 18

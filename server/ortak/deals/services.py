@@ -2,9 +2,8 @@ from limits import RateLimitItemPerMinute
 
 from ortak.database import commit
 from ortak.deals.content import build_record_content
-from ortak.deals.pdf import render_record
+from ortak.processes import run_in_process
 from ortak.rate_limits import consume_rate_limit
-from ortak.threads import run_in_thread
 from ortak.trade.offer_queries import get_offer_thread
 from ortak.users.models import User
 
@@ -15,4 +14,5 @@ def create_record_pdf(reader: User, offer_id: int) -> bytes:
     content = build_record_content(reader, get_offer_thread(reader, offer_id))
     consume_rate_limit(RECORD_LIMIT, "create_record_pdf", reader.id)
     commit()
-    return run_in_thread(render_record, content)
+    pdf: bytes = run_in_process("ortak.deals.pdf:render_record", content)
+    return pdf

@@ -11,10 +11,9 @@ from ortak.database import commit, db
 from ortak.errors import InvalidInputError
 from ortak.fields import clean_line
 from ortak.media.models import MAX_FILE_NAME_LENGTH, Media
-from ortak.media.processing import process_upload
+from ortak.media.processing.dispatch import process_upload
 from ortak.media.purposes import EXTENSIONS_BY_MIME_TYPE, MEGABYTE, PURPOSES, Purpose
 from ortak.media.storage import get_storage
-from ortak.threads import run_in_thread
 
 UNATTACHED_LIFETIME = timedelta(days=1)
 KNOWN_EXTENSIONS = {extension for extensions in EXTENSIONS_BY_MIME_TYPE.values() for extension in extensions}
@@ -34,7 +33,7 @@ def store_upload(uploader_id: int, purpose_name: str, file: FileStorage) -> Medi
         path = Path(temporary_directory, "upload")
         file.save(path)
         _check_size(path.stat().st_size, purpose)
-        processed = run_in_thread(process_upload, path, purpose)
+        processed = process_upload(path, purpose)
         media = Media(
             id=secrets.token_hex(16),
             uploader_id=uploader_id,
