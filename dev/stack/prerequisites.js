@@ -41,4 +41,4 @@ async function requireFreePorts(host, portsByVariable) {
   }
 }
 
-module.exports = { exitWithMessage, requireFreePorts, requireServerPackages };
+module.exports = { requireFreePorts, requireServerPackages };

@@ -1,8 +1,3 @@
-/** Reports a target as `reporter`. `values` overrides fields of `POST /reports`. */
-export function sendReport(reporter, targetType, targetId, values) {
-  return reporter.api.post('/reports', { targetType, targetId, reason: 'spam', ...values });
-}
-
 /** Returns the link to the open report case about a target. Other tests share the queue. */
 export async function findReportCaseLink(moderator, targetType, targetId) {
   let cursor;

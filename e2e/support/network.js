@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createUniqueName } from './members';
 
-export function inviteMember(inviter, invitee) {
+function inviteMember(inviter, invitee) {
   return inviter.api.post('/connections', { userId: invitee.id });
 }
 

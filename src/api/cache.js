@@ -28,11 +28,6 @@ export function invalidateOnChange(getTags) {
     error && error.status !== 409 ? [] : getTags(argument, result);
 }
 
-/** `invalidatesTags` for an edit: the record, and only those lists that hold it. */
-export function invalidateRecord(type, argumentName) {
-  return invalidateOnChange(argument => [{ type, id: argument[argumentName] }]);
-}
-
 /** `invalidatesTags` for a change that can move a record into or out of a list. */
 export function invalidateRecordAndLists(type, argumentName) {
   return invalidateOnChange(argument => createChangeTags(type, argument[argumentName]));

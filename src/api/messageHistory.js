@@ -9,7 +9,7 @@ import { hasUrlExpired } from './signedUrls';
 // An infinite query would refetch every loaded page after a reconnect. A history is one cache
 // entry instead, `{messages}` from oldest to newest, and a refetch loads only what it lacks.
 
-export const HISTORY_PAGE_SIZE = 30;
+const HISTORY_PAGE_SIZE = 30;
 export const OFFLINE_CHAT_COUNT = 30;
 const MAX_CATCH_UP_COUNT = 100;
 

@@ -6,7 +6,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 
 /** The blue mark of a verified company or member. */
-export function VerifiedMark({ size = 'small' }) {
+function VerifiedMark({ size = 'small' }) {
   const { t } = useTranslation();
   return <Icon name="check-decagram" size={size} color="info" label={t('common.verified')} />;
 }

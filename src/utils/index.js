@@ -1,5 +1,5 @@
 export { createClientId } from './clientId';
-export { addDays, getDaysUntil, toDate, toIsoDate } from './dates';
+export { addDays, toDate, toIsoDate } from './dates';
 export { calculateTotal, compareDecimals, countDecimals, parseDecimal } from './decimals';
 export { describePurpose, findFileError, getFileTypeName } from './files';
 export {

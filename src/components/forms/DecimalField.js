@@ -49,7 +49,7 @@ function findIssue(value, { decimalCount, allowZero, max }) {
  *
  * @param {{readings: string[], onChoose: (value: string) => void}} props
  */
-export function DecimalReadings({ readings, onChoose }) {
+function DecimalReadings({ readings, onChoose }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return (

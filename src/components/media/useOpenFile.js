@@ -39,7 +39,7 @@ function PdfViewer({ file, onClose }) {
 }
 
 /** Returns `showPdf(file)`, which opens a LocalFile in a full-screen viewer with a share button. */
-export function usePdfViewer() {
+function usePdfViewer() {
   const showOverlay = useOverlay();
   return file => showOverlay(PdfViewer, { file });
 }

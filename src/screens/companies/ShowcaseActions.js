@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, IconButton, useActionMenu } from '../../components';
+import { ActionBar, Button, EditButton, IconButton, useActionMenu } from '../../components';
 import { ShareLinkButton } from '../../navigation/ShareLinkButton';
 import { useReportAction } from '../reports/useReport';
 import { useSanctions } from '../reports/useSanctions';
@@ -55,13 +55,7 @@ export function ShowcaseActionBar({ company }) {
   if (viewerRole === 'admin') {
     return (
       <ActionBar>
-        <Button
-          grow
-          variant="outline"
-          icon="pencil-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('CompanyEditor', { companyId })}
-        />
+        <EditButton onPress={() => navigation.navigate('CompanyEditor', { companyId })} />
         <Button
           grow
           icon="plus"

@@ -1,24 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button } from '../../components';
+import { ActionBar, EditButton } from '../../components';
 import { useAccount } from '../../hooks';
 import { CallButton } from '../calls/CallButton';
 import { MessageButton } from '../network/CardActions';
 
 export function ExpertActions({ member }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   if (useAccount().id === member.id) {
     return (
       <ActionBar>
-        <Button
-          grow
-          variant="outline"
-          icon="pencil-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('ExpertApplication')}
-        />
+        <EditButton onPress={() => navigation.navigate('ExpertApplication')} />
       </ActionBar>
     );
   }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, Notice, Row, Stack, Text } from '../../components';
+import { ActionBar, Button, EditButton, Notice, Row, Stack, Text } from '../../components';
 import { CallButton } from '../calls/CallButton';
 import { useBlockActions } from '../connections/useBlockActions';
 import { useConnectionActions } from '../connections/useConnectionActions';
@@ -25,13 +25,7 @@ export function OwnCardActions() {
   const navigation = useNavigation();
   return (
     <ActionBar>
-      <Button
-        grow
-        variant="outline"
-        icon="pencil-outline"
-        label={t('common.edit')}
-        onPress={() => navigation.navigate('EditProfile')}
-      />
+      <EditButton onPress={() => navigation.navigate('EditProfile')} />
       <Button
         grow
         icon="qrcode-scan"

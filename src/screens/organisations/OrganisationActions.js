@@ -6,7 +6,15 @@ import {
   useRemoveOrganisationMemberMutation,
   useRequestMembershipMutation,
 } from '../../api/organisations';
-import { ActionBar, Button, IconButton, Notice, useAction, useActionMenu } from '../../components';
+import {
+  ActionBar,
+  Button,
+  EditButton,
+  IconButton,
+  Notice,
+  useAction,
+  useActionMenu,
+} from '../../components';
 import { useAccount } from '../../hooks';
 import { ShareLinkButton } from '../../navigation/ShareLinkButton';
 
@@ -109,13 +117,7 @@ export function OrganisationActionBar({ organisation }) {
   if (viewerRole === 'admin') {
     return (
       <ActionBar>
-        <Button
-          grow
-          variant="outline"
-          icon="pencil-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('OrganisationEditor', { organisationId })}
-        />
+        <EditButton onPress={() => navigation.navigate('OrganisationEditor', { organisationId })} />
         <Button
           grow
           label={t('feed.organisation.write')}

@@ -7,6 +7,7 @@ import {
   BrandPattern,
   Button,
   Card,
+  EditButton,
   MetaText,
   Row,
   Stack,
@@ -50,13 +51,7 @@ export function ProfileCard() {
             label={t('profile.myCard')}
             onPress={() => navigation.navigate('BusinessCard', { userId: account.id })}
           />
-          <Button
-            grow
-            variant="outline"
-            icon="pencil-outline"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('EditProfile')}
-          />
+          <EditButton onPress={() => navigation.navigate('EditProfile')} />
         </Row>
       </Stack>
     </Card>
