@@ -124,7 +124,7 @@ module.exports = [
     languageOptions: { globals: globals.browser },
   },
   {
-    files: ['**/*.test.js', '**/__tests__/**', 'dev/testing/**'],
+    files: ['**/*.test.js', '**/__tests__/**', 'dev/benchmark/**', 'dev/testing/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ];

@@ -15,7 +15,8 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/server/.venv'],
-  testTimeout: 60_000,
+  // With a cold cache, a file's first test also transforms the libraries that it loads.
+  testTimeout: 120_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
   transform: {

@@ -1,7 +1,7 @@
 export { createFakeChat } from './fakeChat';
 export { createFakeFile, createFakePlatform } from './fakePlatform';
 export { createFakeServer, createTokens } from './fakeServer';
-export { pressButton, pressControl } from './interactions';
+export { pressButton, pressConfirmation, pressControl } from './interactions';
 export { Refusal } from './recordStore';
 export { buildRecord } from './records';
 export { renderApp, renderComponent, renderScreen } from './render';

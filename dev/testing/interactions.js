@@ -1,15 +1,15 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
-/** Waits for the button named `name`, and presses it. */
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+/** Waits for the enabled control with `role` and `name`, and presses it. */
+export async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
-/** Waits until the control is enabled, presses it, and lets the promises that it started settle. */
-export async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  // The handler's own promise is not awaited: it may wait for a sheet to close.
-  await act(async () => {
-    fireEvent.press(control);
-  });
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Confirms the open sheet of `useConfirm`. */
+export async function pressConfirmation() {
+  await userEvent.press(await screen.findByTestId('confirm-button'));
 }

@@ -11,6 +11,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 10_000 });
+// With a cold cache, a screen's modules are transformed while a query waits for it.
+configure({ asyncUtilTimeout: 30_000 });
 
 afterEach(stopTestRuntimes);

@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { FormScreen, PhotosField } from '..';
-import { createFakeFile, pressControl, Refusal, renderComponent } from '../../../dev/testing';
+import {
+  createFakeFile,
+  pressButton,
+  pressControl,
+  Refusal,
+  renderComponent,
+} from '../../../dev/testing';
 
 function SampleForm({ onSave }) {
   const form = useForm({ defaultValues: { photos: [] } });
@@ -24,7 +30,7 @@ async function renderForm(onSave = jest.fn()) {
 
 async function pickPhotos(platform, ...files) {
   platform.pickers.pickImages.mockResolvedValueOnce(files.map(file => createFakeFile(file)));
-  await pressControl('button', 'Add photos');
+  await pressButton('Add photos');
   await pressControl('menuitem', 'Photo library');
 }
 
@@ -33,7 +39,7 @@ test('photos are saved in the order in which they were picked', async () => {
   await pickPhotos(platform, { name: 'a.jpg' }, { name: 'b.jpg' });
   await screen.findByRole('button', { name: 'Photo 2 of 2' });
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(onSave).toHaveBeenCalledWith(['a.jpg', 'b.jpg']);
 });
@@ -42,10 +48,10 @@ test('a photo can be made the first', async () => {
   const { platform, onSave } = await renderForm();
   await pickPhotos(platform, { name: 'a.jpg' }, { name: 'b.jpg' });
 
-  await pressControl('button', 'Photo 2 of 2');
+  await pressButton('Photo 2 of 2');
   await pressControl('menuitem', 'Make it the first');
   await waitFor(() => expect(screen.queryByRole('menuitem')).not.toBeOnTheScreen());
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(onSave).toHaveBeenCalledWith(['b.jpg', 'a.jpg']);
 });
@@ -65,7 +71,7 @@ test('the submit button is disabled until a running upload is cancelled', async 
   await pickPhotos(platform, { name: 'a.jpg' });
   await screen.findByRole('button', { name: 'Save', disabled: true });
 
-  await pressControl('button', 'Cancel upload: a.jpg');
+  await pressButton('Cancel upload: a.jpg');
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 });
@@ -76,7 +82,7 @@ test('a failed upload blocks the submit', async () => {
   await pickPhotos(platform, { name: 'a.jpg' });
   await screen.findByRole('button', { name: 'Upload again: a.jpg' });
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Retry or remove the failed upload')).toBeOnTheScreen();
   expect(onSave).not.toHaveBeenCalled();
@@ -89,7 +95,7 @@ test('a failed upload can be retried', async () => {
   await screen.findByRole('button', { name: 'Upload again: a.jpg' });
   server.on('uploadMedia', createMedia);
 
-  await pressControl('button', 'Upload again: a.jpg');
+  await pressButton('Upload again: a.jpg');
 
   expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
 });
@@ -106,9 +112,9 @@ test('a retried photo keeps its position', async () => {
   await screen.findByRole('button', { name: 'Photo 1 of 1' });
   server.on('uploadMedia', createMedia);
 
-  await pressControl('button', 'Upload again: a.jpg');
+  await pressButton('Upload again: a.jpg');
   await screen.findByRole('button', { name: 'Photo 2 of 2' });
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(onSave).toHaveBeenCalledWith(['a.jpg', 'b.jpg']);
 });
@@ -117,7 +123,7 @@ test("the server's error for photoIds appears beside the photos", async () => {
   const fields = { photoIds: { code: 'too_few', limit: 1 } };
   await renderForm(() => Promise.reject({ code: 'validation_failed', fields }));
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Choose at least 1')).toBeOnTheScreen();
 });
@@ -126,9 +132,9 @@ test('a denied camera leads to the settings', async () => {
   const { platform } = await renderForm();
   platform.simulate.denyPermission('camera');
 
-  await pressControl('button', 'Add photos');
+  await pressButton('Add photos');
   await pressControl('menuitem', 'Take a photo');
-  await pressControl('button', 'Open settings');
+  await pressButton('Open settings');
 
   await waitFor(() => expect(platform.permissions.openSettings).toHaveBeenCalled());
 });

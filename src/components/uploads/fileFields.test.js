@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { DocumentsField, FormScreen, ImageField } from '..';
-import { createFakeFile, pressControl, renderComponent } from '../../../dev/testing';
+import { createFakeFile, pressButton, pressControl, renderComponent } from '../../../dev/testing';
 
 function SampleForm({ defaultValue, onSave, children }) {
   const form = useForm({ defaultValues: { value: defaultValue } });
@@ -40,7 +40,7 @@ describe('ImageField', () => {
     const { platform, onSave } = await renderField(field, { url: '/media/old' });
     platform.pickers.pickImages.mockResolvedValueOnce([createFakeFile({ name: 'new.jpg' })]);
 
-    await pressControl('button', /^Logo: /);
+    await pressButton(/^Logo: /);
     await pressControl('menuitem', 'Photo library');
     await waitFor(() =>
       expect(screen.getByTestId('platform-Image', { includeHiddenElements: true })).toHaveProp(
@@ -48,7 +48,7 @@ describe('ImageField', () => {
         '/media/new.jpg',
       ),
     );
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ id: 'new.jpg' }));
   });
@@ -56,8 +56,8 @@ describe('ImageField', () => {
   test('a removed image is saved as null', async () => {
     const { onSave } = await renderField(field, { url: '/media/old' });
 
-    await pressControl('button', 'Remove: Logo');
-    await pressControl('button', 'Save');
+    await pressButton('Remove: Logo');
+    await pressButton('Save');
 
     expect(onSave).toHaveBeenCalledWith(null);
   });
@@ -79,10 +79,10 @@ describe('DocumentsField', () => {
     const file = createFakeFile({ name: 'Устав.pdf', mimeType: 'application/pdf' });
     platform.pickers.pickDocuments.mockResolvedValueOnce([file]);
 
-    await pressControl('button', 'Add a file');
+    await pressButton('Add a file');
     await pressControl('menuitem', 'Choose a file');
     await screen.findByRole('button', { name: 'Remove: Устав.pdf' });
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(onSave.mock.calls[0][0].map(media => media.fileName)).toEqual(['a.pdf', 'Устав.pdf']);
   });
@@ -90,8 +90,8 @@ describe('DocumentsField', () => {
   test('a document can be removed', async () => {
     const { onSave } = await renderField(field, ['a.pdf', 'b.pdf'].map(createDocument));
 
-    await pressControl('button', 'Remove: a.pdf');
-    await pressControl('button', 'Save');
+    await pressButton('Remove: a.pdf');
+    await pressButton('Save');
 
     expect(onSave).toHaveBeenCalledWith([createDocument('b.pdf')]);
   });

@@ -68,7 +68,7 @@ describe('an incoming call', () => {
 
     await socket.emit('call:updated', buildCall({ state: 'active' }));
 
-    expect(screen.queryByTestId('call-screen')).toBeNull();
+    expect(screen.queryByTestId('call-screen')).not.toBeOnTheScreen();
     expect(platform.notifications.cancel).toHaveBeenCalledWith('ortak://chats/70');
     expect(socket.getEvents('call:decline')).toEqual([]);
   });

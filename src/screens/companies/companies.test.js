@@ -1,6 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer, renderScreen } from '../../../dev/testing';
+import {
+  createFakeServer,
+  pressButton,
+  pressConfirmation,
+  renderScreen,
+} from '../../../dev/testing';
 
 const COMPANY = {
   id: '5',
@@ -16,14 +21,6 @@ const ADMIN = { id: '1', companyId: '5', companyName: 'Bursa Tekstil', companyRo
 function renderCompanyScreen(name, { company, server = createFakeServer(), ...options } = {}) {
   server.add('Showcase', { ...COMPANY, ...company });
   return renderScreen(name, { params: { companyId: '5' }, server, ...options });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function confirmAction() {
-  await userEvent.press(await screen.findByTestId('confirm-button'));
 }
 
 describe('the showcase', () => {
@@ -80,7 +77,7 @@ describe('the showcase', () => {
 
     expect(
       screen.queryByRole('button', { name: /^(Edit|Add product|Request an offer)$/ }),
-    ).toBeNull();
+    ).not.toBeOnTheScreen();
   });
 });
 
@@ -107,7 +104,7 @@ describe('the editor', () => {
     await pressButton('Save');
     await screen.findByText('Your badge will be paused');
     expect(server.getRequests('updateCompany')).toEqual([]);
-    await confirmAction();
+    await pressConfirmation();
 
     await waitFor(() => expect(server.list('Showcase')[0].name).toBe('Uludağ Dokuma'));
   });
@@ -134,7 +131,7 @@ describe('the team', () => {
 
     await pressButton('Leave the team');
     await screen.findByText('Close Bursa Tekstil?');
-    await confirmAction();
+    await pressConfirmation();
 
     await waitFor(() =>
       expect(server.getRequests('removeTeamMember')[0].query).toEqual({ closeCompany: true }),
@@ -146,7 +143,7 @@ describe('the team', () => {
     server.fail('removeTeamMember', { status: 409, code: 'last_admin' });
 
     await pressButton('Leave the team');
-    await confirmAction();
+    await pressConfirmation();
 
     expect(await screen.findByText(/Make a colleague an admin first/)).toBeOnTheScreen();
   });
@@ -156,7 +153,7 @@ describe('the team', () => {
 
     await pressButton('Actions for Burak');
     await userEvent.press(await screen.findByRole('menuitem', { name: /Remove from the team/ }));
-    await confirmAction();
+    await pressConfirmation();
 
     await waitFor(() => expect(screen.queryByText('Burak')).not.toBeOnTheScreen());
     expect(server.list('TeamMember').map(member => member.name)).toEqual(['Elif']);

@@ -1,11 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createFakeServer, renderApp, renderScreen } from '../../../dev/testing';
+import { createFakeServer, pressButton, renderApp, renderScreen } from '../../../dev/testing';
 import { i18n } from '../../i18n';
-
-async function press(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderDeletion(effects = []) {
   const server = createFakeServer();
@@ -24,8 +20,8 @@ test('warns the only member that the company closes', async () => {
 test('sends nothing when the member keeps the account', async () => {
   const { server } = await renderDeletion();
 
-  await press('Delete my account');
-  await press('Keep my account');
+  await pressButton('Delete my account');
+  await pressButton('Keep my account');
 
   expect(server.getRequests('deleteAccount')).toHaveLength(0);
 });
@@ -33,8 +29,8 @@ test('sends nothing when the member keeps the account', async () => {
 test('removes the tokens and the files from the device after the deletion', async () => {
   const { platform } = await renderDeletion();
 
-  await press('Delete my account');
-  await press('Delete for good');
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
 
   expect(await screen.findByText('Your account is deleted')).toBeOnTheScreen();
   expect(await platform.tokenStore.getTokens()).toBeNull();
@@ -45,8 +41,8 @@ test('shows the error and stays signed in when the request fails', async () => {
   const { platform, server } = await renderDeletion();
   server.fail('deleteAccount');
 
-  await press('Delete my account');
-  await press('Delete for good');
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
 
   expect(await screen.findByText(i18n.t('errors.network_error'))).toBeOnTheScreen();
   expect(await platform.tokenStore.getTokens()).not.toBeNull();
@@ -57,7 +53,7 @@ test('opens from onboarding', async () => {
   server.on('getDeletionPreview', { effects: [] });
   await renderApp({ server, account: { name: null, sectors: [], isOnboarded: false } });
 
-  await press('Request account deletion');
+  await pressButton('Request account deletion');
 
   expect(await screen.findByText('What is erased')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer, renderScreen } from '../../../dev/testing';
+import { createFakeServer, pressButton, pressControl, renderScreen } from '../../../dev/testing';
 
 const CERTIFICATE = { id: 'a'.repeat(32), fileName: 'Licence.pdf', mimeType: 'application/pdf' };
 const EXPERT = {
@@ -14,10 +14,6 @@ const EXPERT = {
   decidedAt: '2027-01-05T09:00:00.000Z',
 };
 
-async function press(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 function renderApplication(profile) {
   const server = createFakeServer();
   server.on('getOwnExpertProfile', { profile });
@@ -27,7 +23,7 @@ function renderApplication(profile) {
 test('a type chip filters the directory', async () => {
   const { server } = await renderScreen('Experts');
 
-  await press('button', 'Translator');
+  await pressButton('Translator');
 
   await waitFor(() =>
     expect(server.getRequests('listExperts').at(-1).query).toEqual({ type: 'translator' }),
@@ -53,7 +49,7 @@ test('the form says that members will see the certificates', async () => {
 test('an application without a certificate is not sent', async () => {
   const { server } = await renderApplication(null);
 
-  await press('button', 'Send for review');
+  await pressButton('Send for review');
 
   expect(await screen.findByText('Add at least one file')).toBeOnTheScreen();
   expect(server.getRequests('saveExpertProfile')).toEqual([]);
@@ -67,10 +63,10 @@ test('a rejected application shows the reason', async () => {
 
 test('a certified expert is warned before a new type returns the profile to review', async () => {
   const { server } = await renderApplication(EXPERT);
-  await press('button', /^Expertise/);
-  await press('radio', 'Translator');
+  await pressButton(/^Expertise/);
+  await pressControl('radio', 'Translator');
 
-  await press('button', 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Send for review again?')).toBeOnTheScreen();
   expect(server.getRequests('saveExpertProfile')).toEqual([]);
@@ -78,9 +74,9 @@ test('a certified expert is warned before a new type returns the profile to revi
 
 test('a certified expert changes languages without a warning', async () => {
   const { server } = await renderApplication(EXPERT);
-  await press('button', 'Remove: Russian');
+  await pressButton('Remove: Russian');
 
-  await press('button', 'Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(server.getRequests('saveExpertProfile')).toHaveLength(1));
   expect(server.getRequests('saveExpertProfile')[0].body.languages).toEqual(['az']);

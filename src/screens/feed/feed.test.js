@@ -88,7 +88,7 @@ describe('a post', () => {
     await pressControl('button', 'More actions');
 
     expect(await screen.findByRole('menuitem', { name: 'Report' })).toBeOnTheScreen();
-    expect(screen.queryByRole('menuitem', { name: 'Share' })).toBeNull();
+    expect(screen.queryByRole('menuitem', { name: 'Share' })).not.toBeOnTheScreen();
   });
 
   test('is no longer available after it is deleted', async () => {

@@ -1,16 +1,12 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer, renderComponent, renderScreen } from '../../../dev/testing';
+import { createFakeServer, pressButton, renderComponent, renderScreen } from '../../../dev/testing';
 import { Button } from '../../components';
 import { useReport } from '../reports/useReport';
 import { ModerationCard } from './ModerationCard';
 
 const MODERATOR = { roles: ['member', 'moderator'] };
 const PENDING_CASE = { status: 'pending', version: 2, taxNumber: '1234567890', isOwnCase: false };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function submitSheet() {
   await userEvent.press(await screen.findByTestId('submit-button'));

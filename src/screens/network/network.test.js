@@ -1,17 +1,15 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createFakePlatform,
   createFakeServer,
+  pressButton,
+  pressControl,
   renderApp,
   renderScreen,
 } from '../../../dev/testing';
 
 const ELIF = { id: '70', name: 'Elif Yılmaz', country: 'TR', city: 'Bursa' };
-
-async function press(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function getFirstRequest(server, operationName) {
   await waitFor(() => expect(server.getRequests(operationName)).not.toHaveLength(0));
@@ -25,7 +23,7 @@ describe('Network tab', () => {
     server.on('listConnectionInvitations', { items: inviters });
     server.on('getConnectionCounts', { connected: 0, received: 0, sent: 0, ...counts });
     const app = await renderApp({ server });
-    await press('tab', /Network/);
+    await pressControl('tab', /Network/);
     return app;
   }
 
@@ -44,7 +42,7 @@ describe('Network tab', () => {
   test('declining names the inviter', async () => {
     const { server } = await renderTab({ inviters: [ELIF] });
 
-    await press('button', 'Decline: Elif Yılmaz');
+    await pressButton('Decline: Elif Yılmaz');
 
     expect((await getFirstRequest(server, 'declineConnection')).params).toEqual({ user_id: '70' });
   });
@@ -55,7 +53,7 @@ describe('Network tab', () => {
     server.fail('acceptConnection', { status: 409, code: 'invitation_withdrawn' });
     server.on('listConnectionInvitations', { items: [] });
 
-    await press('button', 'Accept: Elif Yılmaz');
+    await pressButton('Accept: Elif Yılmaz');
 
     expect(await screen.findByText('This invitation has been withdrawn.')).toBeOnTheScreen();
     await waitFor(() => expect(screen.queryByText('Elif Yılmaz')).not.toBeOnTheScreen());
@@ -82,7 +80,7 @@ describe('business card', () => {
     const { server } = await renderCard();
     server.on('inviteConnection', { status: 'accepted' });
 
-    await press('button', 'Connect');
+    await pressButton('Connect');
 
     expect(await screen.findByText('You and Elif Yılmaz are now connected')).toBeOnTheScreen();
   });
@@ -92,7 +90,7 @@ describe('business card', () => {
     const refusal = { status: 409, code: 'invitation_declined', details: { dayCount: 3 } };
     server.fail('inviteConnection', refusal);
 
-    await press('button', 'Connect');
+    await pressButton('Connect');
 
     expect(await screen.findByText(/invite again: 3/)).toBeOnTheScreen();
   });
@@ -100,9 +98,9 @@ describe('business card', () => {
   test('an invitation is withdrawn only after a confirmation', async () => {
     const { server } = await renderCard({ connectionState: 'sent' });
 
-    await press('button', 'Invited');
+    await pressButton('Invited');
     expect(server.getRequests('cancelConnection')).toEqual([]);
-    await press('button', 'Withdraw');
+    await pressButton('Withdraw');
 
     expect((await getFirstRequest(server, 'cancelConnection')).params).toEqual({ user_id: '70' });
   });
@@ -110,7 +108,7 @@ describe('business card', () => {
   test('sharing hands over the link of the card', async () => {
     const { platform } = await renderCard();
 
-    await press('button', 'Share');
+    await pressButton('Share');
 
     expect(platform.sharing.shareText).toHaveBeenCalledWith({
       text: 'Elif Yılmaz on Ortak',
@@ -122,13 +120,13 @@ describe('business card', () => {
     await renderCard({ isBlocked: true });
 
     expect(await screen.findByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Message' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Message' })).not.toBeOnTheScreen();
   });
 
   test('the own card opens the edit form', async () => {
     await renderCard({}, { account: ELIF });
 
-    await press('button', 'Edit');
+    await pressButton('Edit');
 
     expect(await screen.findByLabelText('Full name')).toBeOnTheScreen();
   });
@@ -146,7 +144,7 @@ describe('scanner', () => {
     platform.simulate.denyPermission('camera');
     await renderScreen('ScanCard', { platform });
 
-    await press('button', 'Open settings');
+    await pressButton('Open settings');
 
     expect(platform.permissions.openSettings).toHaveBeenCalled();
   });

@@ -1,6 +1,6 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer, renderScreen } from '../../../dev/testing';
+import { createFakeServer, pressButton, pressControl, renderScreen } from '../../../dev/testing';
 
 const CHAMBER = {
   id: '9',
@@ -12,10 +12,6 @@ const CHAMBER = {
   memberCount: 12,
 };
 
-async function press(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 function renderOrganisation(routeName, changes) {
   const server = createFakeServer();
   server.add('Organisation', { ...CHAMBER, ...changes });
@@ -26,7 +22,7 @@ test('a visitor who asks to join can cancel the request', async () => {
   const { server } = await renderOrganisation('Organisation');
   server.on('requestMembership', () => server.update('Organisation', '9', { hasRequested: true }));
 
-  await press('button', 'Join');
+  await pressButton('Join');
 
   expect(await screen.findByRole('button', { name: 'Cancel request' })).toBeOnTheScreen();
 });
@@ -42,8 +38,8 @@ test('the admin of a rejected organisation sees the reason', async () => {
 test('the only member is told that leaving removes the organisation', async () => {
   await renderOrganisation('Organisation', { viewerRole: 'admin', memberCount: 1 });
 
-  await press('button', 'More actions');
-  await press('menuitem', 'Leave organisation');
+  await pressButton('More actions');
+  await pressControl('menuitem', 'Leave organisation');
 
   expect(await screen.findByText(/removed for good/)).toBeOnTheScreen();
 });
@@ -56,14 +52,14 @@ test('an ordinary member cannot manage the members', async () => {
   await renderScreen('OrganisationMembers', { params: { organisationId: '9' }, server });
 
   expect(await screen.findByText('Elif Yılmaz')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Manage Elif Yılmaz' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Manage Elif Yılmaz' })).not.toBeOnTheScreen();
 });
 
 test('renaming a listed chamber warns of the review', async () => {
   const { server } = await renderOrganisation('OrganisationEditor', { viewerRole: 'admin' });
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Marmara Chamber');
 
-  await press('button', 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Send for review?')).toBeOnTheScreen();
   expect(server.getRequests('updateOrganisation')).toEqual([]);
@@ -74,12 +70,12 @@ test('a create that is retried after a lost reply keeps its client id', async ()
   server.fail('createOrganisation');
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Denim Club');
   fireEvent.changeText(screen.getByLabelText('Description'), 'We meet every month.');
-  await press('button', 'Type');
-  await press('radio', 'Community');
+  await pressButton('Type');
+  await pressControl('radio', 'Community');
 
-  await press('button', 'Create organisation');
+  await pressButton('Create organisation');
   await screen.findByText('Check your connection and try again.');
-  await press('button', 'Create organisation');
+  await pressButton('Create organisation');
 
   await waitFor(() => expect(server.getRequests('createOrganisation')).toHaveLength(2));
   const [firstRequest, secondRequest] = server.getRequests('createOrganisation');

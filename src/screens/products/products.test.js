@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer, renderScreen } from '../../../dev/testing';
+import { createFakeServer, pressButton, renderScreen } from '../../../dev/testing';
 
 const PRODUCT = {
   id: '7',
@@ -16,10 +16,6 @@ function renderProductScreen(name, product) {
   const server = createFakeServer();
   server.add('Product', { ...PRODUCT, ...product });
   return renderScreen(name, { params: { productId: '7' }, server });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillField(label, text) {

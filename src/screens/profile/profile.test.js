@@ -4,6 +4,8 @@ import {
   createFakeFile,
   createFakePlatform,
   createFakeServer,
+  pressButton,
+  pressControl,
   renderApp,
   renderScreen,
 } from '../../../dev/testing';
@@ -17,10 +19,6 @@ const NEW_ACCOUNT = {
   sectors: [],
   isOnboarded: false,
 };
-
-async function press(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function getUpdateBody(server) {
   await waitFor(() => expect(server.getRequests('updateAccount')).toHaveLength(1));
@@ -44,18 +42,18 @@ describe('onboarding', () => {
 
   async function fillForm() {
     fireEvent.changeText(screen.getByLabelText('Full name'), 'İlker Işık');
-    await press('button', 'Use my location');
+    await pressButton('Use my location');
     await screen.findByDisplayValue('Girne');
-    await press('button', 'Sectors');
-    await press('checkbox', 'Textiles');
-    await press('button', 'Done');
+    await pressButton('Sectors');
+    await pressControl('checkbox', 'Textiles');
+    await pressButton('Done');
   }
 
   test('saves the card with the located city and a rounded position', async () => {
     const { server } = await renderOnboarding();
     await fillForm();
 
-    await press('button', 'Continue');
+    await pressButton('Continue');
 
     expect(await getUpdateBody(server)).toEqual({
       name: 'İlker Işık',
@@ -75,7 +73,7 @@ describe('onboarding', () => {
     await fillForm();
     fireEvent.changeText(screen.getByLabelText('City'), 'Lefkoşa');
 
-    await press('button', 'Continue');
+    await pressButton('Continue');
 
     expect(await getUpdateBody(server)).not.toHaveProperty('lat');
   });
@@ -83,7 +81,7 @@ describe('onboarding', () => {
   test('an empty form names its missing fields and sends nothing', async () => {
     const { server } = await renderOnboarding();
 
-    await press('button', 'Continue');
+    await pressButton('Continue');
 
     expect(await screen.findAllByText('Fill in this field')).toHaveLength(2);
     expect(server.getRequests('updateAccount')).toEqual([]);
@@ -94,7 +92,7 @@ describe('onboarding', () => {
     platform.simulate.denyPermission('location');
     await renderApp({ account: NEW_ACCOUNT, platform });
 
-    await press('button', 'Use my location');
+    await pressButton('Use my location');
 
     expect(await screen.findByText(/Location access is off. Type your city/)).toBeOnTheScreen();
   });
@@ -103,7 +101,7 @@ describe('onboarding', () => {
     const { server } = await renderOnboarding();
     server.fail('findNearestCity', { status: 404, code: 'not_found' });
 
-    await press('button', 'Use my location');
+    await pressButton('Use my location');
 
     expect(await screen.findByText(/We could not find your city/)).toBeOnTheScreen();
   });
@@ -111,9 +109,9 @@ describe('onboarding', () => {
   test('a link that launched the app waits for the end of onboarding', async () => {
     await renderOnboarding({ initialUrl: 'ortak://notifications' });
     await fillForm();
-    await press('button', 'Continue');
+    await pressButton('Continue');
 
-    await press('button', 'Skip');
+    await pressButton('Skip');
 
     expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
   });
@@ -124,10 +122,10 @@ describe('editing the profile', () => {
 
   test('the change shows on the Profile tab and leaves the photo as it is', async () => {
     const { server } = await renderScreen('Profile', { account: { photoUrl } });
-    await press('button', 'Edit');
+    await pressButton('Edit');
     fireEvent.changeText(await screen.findByLabelText('Job title'), 'Founder');
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Founder')).toBeOnTheScreen();
     expect(await getUpdateBody(server)).not.toHaveProperty('photoId');
@@ -136,20 +134,20 @@ describe('editing the profile', () => {
   test('a new photo is uploaded and attached', async () => {
     const { platform, server } = await renderScreen('EditProfile');
     platform.pickers.pickImages.mockResolvedValue([createFakeFile()]);
-    await press('button', /^Photo/);
-    await press('menuitem', 'Photo library');
+    await pressButton(/^Photo/);
+    await pressControl('menuitem', 'Photo library');
     await screen.findByRole('button', { name: 'Remove: Photo' });
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
     expect((await getUpdateBody(server)).photoId).toBe(server.list('Media')[0].id);
   });
 
   test('a removed photo is detached', async () => {
     const { server } = await renderScreen('EditProfile', { account: { photoUrl } });
-    await press('button', 'Remove: Photo');
+    await pressButton('Remove: Photo');
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
     expect((await getUpdateBody(server)).photoId).toBeNull();
   });
@@ -159,7 +157,7 @@ describe('editing the profile', () => {
     server.fail('updateAccount');
     fireEvent.changeText(screen.getByLabelText('Job title'), 'Founder');
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Check your connection and try again.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Job title')).toHaveDisplayValue('Founder');
@@ -170,9 +168,9 @@ describe('settings', () => {
   test('a language applies before the server has replied', async () => {
     const { server } = await renderScreen('Profile');
     server.on('updateAccount', () => new Promise(() => {}));
-    await press('button', /^Language/);
+    await pressButton(/^Language/);
 
-    await press('radio', 'Azərbaycanca');
+    await pressControl('radio', 'Azərbaycanca');
 
     expect(await screen.findByText('Əsas valyuta')).toBeOnTheScreen();
   });
@@ -180,9 +178,9 @@ describe('settings', () => {
   test('a language that could not be saved is undone', async () => {
     const { server } = await renderScreen('Profile');
     server.fail('updateAccount');
-    await press('button', /^Language/);
+    await pressButton(/^Language/);
 
-    await press('radio', 'Azərbaycanca');
+    await pressControl('radio', 'Azərbaycanca');
 
     expect(await getUpdateBody(server)).toEqual({ language: 'az' });
     expect(await screen.findByText('Base currency')).toBeOnTheScreen();
@@ -190,9 +188,9 @@ describe('settings', () => {
 
   test('the base currency is saved', async () => {
     const { server } = await renderScreen('Profile');
-    await press('button', /^Base currency/);
+    await pressButton(/^Base currency/);
 
-    await press('radio', /^KZT/);
+    await pressControl('radio', /^KZT/);
 
     expect(await getUpdateBody(server)).toEqual({ baseCurrency: 'KZT' });
   });
@@ -201,7 +199,7 @@ describe('settings', () => {
     const server = createFakeServer();
     server.add('MemberSummary', { name: 'Kerem Demir' });
     await renderScreen('BlockedMembers', { server });
-    await press('button', 'Unblock');
+    await pressButton('Unblock');
 
     await userEvent.press(await screen.findByTestId('confirm-button'));
 
@@ -213,7 +211,7 @@ describe('settings', () => {
     server.on('getAbout', { supportEmail: 'help@example.com' });
     const { platform } = await renderScreen('About', { server });
 
-    await press('button', /^Contact support/);
+    await pressButton(/^Contact support/);
 
     expect(platform.links.open).toHaveBeenCalledWith('mailto:help@example.com');
   });
@@ -223,14 +221,14 @@ describe('settings', () => {
     await app.setOnline(false);
     act(() => void app.store.dispatch(messageQueued({ clientId: 'a', recipient: { id: '2' } })));
 
-    await press('button', 'Sign out');
+    await pressButton('Sign out');
 
     expect(await screen.findByText(/1 message has not been sent yet/)).toBeOnTheScreen();
   });
 
   test('a confirmed sign-out returns to sign-in', async () => {
     await renderScreen('Profile');
-    await press('button', 'Sign out');
+    await pressButton('Sign out');
 
     await userEvent.press(await screen.findByTestId('confirm-button'));
 

@@ -1,6 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { createFakeServer, renderScreen } from '../../../dev/testing';
+import {
+  createFakeServer,
+  pressButton,
+  pressConfirmation,
+  renderScreen,
+} from '../../../dev/testing';
 
 const ADMIN = { companyId: '5', companyRole: 'admin' };
 const REQUEST = {
@@ -48,14 +53,6 @@ function renderWithReplies(routeName, params, replies = {}, account = ADMIN) {
   const server = createFakeServer();
   Object.entries(replies).forEach(([operationId, reply]) => server.on(operationId, reply));
   return renderScreen(routeName, { params, account, server });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function pressConfirmation() {
-  await userEvent.press(await screen.findByTestId('confirm-button'));
 }
 
 async function enterText(label, text) {
