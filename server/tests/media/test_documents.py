@@ -3,6 +3,7 @@ from urllib.parse import quote
 from zipfile import ZipFile
 
 import pytest
+from pypdf import PdfWriter
 from werkzeug.http import parse_options_header
 
 from ortak.media.purposes import DOCX_TYPE, MEGABYTE, XLSX_TYPE
@@ -56,6 +57,17 @@ def test_pdf_is_stored_byte_for_byte(client, encryption):
     content = build_pdf(**encryption)
 
     assert client.get(upload_document(client, content)["url"]).data == content
+
+
+def test_signed_pdf_is_stored_byte_for_byte(client):
+    # A signature is appended as an incremental update and covers the bytes before it.
+    writer = PdfWriter(BytesIO(build_pdf()), incremental=True)
+    signature = {"/Type": "/Sig", "/ByteRange": [0, len(build_pdf())], "/Contents": "signature"}
+    writer.add_annotation(0, {"/Subtype": "/Widget", "/FT": "/Sig", "/Rect": [0, 0, 0, 0], "/V": signature})
+    output = BytesIO()
+    writer.write(output)
+
+    assert client.get(upload_document(client, output.getvalue())["url"]).data == output.getvalue()
 
 
 def test_pdf_that_needs_a_password_is_refused(client):

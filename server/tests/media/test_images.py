@@ -29,6 +29,11 @@ def test_rotated_photo_is_stored_upright_at_1600_px(client):
     assert store_image(client, content).size == (1200, 1600)
 
 
+@pytest.mark.parametrize(("size", "expected"), [((5000, 1), (480, 1)), ((1, 5000), (1, 480))])
+def test_narrow_image_keeps_a_side_of_one_pixel(client, size, expected):
+    assert store_image(client, build_image(size), "thumbnailUrl").size == expected
+
+
 def test_small_image_is_not_enlarged(client):
     assert store_image(client, build_image((40, 30))).size == (40, 30)
 

@@ -4,6 +4,7 @@ from fractions import Fraction
 from io import BytesIO
 
 import av
+from hypothesis import strategies as st
 from PIL import Image
 from pypdf import PdfWriter
 
@@ -52,3 +53,10 @@ def build_voice_note(seconds=2):
         container.mux(stream.encode(frame))
         container.mux(stream.encode())
     return output.getvalue()
+
+
+@st.composite
+def damage_file(draw, content):
+    """A Hypothesis strategy for `content` with up to four bytes replaced."""
+    byte_by_index = draw(st.dictionaries(st.integers(0, len(content) - 1), st.integers(0, 255), max_size=4))
+    return bytes(byte_by_index.get(index, byte) for index, byte in enumerate(content))

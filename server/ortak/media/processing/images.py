@@ -5,7 +5,7 @@ from dataclasses import replace
 from io import BytesIO
 from pathlib import Path
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms
 
 from ortak.errors import InvalidInputError
 from ortak.media.processing.result import DamagedFileError, ProcessedFile
@@ -14,6 +14,15 @@ MAX_MEGAPIXELS = 50
 MAX_SIDE = 1600
 THUMBNAIL_SIDE = 480
 JPEG_QUALITY = 85
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 def process_image(path: Path, mime_type: str) -> ProcessedFile:
@@ -26,7 +35,8 @@ def process_image(path: Path, mime_type: str) -> ProcessedFile:
         raise InvalidInputError(
             "image_too_large", f"The image exceeds {MAX_MEGAPIXELS} megapixels.", details={"limit": MAX_MEGAPIXELS}
         ) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow raises built-in exceptions of many types for malformed input.
+    except Exception as error:
         raise DamagedFileError(mime_type) from error
     stored = save_image(image, path.with_name("image"), MAX_SIDE)
     return replace(stored, thumbnail=save_image(image, path.with_name("thumbnail"), THUMBNAIL_SIDE))
@@ -34,8 +44,7 @@ def process_image(path: Path, mime_type: str) -> ProcessedFile:
 
 def save_image(image: Image.Image, path: Path, max_side: int) -> ProcessedFile:
     """Write `image` without metadata: as PNG if it has transparency, otherwise as JPEG."""
-    resized = image.copy()
-    resized.thumbnail((max_side, max_side))
+    resized = image.resize(_fit_size(image, max_side), reducing_gap=2.0)
     resized.info = {}
     image_format = "PNG" if resized.mode == "RGBA" else "JPEG"
     resized.save(path, image_format, quality=JPEG_QUALITY)
@@ -43,10 +52,9 @@ def save_image(image: Image.Image, path: Path, max_side: int) -> ProcessedFile:
 
 
 def _decode_image(source: Image.Image) -> Image.Image:
-    scale = min(1, MAX_SIDE / max(source.size))
     # A JPEG is decoded at the smallest scale that still covers the stored size.
-    source.draft(None, (max(1, int(source.width * scale)), max(1, int(source.height * scale))))
-    image = ImageOps.exif_transpose(source)
+    source.draft(None, _fit_size(source, MAX_SIDE))
+    image = _apply_orientation(source)
     if image.mode == "I;16":
         image = image.point(lambda value: value / 256)
     if image.has_transparency_data and image.convert("RGBA").getchannel("A").getextrema() != (255, 255):
@@ -58,3 +66,15 @@ def _decode_image(source: Image.Image) -> Image.Image:
             srgb_profile = ImageCms.createProfile("sRGB")
             return ImageCms.profileToProfile(image, BytesIO(profile), srgb_profile, outputMode="RGB") or image
     return image.convert("RGB")
+
+
+def _apply_orientation(source: Image.Image) -> Image.Image:
+    """`ImageOps.exif_transpose` also rewrites the EXIF block, and fails on any tag whose type is wrong."""
+    transposition = TRANSPOSITION_BY_ORIENTATION.get(source.getexif().get(ExifTags.Base.Orientation, 1))
+    return source.copy() if transposition is None else source.transpose(transposition)
+
+
+def _fit_size(image: Image.Image, max_side: int) -> tuple[int, int]:
+    """Return the size within `max_side`. `Image.thumbnail` rounds the short side of a narrow image to 0."""
+    scale = min(1, max_side / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
