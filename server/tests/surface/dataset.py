@@ -53,7 +53,7 @@ class Dataset:
     def _create_members(self):
         self.company = self._add("company", create_company(description="Denim for export"))
         members = {
-            "owner": create_user(self.company, email="owner@example.com", phone="+905320000001"),
+            "owner": create_user(self.company, name="Leyla Aliyeva", email="owner@example.com", phone="+905320000001"),
             "colleague": create_user(self.company, "member"),
             # An admin of a matched supplier, who has made an offer and is connected to the owner.
             "party": create_supplier(),
@@ -69,6 +69,7 @@ class Dataset:
             "bystander": create_user(),
             "newcomer": create_user(name=None, country=None, city=None, sectors=[]),
         }
+        members["party"].name = "Kerem Demir"
         return {name: self._add(name, member) for name, member in members.items()}
 
     def _create_showcase(self, owner, party, applicant, **_others):

@@ -16,8 +16,13 @@ PLACEHOLDER_PATTERN = re.compile(r"{([a-z_]+)}")
 @dataclass(frozen=True)
 class Reply:
     error_code: str | None
-    text: str
+    # The JSON of the response, or of the ack's `data` or `error`.
+    body: object
     changed_tables: list[str]
+
+    @property
+    def is_server_error(self):
+        return self.error_code in ("internal_error", "service_unavailable")
 
 
 class Driver:
@@ -31,12 +36,12 @@ class Driver:
         values, client = self._insert_ids(example.values), self.dataset.clients[role]
         try:
             if method == EVENT:
-                error_code, text = _emit_event(client, target, values, example.operation)
+                error_code, body = _emit_event(client, target, values, example.operation)
             else:
-                error_code, text = _send_request(client, method, target, values, example.operation)
+                error_code, body = _send_request(client, method, target, values, example.operation)
         finally:
             changed_tables = self.snapshot.restore()
-        return Reply(error_code, text, changed_tables)
+        return Reply(error_code, body, changed_tables)
 
     def _insert_ids(self, value):
         match value:
@@ -56,16 +61,16 @@ def _send_request(client, method, path, values, operation):
     response = client.request(method, path, token=token, **{operation.location: values})
     with response:
         error_code = response.json["code"] if response.status_code >= 400 else None
-        return error_code, response.text if response.is_json else ""
+        return error_code, response.get_json(silent=True)
 
 
 def _emit_event(client, name, payload, operation):
     socket = client.connect_socket()
     if not socket.is_connected():
-        return "session_revoked", ""
+        return "session_revoked", None
     ack = socket.emit(name, payload)
     socket.disconnect()
     if "error" in ack:
-        return ack["error"]["code"], str(ack)
+        return ack["error"]["code"], ack["error"]
     validate(ack["data"], operation.ack_schema)
-    return None, str(ack)
+    return None, ack["data"]

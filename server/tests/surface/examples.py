@@ -208,3 +208,6 @@ MEMBER_EXAMPLES = [
     Example("POST /moderation/suspensions/{owner}", "moderator", REASON),
     Example("POST /moderation/suspensions/{suspended}/lift", "moderator", REASON),
 ]
+
+# The first example of each operation.
+EXAMPLE_BY_KEY = {example.key: example for example in reversed(PUBLIC_EXAMPLES + MEMBER_EXAMPLES)}
