@@ -3,9 +3,9 @@
 from datetime import datetime, timedelta
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import immediateload, joinedload
 
-from ortak.calls.models import Call
+from ortak.calls.models import Call, CallParticipant
 from ortak.calls.notifications import notify_of_missed_call
 from ortak.calls.views import emit_call
 from ortak.clock import get_utc_now
@@ -13,14 +13,21 @@ from ortak.database import db
 from ortak.messaging.conversations import lock_conversation
 from ortak.messaging.services import append_call_entry
 from ortak.realtime import emit_records_changed
+from ortak.users.models import MEMBER_SUMMARY_COLUMNS
 
 RING_TIMEOUT = timedelta(seconds=45)
 HEARTBEAT_TIMEOUT = timedelta(seconds=45)
 
+# A reload resets each participant's relationships, which would then be read again one by one.
 RELOAD_CALL = (
     select(Call)
     .filter_by(id=bindparam("call_id"))
-    .options(joinedload(Call.participants))
+    .options(
+        joinedload(Call.participants).options(
+            immediateload(CallParticipant.call),
+            joinedload(CallParticipant.peer).load_only(*MEMBER_SUMMARY_COLUMNS),
+        )
+    )
     .execution_options(populate_existing=True)
 )
 
