@@ -5,6 +5,7 @@ import { Row, Stack } from './Stack';
 
 /**
  * The bar of buttons at the bottom of a screen. Give `grow` to the buttons that share its width.
+ * A button that does not fit moves to a second line.
  *
  * @param {object} props
  * @param {import('react').ReactNode} [props.summary] Above the buttons: a total or a Notice.
@@ -18,7 +19,9 @@ export function ActionBar({ summary, children, onLayout }) {
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
       {summary}
-      <Row align="stretch">{children}</Row>
+      <Row align="stretch" wrap>
+        {children}
+      </Row>
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { createMember, pressControl } from '../../../e2e/support';
+import { createMember, pressControl, signInDemoMember } from '../../../e2e/support';
 import { createOrganisation } from '../../../e2e/support/network';
 
 const BUYER = 'aigerim@example.com';
@@ -22,6 +22,10 @@ function linkToResult(path, q, suffix = '') {
   };
 }
 
+function linkToCard(email) {
+  return async () => `ortak://users/${(await signInDemoMember(email)).id}`;
+}
+
 function searchMembers(text) {
   return async ({ page, t }) => {
     await pressControl(page, 'tab', t('navigation.tabs.Network'));
@@ -41,8 +45,8 @@ export default [
   { name: 'invitations', member: SUPPLIER, link: 'ortak://invitations' },
   { name: 'card', member: BUYER, link: linkToResult('/users', 'leyla') },
   { name: 'card-invitation', member: BUYER, link: linkToResult('/users', 'nurlan asanov') },
-  { name: 'card-connected', member: BUYER, link: linkToResult('/users', 'Rəşad') },
-  { name: 'card-own', member: SUPPLIER, link: linkToResult('/users', 'elif') },
+  { name: 'card-connected', member: BUYER, link: linkToCard(EXPERT) },
+  { name: 'card-own', member: SUPPLIER, link: linkToCard(SUPPLIER) },
   {
     name: 'scan',
     member: BUYER,

@@ -36,7 +36,7 @@ export default [
     height: 1600,
     async prepare({ page, t }) {
       await page.getByRole('button', { name: t('products.add') }).click();
-      await page.getByLabel(t('products.fields.hsCode')).fill('08');
+      await page.getByRole('textbox', { name: t('products.fields.hsCode') }).fill('08');
       await page.getByLabel(t('products.fields.priceMin')).fill('5');
       await page.getByLabel(t('products.fields.priceMax')).fill('4');
       await page.getByRole('button', { name: t('common.save') }).click();

@@ -85,7 +85,7 @@ export function Sheet({
         {children}
       </ScrollView>
       {footer && (
-        <Row align="stretch" style={styles.footer}>
+        <Row align="stretch" wrap style={styles.footer}>
           {footer}
         </Row>
       )}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionBar, Button, EditButton, Notice, Row, Stack, Text } from '../../components';
 import { CallButton } from '../calls/CallButton';
@@ -97,9 +98,15 @@ export function CardActions({ card }) {
   return (
     <ActionBar summary={card.connectionState === 'received' && <InvitationSummary card={card} />}>
       {!isConnected && <ConnectionButton card={card} />}
-      <MessageButton userId={card.id} variant={isConnected ? 'primary' : 'outline'} />
-      <CallButton member={card} kind="voice" size="large" />
-      {isConnected && <CallButton member={card} kind="video" size="large" />}
+      <Row align="stretch" style={styles.contactActions}>
+        <MessageButton userId={card.id} variant={isConnected ? 'primary' : 'outline'} />
+        <CallButton member={card} kind="voice" size="large" />
+        {isConnected && <CallButton member={card} kind="video" size="large" />}
+      </Row>
     </ActionBar>
   );
 }
+
+const styles = StyleSheet.create({
+  contactActions: { flexGrow: 1, maxWidth: '100%' },
+});

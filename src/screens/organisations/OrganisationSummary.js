@@ -22,6 +22,8 @@ import { spacing } from '../../theme';
 import { TranslatedText } from '../translation/TranslatedText';
 import { OrganisationBadges } from './OrganisationBadges';
 
+const SHOWN_AVATAR_COUNT = 3;
+
 function StatusNotice({ organisation: { status, rejectReason } }) {
   const { t } = useTranslation();
   return (
@@ -58,7 +60,9 @@ function MemberLinks({ organisation }) {
       <ListRow
         leading={
           <AvatarGroup
-            avatars={firstMembers.map(member => ({ name: member.name, uri: member.photoUrl }))}
+            avatars={firstMembers
+              .slice(0, SHOWN_AVATAR_COUNT)
+              .map(member => ({ name: member.name, uri: member.photoUrl }))}
           />
         }
         title={t('organisations.memberCount', {

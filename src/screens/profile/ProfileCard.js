@@ -43,7 +43,7 @@ export function ProfileCard() {
             {formatLocation(account.city, account.country)}
           </MetaText>
         </Stack>
-        <Row align="stretch">
+        <Row align="stretch" wrap>
           <Button
             grow
             variant="tonal"
