@@ -20,7 +20,7 @@ import { capturePage, hasFixedText, listVariants, switchVariant } from './varian
  *   loaded app to the state to capture. `t` translates a key into the captured language.
  * @property {number} [height] A taller viewport, to show the whole of a long screen.
  * @property {string[]} [permissions] Browser permissions to grant.
- * @property {boolean} [hasServerText] Shows text that the server wrote in the member's language.
+ * @property {boolean} [loadsPerLanguage] Default: whether a sheet or an error is shown.
  * @property {boolean} [isOffline] Disconnects the device once the screen has loaded.
  * @property {boolean} [isLoading] Captures without waiting for requests to end.
  */
@@ -89,7 +89,7 @@ async function captureScene(domain, scene, fixtures) {
   );
   let [currentVariant] = variants;
   let { page, recordTexts } = await openScene(scene, currentVariant, fixtures);
-  const loadsPerLanguage = scene.hasServerText || (await hasFixedText(page));
+  const loadsPerLanguage = scene.loadsPerLanguage ?? (await hasFixedText(page));
   for (const variant of variants) {
     if (loadsPerLanguage && variant.language !== currentVariant.language) {
       await page.close();

@@ -8,7 +8,7 @@ const USAGE = `npm run screenshots -- [options]
   --language <list>   of tr, az, ru, en; default: en
   --theme <list>      of light, dark; default: light
   --width <list>      in pixels; default: 390
-  --stress <list>     of large-text, long-names, unspaced-names; in the first combination
+  --stress <list>     of large-text, long-names, unspaced-names; in the last combination
   --scale <number>    device pixels per point; default: 1
   --sheets            also puts each domain's pictures side by side, five to a sheet
 Lists are comma-separated, and every combination is captured into .local/screenshots/.

@@ -3,22 +3,24 @@ import { waitForLayout } from './stability';
 import { LONG_NAMES, STRESS_CASES } from './stressCases';
 
 /**
- * Returns every combination of language, theme and width. The stress cases follow the first.
+ * Returns every combination of language, theme and width. The stress cases follow the last,
+ * because a layout can keep the size that one gave it.
  *
  * @returns {{name: string, language: string, theme: string, width: number, stressCase?: string}[]}
  */
 export function listVariants({ languages, themes, widths, stressCases }) {
-  const [firstVariant, ...otherVariants] = languages.flatMap(language =>
+  const variants = languages.flatMap(language =>
     themes.flatMap(theme =>
       widths.map(width => ({ name: `${language}-${theme}-${width}`, language, theme, width })),
     ),
   );
+  const lastVariant = variants.at(-1);
   const stressVariants = stressCases.map(stressCase => ({
-    ...firstVariant,
-    name: `${firstVariant.language}-${stressCase}`,
+    ...lastVariant,
+    name: `${lastVariant.language}-${stressCase}`,
     stressCase,
   }));
-  return [firstVariant, ...stressVariants, ...otherVariants];
+  return [...variants, ...stressVariants];
 }
 
 /** Whether `page` shows a sheet or an error, whose text stays in the language it was opened in. */

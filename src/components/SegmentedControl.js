@@ -8,7 +8,8 @@ import { getHitSlop, Touchable } from './Touchable';
 const SEGMENT_HEIGHT = 34;
 
 /**
- * Two to four exclusive views. A longer label takes a wider segment.
+ * Two to four exclusive views. A longer label takes a wider segment, and one that does not fit
+ * moves to a second line.
  *
  * @param {object} props
  * @param {{value: string, label: string, count?: number}[]} props.options
@@ -49,6 +50,7 @@ export function SegmentedControl({ options, value, onChange }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,

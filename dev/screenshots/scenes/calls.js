@@ -33,7 +33,7 @@ async function connectCall(scene, kind) {
 }
 
 function defineCallScene(name, prepare, permissions = CALL_PERMISSIONS) {
-  return { name, member: createMember, permissions, prepare };
+  return { name, member: createMember, permissions, prepare, loadsPerLanguage: false };
 }
 
 export default [

@@ -42,7 +42,7 @@ export default [
   { name: 'sign-out', member: DEMO_MEMBER, prepare: openFromProfile('auth.signOut.action') },
   {
     name: 'notifications',
-    hasServerText: true,
+    loadsPerLanguage: true,
     member: DEMO_MEMBER,
     link: 'ortak://notifications',
   },

@@ -69,7 +69,7 @@ export function OfferCard({ entry, request }) {
         </Stack>
       </Touchable>
       {canAnswer && (
-        <Row align="stretch">
+        <Row align="stretch" wrap>
           <OfferButtons offer={offer} request={request} size="small" />
         </Row>
       )}

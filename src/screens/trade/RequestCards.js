@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   AvatarGroup,
@@ -59,9 +60,9 @@ function RequestProgress({ request }) {
   }
   const priceKey = request.status === 'awarded' ? 'agreedAt' : 'fromPrice';
   return (
-    <Row>
+    <Row wrap>
       <AvatarGroup avatars={firstSuppliers.map(({ name, logoUrl }) => ({ name, uri: logoUrl }))} />
-      <Row grow wrap gap="xs">
+      <Stack gap="none" style={styles.offerSummary}>
         <Text variant="label">{t('trade.progress.offerCount', { count: offerCount })}</Text>
         {lowestPrice && (
           <Text variant="secondary" color="textMuted">
@@ -70,7 +71,7 @@ function RequestProgress({ request }) {
             })}
           </Text>
         )}
-      </Row>
+      </Stack>
       {request.isYourTurn && <YourTurnBadge />}
     </Row>
   );
@@ -122,4 +123,8 @@ export const IncomingRequestCard = memo(function IncomingRequestCard({ request }
       </Row>
     </RequestCard>
   );
+});
+
+const styles = StyleSheet.create({
+  offerSummary: { flexGrow: 1, maxWidth: '100%' },
 });

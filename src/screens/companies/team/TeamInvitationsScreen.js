@@ -71,7 +71,7 @@ function InvitationCard({ invitation, onAccepted }) {
       <Text variant="secondary" color="textMuted">
         {t(`companies.roleDescriptions.${invitation.role}`)}
       </Text>
-      <Row align="stretch">
+      <Row align="stretch" wrap>
         <Button
           grow
           variant="outline"
