@@ -18,7 +18,7 @@ export function createTokenManager({ tokenStore, requestTokens, onRefused }) {
   let expiresAt = 0;
   let pendingRefresh = null;
 
-  async function save({ accessToken, refreshToken }) {
+  async function saveTokens({ accessToken, refreshToken }) {
     const { exp, iat } = decodeClaims(accessToken);
     tokens = { accessToken, refreshToken };
     // The lifetime is counted from now, because the device's clock may differ from the server's.
@@ -31,7 +31,7 @@ export function createTokenManager({ tokenStore, requestTokens, onRefused }) {
     try {
       const newTokens = await requestTokens(previousTokens.refreshToken);
       if (tokens === previousTokens) {
-        await save(newTokens);
+        await saveTokens(newTokens);
       }
     } catch (error) {
       if (tokens === previousTokens && REFUSED_STATUSES.includes(error.response?.status)) {
@@ -44,7 +44,7 @@ export function createTokenManager({ tokenStore, requestTokens, onRefused }) {
   }
 
   return {
-    save,
+    save: saveTokens,
     getAccessToken: () => tokens?.accessToken ?? null,
     getUserId: () => (tokens ? decodeClaims(tokens.accessToken).sub : null),
     getMillisecondsToExpiry: () => expiresAt - Date.now(),

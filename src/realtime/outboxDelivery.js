@@ -9,14 +9,14 @@ const PROGRESS_STEP_COUNT = 10;
 /** Resolves after `timeoutMs`, on the abort of `signal`, or when `subscribe` calls its listener. */
 export function waitFor(timeoutMs, signal, subscribe) {
   return new Promise(resolve => {
-    const timer = setTimeout(finish, timeoutMs);
-    const unsubscribe = subscribe?.(finish);
-    signal.addEventListener('abort', finish);
+    const timer = setTimeout(finishWaiting, timeoutMs);
+    const unsubscribe = subscribe?.(finishWaiting);
+    signal.addEventListener('abort', finishWaiting);
 
-    function finish() {
+    function finishWaiting() {
       clearTimeout(timer);
       unsubscribe?.();
-      signal.removeEventListener('abort', finish);
+      signal.removeEventListener('abort', finishWaiting);
       resolve();
     }
   });

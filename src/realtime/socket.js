@@ -28,7 +28,7 @@ export function createSocket({ url, tokenManager, createConnection = io }) {
     },
   });
 
-  function schedule(callback, delayMs) {
+  function scheduleTimer(callback, delayMs) {
     clearTimeout(timer);
     timer = isOpen ? setTimeout(callback, delayMs) : null;
   }
@@ -50,7 +50,7 @@ export function createSocket({ url, tokenManager, createConnection = io }) {
 
   function scheduleRenewal() {
     const delayMs = tokenManager.getMillisecondsToExpiry() - RENEWAL_MARGIN_MS;
-    schedule(renewToken, Math.max(delayMs, RETRY_DELAY_MS));
+    scheduleTimer(renewToken, Math.max(delayMs, RETRY_DELAY_MS));
   }
 
   async function renewToken() {
@@ -62,7 +62,7 @@ export function createSocket({ url, tokenManager, createConnection = io }) {
       scheduleRenewal();
     } catch {
       if (connection.connected) {
-        schedule(renewToken, MAX_RETRY_DELAY_MS);
+        scheduleTimer(renewToken, MAX_RETRY_DELAY_MS);
       }
     }
   }
@@ -89,7 +89,10 @@ export function createSocket({ url, tokenManager, createConnection = io }) {
     clearTimeout(timer);
     // Socket.IO retries after a network failure, but not after the server has refused or closed it.
     if (!connection.active) {
-      schedule(reconnectWithNewToken, Math.min(refusalCount * RETRY_DELAY_MS, MAX_RETRY_DELAY_MS));
+      scheduleTimer(
+        reconnectWithNewToken,
+        Math.min(refusalCount * RETRY_DELAY_MS, MAX_RETRY_DELAY_MS),
+      );
       refusalCount += 1;
     }
   }

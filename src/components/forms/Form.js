@@ -46,7 +46,7 @@ export function useFormSubmit(form) {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [submitError, setSubmitError] = useState(null);
 
-  async function submit(handler, { validate = true } = {}) {
+  async function submitForm(handler, { validate = true } = {}) {
     if (isSubmittingRef.current) {
       return;
     }
@@ -69,7 +69,7 @@ export function useFormSubmit(form) {
   }
 
   return {
-    submit,
+    submit: submitForm,
     isSubmitting,
     isSubmittingRef,
     errorMessage: submitError ? getErrorMessage(submitError) : null,

@@ -32,7 +32,7 @@ export function createCallSession({ call, platform, socket, onChange, onStreams 
   let heartbeatTimer = null;
   let ringTimer = null;
 
-  function finish(endReason, error = null) {
+  function finishCall(endReason, error = null) {
     if (stage === 'finished') {
       return;
     }
@@ -46,11 +46,11 @@ export function createCallSession({ call, platform, socket, onChange, onStreams 
     onChange({ phase: 'ended', endReason, error, endedAt: Date.now() });
   }
 
-  function leave(endReason) {
+  function leaveCall(endReason) {
     if (stage !== 'finished' && callId) {
       socket.send(call.isOutgoing || peerLink ? 'call:end' : 'call:decline', { callId });
     }
-    finish(endReason);
+    finishCall(endReason);
   }
 
   const sendSignal = signal => socket.send('call:signal', { callId, ...signal });
@@ -65,7 +65,7 @@ export function createCallSession({ call, platform, socket, onChange, onStreams 
 
   function handleLinkState(state) {
     if (state === 'failed') {
-      leave('failed');
+      leaveCall('failed');
       return;
     }
     connectedAt ??= Date.now();
@@ -73,7 +73,7 @@ export function createCallSession({ call, platform, socket, onChange, onStreams 
     sendDevices();
   }
 
-  function connect(isCaller) {
+  function connectPeer(isCaller) {
     clearTimeout(ringTimer);
     sounds.stopRingback();
     onChange({ phase: 'connecting' });
@@ -109,11 +109,11 @@ export function createCallSession({ call, platform, socket, onChange, onStreams 
     } else if (stage === 'finished' || update.id !== callId || update.state === 'ringing') {
       return;
     } else if (update.state !== 'active') {
-      finish(update.wasBusy ? 'busy' : update.state);
+      finishCall(update.wasBusy ? 'busy' : update.state);
     } else if (stage === 'ringing') {
-      finish('cancelled');
+      finishCall('cancelled');
     } else if (!peerLink) {
-      connect(update.isOutgoing);
+      connectPeer(update.isOutgoing);
     }
   }
 
@@ -132,7 +132,7 @@ export function createCallSession({ call, platform, socket, onChange, onStreams 
   }
 
   function startRingTimer() {
-    ringTimer = setTimeout(() => finish('missed'), RING_TIMEOUT_MS);
+    ringTimer = setTimeout(() => finishCall('missed'), RING_TIMEOUT_MS);
   }
 
   function handleJoined(ack) {
@@ -153,7 +153,7 @@ export function createCallSession({ call, platform, socket, onChange, onStreams 
 
   function handleMissingMicrophone() {
     if (call.isOutgoing) {
-      finish('failed');
+      finishCall('failed');
       return;
     }
     stage = 'ringing';
@@ -161,7 +161,7 @@ export function createCallSession({ call, platform, socket, onChange, onStreams 
     earlyUpdates.splice(0).forEach(handleUpdate);
   }
 
-  async function join(event, payload, { video }) {
+  async function joinCall(event, payload, { video }) {
     stage = 'joining';
     const hasStream = await media.open({ video });
     if (stage === 'finished') {
@@ -174,7 +174,7 @@ export function createCallSession({ call, platform, socket, onChange, onStreams 
     try {
       handleJoined(await socket.sendWithAck(event, payload));
     } catch (error) {
-      finish(error.code === 'call_on_other_device' ? 'cancelled' : 'refused', error);
+      finishCall(error.code === 'call_on_other_device' ? 'cancelled' : 'refused', error);
     }
   }
 
@@ -188,7 +188,7 @@ export function createCallSession({ call, platform, socket, onChange, onStreams 
       heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
       if (call.isOutgoing) {
         const { clientId, kind, peer } = call;
-        join('call:invite', { clientId, calleeId: peer.id, kind }, { video: kind === 'video' });
+        joinCall('call:invite', { clientId, calleeId: peer.id, kind }, { video: kind === 'video' });
       } else {
         sounds.startRinging();
         startRingTimer();
@@ -201,12 +201,12 @@ export function createCallSession({ call, platform, socket, onChange, onStreams 
       if (stage === 'ringing') {
         sounds.stopRinging();
         onChange({ phase: 'connecting' });
-        join('call:accept', { callId }, { video });
+        joinCall('call:accept', { callId }, { video });
       }
     },
 
     /** Declines, cancels or ends the call. It does nothing once the call has ended. */
-    hangUp: () => leave(peerLink ? 'ended' : 'cancelled'),
+    hangUp: () => leaveCall(peerLink ? 'ended' : 'cancelled'),
 
     toggleMute() {
       media.toggleMute();

@@ -45,7 +45,7 @@ export function createLocalMedia({ rtc, onChange, onStream }) {
   }
 
   /** Resolves the name of the device that could not be opened, or null. */
-  async function capture(video) {
+  async function captureStream(video) {
     isCapturing = true;
     try {
       await adoptStream(await rtc.getUserMedia({ video }));
@@ -65,8 +65,8 @@ export function createLocalMedia({ rtc, onChange, onStream }) {
 
     /** Resolves whether there is a stream. Without the camera, the call goes ahead as audio. */
     async open({ video }) {
-      if ((await capture(video)) === 'camera' && !isReleased) {
-        await capture(false);
+      if ((await captureStream(video)) === 'camera' && !isReleased) {
+        await captureStream(false);
       }
       return stream !== null;
     },
@@ -79,7 +79,7 @@ export function createLocalMedia({ rtc, onChange, onStream }) {
 
     async toggleCamera() {
       if (stream && !isCapturing) {
-        await capture(!isCameraOn());
+        await captureStream(!isCameraOn());
       }
     },
 

@@ -46,7 +46,7 @@ export function createPeerLink({
     sendSignal({ description: { type, sdp, offerNumber } });
   }
 
-  function renegotiate() {
+  function renegotiateConnection() {
     if (!isCaller) {
       sendSignal({ requestsRestart: true });
       return;
@@ -79,7 +79,7 @@ export function createPeerLink({
 
   function startRecovery() {
     recoveryTimers ??= {
-      restart: isCaller ? setInterval(renegotiate, RESTART_INTERVAL_MS) : null,
+      restart: isCaller ? setInterval(renegotiateConnection, RESTART_INTERVAL_MS) : null,
       timeout: setTimeout(() => onStateChange('failed'), CONNECTION_TIMEOUT_MS),
     };
   }
@@ -121,13 +121,13 @@ export function createPeerLink({
       direction: 'sendrecv',
       streams: [stream],
     }).sender;
-    renegotiate();
+    renegotiateConnection();
   }
   startRecovery();
 
   return {
     /** Restarts ICE, as after a change of network. */
-    renegotiate,
+    renegotiate: renegotiateConnection,
 
     receiveSignal({ description, candidate, requestsRestart }) {
       if (description) {
@@ -135,7 +135,7 @@ export function createPeerLink({
       } else if (candidate) {
         enqueueStep(() => receiveCandidate(candidate));
       } else if (requestsRestart && isCaller) {
-        renegotiate();
+        renegotiateConnection();
       }
     },
 
@@ -148,7 +148,7 @@ export function createPeerLink({
         } else if (videoTrack) {
           // The first stream's id keeps audio and video synchronised for the receiver.
           videoSender = connection.addTrack(videoTrack, stream);
-          renegotiate();
+          renegotiateConnection();
         }
       }),
 

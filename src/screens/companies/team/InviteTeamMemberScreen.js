@@ -24,7 +24,7 @@ function CandidateRow({ member, companyId }) {
   const showActionMenu = useActionMenu();
   const [inviteTeamMember] = useInviteTeamMemberMutation();
 
-  async function invite(role) {
+  async function sendInvitation(role) {
     const body = { userId: member.id, role };
     const successMessage = t('companies.invite.sent', { name: member.name });
     if (await runAction(() => inviteTeamMember({ companyId, body }), { successMessage })) {
@@ -37,7 +37,7 @@ function CandidateRow({ member, companyId }) {
       label: t(`companies.invite.withRole.${role}`),
       description: t(`companies.roleDescriptions.${role}`),
       icon: ROLE_ICONS[role],
-      onPress: () => invite(role),
+      onPress: () => sendInvitation(role),
     }));
     showActionMenu({ title: member.name, actions });
   }

@@ -27,44 +27,44 @@ export function useVoicePlayback(message) {
     };
   }, [voicePlayer]);
 
-  function update(changes) {
+  function updatePlayback(changes) {
     setPlayback(previous => (previous === IDLE ? IDLE : { ...previous, ...changes }));
   }
 
-  function reset() {
+  function resetPlayback() {
     ownsPlayer.current = false;
     setPlayback(IDLE);
   }
 
-  async function start() {
+  async function startPlayback() {
     setPlayback({ ...IDLE, state: 'loading' });
     const { url } = await loadVoiceNote();
     if (isMounted.current) {
       ownsPlayer.current = true;
-      const onProgress = ({ positionMs }) => update({ positionMs });
-      await voicePlayer.play(url, { onProgress, onEnd: reset });
-      update({ state: 'playing' });
+      const onProgress = ({ positionMs }) => updatePlayback({ positionMs });
+      await voicePlayer.play(url, { onProgress, onEnd: resetPlayback });
+      updatePlayback({ state: 'playing' });
     }
   }
 
   async function setPaused(isPaused) {
     await (isPaused ? voicePlayer.pause() : voicePlayer.resume());
-    update({ state: isPaused ? 'paused' : 'playing' });
+    updatePlayback({ state: isPaused ? 'paused' : 'playing' });
   }
 
-  async function seek(positionMs) {
+  async function seekPosition(positionMs) {
     await voicePlayer.seek(positionMs);
-    update({ positionMs });
+    updatePlayback({ positionMs });
   }
 
   function reportFailure() {
-    reset();
+    resetPlayback();
     showToast(t('messaging.voice.playbackFailed'), 'error');
   }
 
   const guardAction = useCallGuard(() => {
     if (ownsPlayer.current) {
-      reset();
+      resetPlayback();
       voicePlayer.stop().catch(reportFailure);
     }
   });
@@ -72,8 +72,10 @@ export function useVoicePlayback(message) {
   return {
     ...playback,
     toggle: guardAction(() =>
-      (playback === IDLE ? start() : setPaused(playback.state === 'playing')).catch(reportFailure),
+      (playback === IDLE ? startPlayback() : setPaused(playback.state === 'playing')).catch(
+        reportFailure,
+      ),
     ),
-    seek: positionMs => seek(positionMs).catch(reportFailure),
+    seek: positionMs => seekPosition(positionMs).catch(reportFailure),
   };
 }

@@ -47,7 +47,7 @@ export function Composer({ peer }) {
     }
   }
 
-  async function send() {
+  async function sendDraft() {
     setIsCopyingFiles(attachments.contents.some(content => content.file));
     try {
       await dispatch(queueMessages(peer, buildContents(attachments.contents, text)));
@@ -106,7 +106,7 @@ export function Composer({ peer }) {
           round
           loading={isCopyingFiles}
           disabled={isTooLong || (hasContent && attachments.isLoadingCard)}
-          onPress={hasContent ? send : recording.start}
+          onPress={hasContent ? sendDraft : recording.start}
           style={styles.button}
         />
       </Row>

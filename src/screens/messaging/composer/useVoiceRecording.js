@@ -66,7 +66,7 @@ export function useVoiceRecording(onRecorded) {
     }
   }
 
-  async function start() {
+  async function startRecording() {
     if (session.current) {
       return;
     }
@@ -80,14 +80,14 @@ export function useVoiceRecording(onRecorded) {
     }
   }
 
-  async function send() {
+  async function sendRecording() {
     const recording = endSession();
     if (recording) {
       await onRecorded(await stopRecorder(recording));
     }
   }
 
-  async function cancel() {
+  async function cancelRecording() {
     endSession();
     await voiceRecorder.cancel();
   }
@@ -96,8 +96,8 @@ export function useVoiceRecording(onRecorded) {
     ...progress,
     isActive: progress !== null,
     isAtLimit: progress?.durationMs >= MAX_DURATION_MS,
-    start: guardAction(() => start().catch(reportFailure)),
-    send: () => send().catch(reportFailure),
-    cancel: () => cancel().catch(reportFailure),
+    start: guardAction(() => startRecording().catch(reportFailure)),
+    send: () => sendRecording().catch(reportFailure),
+    cancel: () => cancelRecording().catch(reportFailure),
   };
 }
