@@ -1,4 +1,6 @@
 import '@shopify/flash-list/jestSetup';
+// The library's own clean-up yields to the event loop first, where timers update a mounted tree.
+import '@testing-library/react-native/dont-cleanup-after-each';
 import { configure } from '@testing-library/react-native';
 
 import { stopTestRuntimes } from './runtime';

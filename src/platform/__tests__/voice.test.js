@@ -1,3 +1,5 @@
+import './support/blobUtilMock';
+
 import fs from 'node:fs';
 
 import { createSound } from 'react-native-nitro-sound';

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildRecord,
   createFakeFile,
   createFakeServer,
+  pressControl,
   renderApp,
   renderScreen,
 } from '../../../dev/testing';
@@ -11,13 +12,6 @@ import {
 const AUTHOR = { id: '7', name: 'Dilnoza Karimova' };
 const POST = { kind: 'post', author: AUTHOR, organisation: null, isPublic: true, sourceLang: 'en' };
 const VIDEO_FILE = { name: 'loom.mp4', mimeType: 'video/mp4', durationMs: 8000 };
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => {
-    fireEvent.press(control);
-  });
-}
 
 async function renderPost(values) {
   const server = createFakeServer();
