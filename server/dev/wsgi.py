@@ -3,7 +3,7 @@
 import logging
 
 from dev.app import create_dev_app
-from ortak.logs import configure_logging
 
-configure_logging(logging.WARNING)
+# Unlike production, development prints the messages of exceptions.
+logging.basicConfig(level=logging.WARNING)
 app = create_dev_app()

@@ -57,10 +57,10 @@ def _describe_exception(exception: BaseException) -> str:
             return name
 
 
-def configure_logging(level: int = logging.INFO) -> None:
+def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
-    logging.basicConfig(level=level, handlers=[handler])
+    logging.basicConfig(level=logging.INFO, handlers=[handler])
     # Unless its logger has a level, each of these libraries adds a handler that bypasses the formatter.
     for name in ("socketio.server", "engineio.server"):
         logging.getLogger(name).setLevel(logging.ERROR)
