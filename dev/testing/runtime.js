@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 
 import { api } from '../../src/api/baseApi';
 import { createRuntime } from '../../src/runtime';
@@ -22,7 +22,7 @@ const runningRuntimes = new Set();
 
 /** Unmounts and stops every app of the test, and throws if one broke server/openapi.json. */
 export async function stopTestRuntimes() {
-  cleanup();
+  await cleanupAsync();
   const runtimes = [...runningRuntimes];
   await Promise.all(runtimes.map(runtime => runtime.stop()));
   const [contractError] = runtimes.flatMap(({ server }) => server.contractErrors);

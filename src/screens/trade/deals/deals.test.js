@@ -28,7 +28,7 @@ function renderComparison({ hasRates }) {
   if (hasRates) {
     server.on('getRates', {
       timestamp: Math.floor(Date.now() / 1000),
-      rates: { USD: 1, KZT: 500 },
+      rates: { USD: 1, EUR: 0.8, TRY: 40, AZN: 1.7, KZT: 500 },
     });
   }
   return renderScreen('OfferComparison', { params: { requestId: '1' }, server });
