@@ -7,7 +7,7 @@ follows a change of the company only after a background job.
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Bundle, load_only
 
 from ortak.companies.models import COMPANY_CARD_COLUMNS, COMPANY_SUMMARY_COLUMNS, Company
@@ -26,6 +26,11 @@ CATALOGUE_PRODUCT: Bundle[Any] = Bundle(
     *PRODUCT_SUMMARY_COLUMNS,
     Bundle("company", Company.id, *COMPANY_SUMMARY_COLUMNS, IS_VERIFIED_COMPANY.label("verified")),
 )
+SELECT_MEMBERS = (
+    select(User)
+    .where(IS_VISIBLE_USER, ~build_block_condition(bindparam("viewer_id"), User.id))
+    .options(load_only(*MEMBER_SUMMARY_COLUMNS))
+)
 SELECT_COMPANY_CARDS = select(Company).where(Company.hidden_at.is_(None)).options(load_only(*COMPANY_CARD_COLUMNS))
 
 
@@ -36,12 +41,7 @@ def select_listed_products(column: Any) -> Select[Any]:
 
 
 def search_members(user: User, **query: Any) -> Page[User]:
-    statement = (
-        select(User)
-        .where(IS_VISIBLE_USER, ~build_block_condition(user.id, User.id))
-        .options(load_only(*MEMBER_SUMMARY_COLUMNS))
-    )
-    return MEMBER_INDEX.search(statement, User.id, **query)
+    return MEMBER_INDEX.search(SELECT_MEMBERS, User.id, parameters={"viewer_id": user.id}, **query)
 
 
 def search_companies(**query: Any) -> Page[Company]:

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import joinedload, load_only
 
 from ortak.companies.models import COMPANY_CARD_COLUMNS, Company
@@ -12,6 +12,20 @@ from ortak.connections.queries import build_pair_condition, get_connection_state
 from ortak.database import db
 from ortak.errors import NotFoundError
 from ortak.users.models import IS_VISIBLE_USER, Block, User
+
+VIEWER_HAS_BLOCKED = exists().where(
+    Block.blocker_id == bindparam("viewer_id"), Block.blocked_id == bindparam("member_id")
+)
+MEMBER_HAS_BLOCKED = exists().where(
+    Block.blocker_id == bindparam("member_id"), Block.blocked_id == bindparam("viewer_id")
+)
+SELECT_CARD = (
+    select(User, Company, Connection, VIEWER_HAS_BLOCKED)
+    .outerjoin(Company, Company.id == User.company_id)
+    .outerjoin_from(User, Connection, build_pair_condition(bindparam("viewer_id"), User.id))
+    .where(User.id == bindparam("member_id"), IS_VISIBLE_USER, VIEWER_HAS_BLOCKED | ~MEMBER_HAS_BLOCKED)
+    .options(joinedload(User.sector_rows), load_only(*COMPANY_CARD_COLUMNS))
+)
 
 
 @dataclass(frozen=True)
@@ -29,16 +43,7 @@ class BusinessCard:
 
 def get_business_card(viewer: User, member_id: int) -> BusinessCard:
     """Return the card. A member who blocked `viewer` is not found, unless `viewer` has a block to lift too."""
-    viewer_has_blocked = exists().where(Block.blocker_id == viewer.id, Block.blocked_id == member_id)
-    member_has_blocked = exists().where(Block.blocker_id == member_id, Block.blocked_id == viewer.id)
-    statement = (
-        select(User, Company, Connection, viewer_has_blocked)
-        .outerjoin(Company, Company.id == User.company_id)
-        .outerjoin_from(User, Connection, build_pair_condition(viewer.id, User.id))
-        .where(User.id == member_id, IS_VISIBLE_USER, viewer_has_blocked | ~member_has_blocked)
-        .options(joinedload(User.sector_rows), load_only(*COMPANY_CARD_COLUMNS))
-    )
-    row = db.session.execute(statement).unique().one_or_none()
+    row = db.session.execute(SELECT_CARD, {"viewer_id": viewer.id, "member_id": member_id}).unique().one_or_none()
     if row is None:
         raise NotFoundError("User", member_id)
     member, company, connection, is_blocked = row

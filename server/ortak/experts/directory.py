@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy import ScalarSelect, SQLColumnExpression, bindparam, func, select
 from sqlalchemy.orm import contains_eager, joinedload, load_only, with_expression
 
 from ortak.database import db
@@ -19,9 +19,10 @@ EXPERT_INDEX = SearchIndex("experts")
 LISTED_PROFILES = (
     select(ExpertProfile)
     .join(ExpertProfile.member)
-    .where(User.expert_type.is_not(None), IS_VISIBLE_USER)
+    .where(User.expert_type.is_not(None), IS_VISIBLE_USER, ~build_block_condition(bindparam("viewer_id"), User.id))
     .options(contains_eager(ExpertProfile.member).load_only(*MEMBER_SUMMARY_COLUMNS))
 )
+SELECT_PROFILE = LISTED_PROFILES.where(User.id == bindparam("user_id")).options(joinedload(ExpertProfile.language_rows))
 
 
 def _select_codes(model: type[ExpertLanguage | ExpertCountry], code: SQLColumnExpression[str]) -> ScalarSelect[str]:
@@ -60,16 +61,20 @@ def index_expert(profile: ExpertProfile) -> None:
 
 
 def search_experts(viewer: User, *, q: str, cursor: str | None, limit: int, **filters: str) -> Page[ExpertSummary]:
-    statement = DIRECTORY_PROFILES.where(~build_block_condition(viewer.id, User.id))
-    page = EXPERT_INDEX.search(statement, ExpertProfile.user_id, q=q, cursor=cursor, limit=limit, **filters)
+    page = EXPERT_INDEX.search(
+        DIRECTORY_PROFILES,
+        ExpertProfile.user_id,
+        q=q,
+        cursor=cursor,
+        limit=limit,
+        parameters={"viewer_id": viewer.id},
+        **filters,
+    )
     return Page([_summarise_profile(profile) for profile in page.items], page.next_cursor)
 
 
 def get_listed_expert(viewer: User, user_id: int) -> ExpertProfile:
-    statement = LISTED_PROFILES.where(User.id == user_id, ~build_block_condition(viewer.id, user_id)).options(
-        joinedload(ExpertProfile.language_rows)
-    )
-    profile = db.session.scalars(statement).unique().one_or_none()
+    profile = db.session.scalars(SELECT_PROFILE, {"viewer_id": viewer.id, "user_id": user_id}).unique().one_or_none()
     if profile is None:
         raise NotFoundError("Expert", user_id)
     return profile

@@ -8,12 +8,13 @@ from functools import cache
 from typing import Any
 
 from sqlalchemy import Result, Select, and_, bindparam, exists, or_, select
-from sqlalchemy.orm import contains_eager, joinedload, with_expression
+from sqlalchemy.orm import contains_eager, defer, joinedload, with_expression
 
 from ortak.clock import get_utc_now
 from ortak.database import db
 from ortak.errors import NotFoundError
-from ortak.feed.models import REPORT_THRESHOLD, Post, StoryView
+from ortak.feed.models import REPORT_THRESHOLD, Post, PostAttachment, StoryView
+from ortak.media.models import MEDIA_COLUMNS
 from ortak.organisations.models import IS_LISTED_ORGANISATION, Membership, Organisation
 from ortak.users.blocks import build_block_condition
 from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
@@ -70,7 +71,8 @@ def _select_posts() -> Select[*tuple[Any, ...]]:
     return select_readable(Post).options(
         contains_eager(Post.author).load_only(*MEMBER_SUMMARY_COLUMNS),
         contains_eager(Post.organisation).load_only(Organisation.name, Organisation.logo_id),
-        joinedload(Post.attachments),
+        defer(Post.client_id),
+        joinedload(Post.attachments).joinedload(PostAttachment.media, innerjoin=True).load_only(*MEDIA_COLUMNS),
         with_expression(Post.can_delete, or_(IS_AUTHOR, IS_MEMBER.where(Membership.role == "admin"))),
         with_expression(Post.is_seen, IS_SEEN),
     )

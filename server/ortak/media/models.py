@@ -55,3 +55,16 @@ class Media(Model):
     def _build_url(self, *, thumbnail: bool) -> str:
         build_url = build_public_url if self.is_public else build_signed_url
         return build_url(self.id, thumbnail=thumbnail)
+
+
+# What MediaSchema reads.
+MEDIA_COLUMNS = (
+    Media.is_public,
+    Media.file_name,
+    Media.mime_type,
+    Media.size,
+    Media.width,
+    Media.height,
+    Media.duration_seconds,
+    Media.thumbnail_mime_type,
+)

@@ -7,7 +7,7 @@ from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import Bundle, load_only
 
 from ortak.database import db, get_record
-from ortak.media.models import Media
+from ortak.media.models import MEDIA_COLUMNS, Media
 from ortak.messaging.cards import list_ref_ids, load_offer_cards, load_product_cards
 from ortak.messaging.models import Conversation, Message
 from ortak.messaging.schemas import MessageSchema
@@ -20,17 +20,7 @@ MessageRecord = Message | Row[Any]
 
 # A page is read as plain rows, which cost less than mapped objects.
 MESSAGE_ROW: Bundle[Any] = Bundle("message", *Message.__table__.columns)
-ATTACHMENT_COLUMNS = (
-    Media.is_public,
-    Media.file_name,
-    Media.mime_type,
-    Media.size,
-    Media.width,
-    Media.height,
-    Media.duration_seconds,
-    Media.thumbnail_mime_type,
-)
-SELECT_ATTACHMENTS = select(Media).where(Media.id.in_(bindparam("ids"))).options(load_only(*ATTACHMENT_COLUMNS))
+SELECT_ATTACHMENTS = select(Media).where(Media.id.in_(bindparam("ids"))).options(load_only(*MEDIA_COLUMNS))
 
 message_schema = MessageSchema()
 

@@ -1,5 +1,7 @@
 """The directory of listed organisations, and a member's own."""
 
+from typing import Any
+
 from sqlalchemy import select
 from sqlalchemy.orm import contains_eager, load_only
 
@@ -10,6 +12,10 @@ from ortak.search.terms import Document
 from ortak.users.models import User
 
 ORGANISATION_INDEX = SearchIndex("organisations")
+
+SELECT_LISTED_ORGANISATIONS = (
+    select(Organisation).where(IS_LISTED_ORGANISATION).options(load_only(*ORGANISATION_SUMMARY_COLUMNS))
+)
 
 
 def build_organisation_document(organisation: Organisation) -> Document:
@@ -25,9 +31,10 @@ def index_organisation(organisation: Organisation) -> None:
     ORGANISATION_INDEX.update({organisation.id: document})
 
 
-def search_organisations(*, q: str, cursor: str | None, limit: int, **filters: str) -> Page[Organisation]:
-    statement = select(Organisation).where(IS_LISTED_ORGANISATION).options(load_only(*ORGANISATION_SUMMARY_COLUMNS))
-    return ORGANISATION_INDEX.search(statement, Organisation.id, q=q, cursor=cursor, limit=limit, **filters)
+def search_organisations(*, q: str, cursor: str | None, limit: int, **filters: Any) -> Page[Organisation]:
+    return ORGANISATION_INDEX.search(
+        SELECT_LISTED_ORGANISATIONS, Organisation.id, q=q, cursor=cursor, limit=limit, **filters
+    )
 
 
 def list_own_memberships(user: User, *, role: str | None = None, cursor: str | None, limit: int) -> Page[Membership]:

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ortak.companies.access import get_administered_company_id, list_team_ids, lock_administered_company
 from ortak.companies.models import Company
@@ -18,12 +18,14 @@ from ortak.translation.detection import detect_language
 from ortak.translation.services import delete_translations
 from ortak.users.models import User
 
+SELECT_CREATED_PRODUCT = select(Product).filter_by(company_id=bindparam("company_id"), client_id=bindparam("client_id"))
+
 
 def create_product(user: User, values: dict[str, Any]) -> Product:
     """Add a product to the company of `user`. A retry with the same `client_id` returns the first result."""
     company = lock_administered_company(user, get_administered_company_id(user))
     existing_product = db.session.scalar(
-        select(Product).filter_by(company_id=company.id, client_id=values["client_id"])
+        SELECT_CREATED_PRODUCT, {"company_id": company.id, "client_id": values["client_id"]}
     )
     if existing_product:
         return existing_product

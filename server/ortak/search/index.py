@@ -37,18 +37,21 @@ class SearchIndex:
         cursor: str | None,
         limit: int,
         hs_code: str | None = None,
+        parameters: Mapping[str, Any] | None = None,
         **filters: FilterValue,
     ) -> Page[Any]:
         """Return a page of the first entity of `statement` for the records that match `q` and the filters.
 
         The conditions of `statement` apply to the page after it is found, so they suit rare exclusions such as
-        blocks. A page may be short or empty: only a null cursor ends the list.
+        blocks. A page may be short or empty: only a null cursor ends the list. `parameters` are the values of
+        the `bindparam`s of `statement`.
         """
         criteria = build_criteria(q, filters, hs_code, matches_inflections=self.matches_inflections)
         page = scan_index(self.name, criteria, cursor=cursor, limit=limit)
         if not page.items:
             return page
-        rows = db.session.execute(_select_by_ids(statement, id_column), {"record_ids": page.items}).all()
+        parameters = {**(parameters or {}), "record_ids": page.items}
+        rows = db.session.execute(_select_by_ids(statement, id_column), parameters).all()
         record_by_id = {row[-1]: row[0] for row in rows}
         records = [record_by_id[record_id] for record_id in page.items if record_id in record_by_id]
         return Page(records, page.next_cursor)
