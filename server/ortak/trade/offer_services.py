@@ -1,3 +1,4 @@
+from itertools import groupby
 from typing import Any
 
 from sqlalchemy import select, update
@@ -110,8 +111,10 @@ def _count_awarded_deal(offer: Offer) -> None:
     # Ending the request's matches takes a shared lock on each matched company, through the foreign key. Two awards
     # that had each locked only their own companies would deadlock there, so all are locked first, in id order.
     matched_ids = db.session.scalars(select(RequestMatch.company_id).filter_by(request_id=offer.request_id))
-    company_ids = [offer.buyer_company_id, *matched_ids]
-    db.session.execute(select(Company.id).where(Company.id.in_(company_ids)).order_by(Company.id).with_for_update())
+    sorted_ids = sorted([offer.buyer_company_id, *matched_ids])
+    for is_party, company_ids in groupby(sorted_ids, key=lambda company_id: company_id in offer.company_ids):
+        statement = select(Company.id).where(Company.id.in_(list(company_ids))).order_by(Company.id)
+        db.session.execute(statement.with_for_update(read=not is_party))
     db.session.execute(
         update(Company)
         .where(Company.id.in_(offer.company_ids))
