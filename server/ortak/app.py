@@ -35,8 +35,8 @@ def create_app(config: Config, gateways: Gateways, *, use_message_queue: bool = 
     """Build the app. Flask-SocketIO's test client needs `use_message_queue=False`."""
     app = Flask("ortak", static_folder=None)
     app.json = OrjsonProvider(app)
+    # Without SECRET_KEY, Flask does not open a cookie session on each request.
     app.config.update(
-        SECRET_KEY=config.secret_key,
         SQLALCHEMY_DATABASE_URI=config.database_url,
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
     )
@@ -52,7 +52,7 @@ def create_app(config: Config, gateways: Gateways, *, use_message_queue: bool = 
     init_celery(app, config.redis_url)
     init_mail(app, config)
     init_storage(app, config)
-    init_tokens(app)
+    init_tokens(app, config.secret_key)
     init_request_logging(app)
 
     api = create_api(app)

@@ -40,10 +40,10 @@ class TokenPair:
     refresh_token: str
 
 
-def init_tokens(app: Flask) -> None:
+def init_tokens(app: Flask, secret_key: str) -> None:
     app.config.update(JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME, JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME)
     manager = JWTManager(app)
-    key = Key.load(app.config["SECRET_KEY"], TOKEN_ALGORITHM)
+    key = Key.load(secret_key, TOKEN_ALGORITHM)
     manager.encode_key_loader(lambda _identity: key)
     app.extensions.update(token_key=key, authenticate_session=authenticate_session)
 

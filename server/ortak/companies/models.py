@@ -64,7 +64,9 @@ class Company(Model):
     sectors: AssociationProxy[list[str]] = association_proxy(
         "sector_rows", "sector", creator=lambda sector: CompanySector(sector=sector)
     )
-    export_country_rows: Mapped[list[CompanyExportCountry]] = relationship(cascade="all, delete-orphan")
+    export_country_rows: Mapped[list[CompanyExportCountry]] = relationship(
+        cascade="all, delete-orphan", order_by=CompanyExportCountry.country
+    )
     export_countries: AssociationProxy[list[str]] = association_proxy(
         "export_country_rows", "country", creator=lambda country: CompanyExportCountry(country=country)
     )

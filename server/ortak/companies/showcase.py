@@ -12,7 +12,11 @@ from ortak.errors import NotFoundError
 from ortak.users.blocks import build_block_condition
 from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
 
-SELECT_COMPANY = select(Company).filter_by(id=bindparam("company_id")).options(joinedload(Company.sector_rows))
+SELECT_COMPANY = (
+    select(Company)
+    .filter_by(id=bindparam("company_id"))
+    .options(joinedload(Company.sector_rows), joinedload(Company.export_country_rows))
+)
 SELECT_CONTACT = (
     select(User)
     .where(User.company_id == bindparam("company_id"), User.company_role == "admin", IS_VISIBLE_USER)

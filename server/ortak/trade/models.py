@@ -3,7 +3,7 @@ from decimal import Context, Decimal
 from typing import Annotated
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, SmallInteger, String, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from ortak.clock import get_utc_now
 from ortak.companies.models import Company, CompanyId
@@ -231,6 +231,8 @@ class RequestMatch(Model):
         " foreign(RequestMatch.company_id) == Offer.supplier_company_id)",
         viewonly=True,
     )
+    # Whether the reader has a block with the request's owner. Only the Incoming list loads it.
+    has_block: Mapped[bool] = query_expression()
 
 
 class SupplierListing(Model):

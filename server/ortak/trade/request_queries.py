@@ -1,15 +1,17 @@
 from collections import defaultdict
+from typing import Any
 
-from sqlalchemy import bindparam, func, select
-from sqlalchemy.orm import joinedload, load_only
+from sqlalchemy import bindparam, func, select, true
+from sqlalchemy.orm import contains_eager, joinedload, load_only, with_expression
 
 from ortak.companies.models import COMPANY_SUMMARY_COLUMNS, Company
 from ortak.database import db
 from ortak.pagination import Page, paginate
-from ortak.trade.access import find_blocked_ids, get_readable_request
+from ortak.trade.access import get_readable_request
 from ortak.trade.models import Offer, RequestMatch, TradeRequest
 from ortak.trade.offer_queries import REQUEST_HEADING_COLUMNS, list_request_offers
 from ortak.trade.views import RequestView, create_buyer_view, create_supplier_view
+from ortak.users.blocks import build_block_condition, is_blocked
 from ortak.users.models import User
 
 SHOWN_SUPPLIER_COUNT = 3
@@ -40,15 +42,17 @@ SELECT_OWN_REQUESTS = (
 )
 SELECT_MATCHES = (
     select(RequestMatch)
-    .filter_by(company_id=bindparam("company_id"))
+    .join(RequestMatch.request)
+    .where(RequestMatch.company_id == bindparam("company_id"))
     .options(
+        with_expression(RequestMatch.has_block, build_block_condition(bindparam("user_id"), TradeRequest.owner_id)),
         load_only(RequestMatch.stage, RequestMatch.is_new),
-        joinedload(RequestMatch.request, innerjoin=True).options(load_only(*REQUEST_SUMMARY_COLUMNS), LOAD_BUYER),
+        contains_eager(RequestMatch.request).options(load_only(*REQUEST_SUMMARY_COLUMNS), LOAD_BUYER),
         joinedload(RequestMatch.offer).load_only(Offer.status),
     )
 )
-SELECT_NEW_MATCHES = SELECT_MATCHES.filter_by(is_new=True)
-SELECT_STAGE_MATCHES = SELECT_MATCHES.filter_by(stage=bindparam("stage"))
+SELECT_NEW_MATCHES = SELECT_MATCHES.where(RequestMatch.is_new == true())
+SELECT_STAGE_MATCHES = SELECT_MATCHES.where(RequestMatch.stage == bindparam("stage"))
 SELECT_FIRST_SUPPLIERS = (
     select(Offer.request_id, Company)
     .join(Offer.supplier)
@@ -70,9 +74,10 @@ def list_own_requests(user: User, *, stage: str, cursor: str | None, limit: int)
 def list_incoming_requests(user: User, *, stage: str, cursor: str | None, limit: int) -> Page[RequestView]:
     statement = SELECT_NEW_MATCHES if stage == "new" else SELECT_STAGE_MATCHES
     sort_columns = (RequestMatch.matched_at, RequestMatch.request_id)
-    page = paginate(statement, *sort_columns, cursor=cursor, limit=limit, company_id=user.company_id, stage=stage)
-    blocked_ids = find_blocked_ids(user, (match.request.owner_id for match in page.items))
-    return Page([create_supplier_view(user, match, blocked_ids) for match in page.items], page.next_cursor)
+    parameters: dict[str, Any] = {"user_id": user.id, "company_id": user.company_id, "stage": stage}
+    page = paginate(statement, *sort_columns, cursor=cursor, limit=limit, **parameters)
+    views = [create_supplier_view(user, match, is_blocked=match.has_block) for match in page.items]
+    return Page(views, page.next_cursor)
 
 
 def get_request_view(user: User, request_id: int) -> RequestView:
@@ -80,7 +85,7 @@ def get_request_view(user: User, request_id: int) -> RequestView:
     request, match = get_readable_request(user, request_id)
     offers = list_request_offers(user, request)
     if match:
-        view = create_supplier_view(user, match, find_blocked_ids(user, [request.owner_id]))
+        view = create_supplier_view(user, match, is_blocked=is_blocked(user.id, request.owner_id))
     else:
         first_suppliers = [offer.supplier for offer in offers if offer.position <= SHOWN_SUPPLIER_COUNT]
         view = create_buyer_view(user, request, first_suppliers)

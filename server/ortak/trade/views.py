@@ -65,9 +65,9 @@ def create_buyer_view(user: User, request: TradeRequest, first_suppliers: list[C
     return view
 
 
-def create_supplier_view(user: User, match: RequestMatch, blocked_ids: set[int]) -> RequestView:
+def create_supplier_view(user: User, match: RequestMatch, *, is_blocked: bool) -> RequestView:
     request, offer = match.request, match.offer
-    view = RequestView(user, request, match, is_blocked=request.owner_id in blocked_ids)
+    view = RequestView(user, request, match, is_blocked=is_blocked)
     view.is_your_turn = request.is_active and offer is not None and TURN_BY_OFFER_STATUS.get(offer.status) == "supplier"
     view.match = {
         "is_new": match.is_new,

@@ -161,10 +161,10 @@ def test_only_the_team_learns_of_an_unfinished_verification(sign_in, status):
     assert sign_in(create_user()).get(path).json["verification"] == "none"
 
 
-def test_showcase_takes_four_statements(sign_in):
+def test_showcase_takes_three_statements(sign_in):
     admin = create_admin(sectors=["textiles", "food"], export_countries=["KZ", "AZ"])
 
-    assert sign_in(create_user()).get(f"/companies/{admin.company_id}").query_count == 4
+    assert sign_in(create_user()).get(f"/companies/{admin.company_id}").query_count == 3
 
 
 def test_description_language_is_detected(sign_in):

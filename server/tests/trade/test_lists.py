@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.factories import create_user
+from tests.support.factories import create_block, create_user
 from tests.trade.factories import (
     award_offer,
     create_buyer,
@@ -105,12 +105,22 @@ def test_incoming_requests_are_paged_without_gaps(sign_in, clock, buyer, supplie
     assert list_ids(first_page) + list_ids(second_page) == expected_ids
 
 
-@pytest.mark.parametrize("path", ["/requests/incoming", "/offers"])
-def test_suppliers_lists_take_three_statements(sign_in, supplier, path):
+def test_incoming_list_restricts_only_the_request_of_a_blocked_buyer(sign_in, buyer, supplier):
+    create_request(buyer)
+    create_request(create_buyer())
+    create_block(buyer, supplier)
+
+    items = sign_in(supplier).get("/requests/incoming").json["items"]
+
+    assert [item["restriction"] for item in items] == [None, "blocked"]
+
+
+@pytest.mark.parametrize(("path", "expected_count"), [("/requests/incoming", 2), ("/offers", 3)])
+def test_suppliers_lists_take_a_fixed_number_of_statements(sign_in, supplier, path, expected_count):
     for _ in range(3):
         create_offer(create_request(create_buyer()), supplier)
 
-    assert sign_in(supplier).get(path).query_count == 3
+    assert sign_in(supplier).get(path).query_count == expected_count
 
 
 def test_buyers_reads_take_a_fixed_number_of_statements(sign_in, buyer, offer):
