@@ -7,6 +7,7 @@ import sys
 from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from queue import SimpleQueue
+from threading import Event
 
 import pytest
 import requests
@@ -75,3 +76,15 @@ def test_message_reaches_a_recipient_on_another_process(clients, recipient):
     ack = sender_client.call("message:send", build_payload(recipient), timeout=TIMEOUT_SECONDS)
 
     assert received_events.get(timeout=TIMEOUT_SECONDS)["message"] == ack["data"]
+
+
+def test_event_over_256_kb_closes_the_socket(sign_in, sender, recipient):
+    api_client = sign_in(sender)
+    commit()
+    closed = Event()
+
+    with run_api_process() as url, connect_client(url, api_client) as client:
+        client.on("disconnect", lambda _reason: closed.set())
+        client.emit("message:send", {**build_payload(recipient), "text": "a" * 256 * 1024})
+
+        assert closed.wait(timeout=TIMEOUT_SECONDS)
