@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { getTranslator, signInDemoMember, test } from '../../e2e/support';
+import { expect, getTranslator, signInDemoMember, test } from '../../e2e/support';
 import { OUTPUT_DIRECTORY } from '../settings';
 import { writeContactSheets } from './contactSheets';
 import { trackRecordTexts } from './recordTexts';
@@ -64,6 +64,9 @@ async function openScene(scene, { language, theme, width }, { openApp, viewport 
   });
   await scene.prepare?.({ ...context, page });
   if (!scene.isLoading) {
+    const skeletons = page.getByRole('progressbar', { name: context.t('common.loading') });
+    await waitForRequests();
+    await expect(skeletons.filter({ visible: true })).toHaveCount(0);
     await waitForRequests();
   }
   if (scene.isOffline) {

@@ -113,3 +113,13 @@ describe('dates', () => {
     expect(english.formatDuration(seconds)).toBe(expected);
   });
 });
+
+describe('formatCallDuration', () => {
+  test.each([
+    [59, '59 s'],
+    [60, '1 min'],
+    [252, '4 min'],
+  ])('formats %i seconds as %s', (seconds, expected) => {
+    expect(english.formatCallDuration(seconds)).toBe(expected);
+  });
+});

@@ -48,7 +48,7 @@ body > [style*='safe-area-inset-top'] {
 .home-indicator {
   position: fixed;
   z-index: 10000;
-  backdrop-filter: blur(12px) grayscale(1) contrast(100) invert(1);
+  backdrop-filter: grayscale(1) brightness(0.7) contrast(100) invert(1);
   pointer-events: none;
 }
 
