@@ -17,6 +17,8 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/server/.venv'],
   // With a cold cache, a file's first test also transforms the libraries that it loads.
   testTimeout: 120_000,
+  // A worker keeps the modules of finished files, and would grow past 1.4 GB.
+  workerIdleMemoryLimit: '768MB',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
   transform: {
