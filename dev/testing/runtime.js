@@ -25,6 +25,10 @@ export async function stopTestRuntimes() {
   await cleanupAsync();
   const runtimes = [...runningRuntimes];
   await Promise.all(runtimes.map(runtime => runtime.stop()));
+  if (runtimes.length > 0) {
+    // The libraries' mocks record their arguments, which would keep every unmounted tree in memory.
+    jest.clearAllMocks();
+  }
   const [contractError] = runtimes.flatMap(({ server }) => server.contractErrors);
   if (contractError) {
     throw contractError;

@@ -73,6 +73,8 @@ async function waitForIdle(getRequestCount) {
  * screen. `holdReplies` delays the replies until `releaseReplies`. It needs fake timers.
  */
 export async function startScreenTour() {
+  // The timers that an earlier tour left pending hold its app.
+  jest.clearAllTimers();
   const server = createFakeServer();
   const requestNames = [];
   let heldReplies = null;

@@ -7,9 +7,9 @@ const MAX_REQUEST_COUNT = 3;
 
 jest.useFakeTimers();
 
-/** Other moderators change the cases without an event, so those screens always load anew. */
+/** The web view loads its page itself, and other moderators change the cases without an event. */
 function isCachedScreen(name) {
-  return !moderationRoutes.some(route => route.name === name);
+  return name !== 'WebPage' && !moderationRoutes.some(route => route.name === name);
 }
 
 test.each(TOUR_SCREEN_NAMES)('%s loads in one round trip', async name => {
