@@ -1,3 +1,5 @@
+import { setTimeout as waitForRealTimer } from 'node:timers/promises';
+
 import { cleanupAsync } from '@testing-library/react-native';
 
 import { api } from '../../src/api/baseApi';
@@ -26,6 +28,8 @@ export async function stopTestRuntimes() {
   const runtimes = [...runningRuntimes];
   await Promise.all(runtimes.map(runtime => runtime.stop()));
   if (runtimes.length > 0) {
+    // The store notifies its subscribers in the next frame, which must not follow Jest's teardown.
+    await waitForRealTimer();
     // The libraries' mocks record their arguments, which would keep every unmounted tree in memory.
     jest.clearAllMocks();
   }
