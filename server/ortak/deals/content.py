@@ -1,6 +1,5 @@
 """What the negotiation record says, as text that is ready to lay out."""
 
-
 from ortak.clock import get_utc_now
 from ortak.companies.models import Company
 from ortak.deals.formatter import RecordFormatter
