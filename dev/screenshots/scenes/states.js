@@ -17,7 +17,7 @@ const SCREENS = {
   trade: openTab('Trade'),
   messages: openTab('Messages'),
   network: openTab('Network'),
-  product: openFirstRecord('/products'),
+  product: openFirstRecord('/products', { q: 'kayısı' }),
   request: openFirstRecord('/requests', { stage: 'active' }),
   card: openFirstRecord('/users', { q: 'elif' }),
   markets: { link: 'ortak://markets' },

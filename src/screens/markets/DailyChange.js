@@ -10,7 +10,7 @@ const TRENDS = {
 };
 
 /** Returns the tone, colour and icon of a change, which may be null. */
-export function getTrend(change) {
+function getTrend(change) {
   if (!change) {
     return TRENDS.flat;
   }

@@ -4,7 +4,6 @@ import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
 import { findNearestIndex, formatSvgPoints, getChartPoints } from './chartGeometry';
-import { getTrend } from './DailyChange';
 
 const CHART_HEIGHT = 128;
 const CHART_INSET = 6;
@@ -60,14 +59,13 @@ export function RateChart({ values, label, selectedIndex, onSelect }) {
   );
 }
 
-/** The line takes the colour of `change`, the figure that is shown beside it. */
-export function Sparkline({ values, change }) {
+/** Neither green nor red: the month's trend can oppose the day's change beside it. */
+export function Sparkline({ values }) {
   const { colors } = useTheme();
   const { width, height } = SPARKLINE_BOX;
-  const color = colors[getTrend(change).color];
   return (
     <Svg aria-hidden width={width} height={height}>
-      <SeriesLine points={getChartPoints(values, SPARKLINE_BOX)} color={color} width={1.5} />
+      <SeriesLine points={getChartPoints(values, SPARKLINE_BOX)} color={colors.info} width={1.5} />
     </Svg>
   );
 }

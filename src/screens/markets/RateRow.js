@@ -11,7 +11,6 @@ export function RateRow({ snapshot, history, currency, baseCurrency, isSelected,
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatRate } = useFormatters();
-  const change = getDailyChange(snapshot, currency, baseCurrency);
   const name = t(`reference.currencies.${currency}`);
   return (
     <Touchable
@@ -27,7 +26,6 @@ export function RateRow({ snapshot, history, currency, baseCurrency, isSelected,
           </Text>
           {history.length > 1 && (
             <Sparkline
-              change={change}
               values={history.map(({ rates }) => getCrossRate(rates, currency, baseCurrency))}
             />
           )}
@@ -39,7 +37,7 @@ export function RateRow({ snapshot, history, currency, baseCurrency, isSelected,
           <Text variant="caption" color="textMuted" style={styles.fill}>
             {joinParts([name, currency === 'TMT' && t('markets.officialPeg')], ', ')}
           </Text>
-          <DailyChange change={change} />
+          <DailyChange change={getDailyChange(snapshot, currency, baseCurrency)} />
         </Row>
       </Stack>
     </Touchable>

@@ -103,7 +103,12 @@ export function StoriesRow({ query }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface },
-  content: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  content: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
   button: { minWidth: 70, maxWidth: 96, alignItems: 'center', gap: spacing.xs },
   ring: {
     width: RING_SIZE,
