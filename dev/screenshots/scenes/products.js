@@ -18,7 +18,10 @@ export default [
   {
     name: 'detail-translated',
     member: BUYER,
-    link: getProductLink('fındıq ləpəsi'),
+    loadsPerLanguage: true,
+    // A product in the reader's own language has no translation.
+    link: scene =>
+      getProductLink(scene.member.language === 'az' ? 'Malatya kayısı' : 'fındıq ləpəsi')(scene),
     prepare: ({ page, t }) => page.getByRole('button', { name: t('translation.show') }).click(),
   },
   { name: 'detail-hidden', member: ADMIN, link: getHiddenProductLink },
