@@ -34,11 +34,15 @@ export function MessageList({ entries, header, onStartReached }) {
   const listRef = useRef(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const isPinned = useRef(true);
+  const previousOffset = useRef(0);
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     setIsAtEnd(distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD);
-    isPinned.current = distanceToEnd <= PINNED_DISTANCE;
+    // A bubble that grows also moves the end away, but only scrolling up releases the list.
+    const isStillPinned = isPinned.current && contentOffset.y >= previousOffset.current;
+    isPinned.current = isStillPinned || distanceToEnd <= PINNED_DISTANCE;
+    previousOffset.current = contentOffset.y;
   }
 
   function jumpToEnd() {
