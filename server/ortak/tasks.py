@@ -6,6 +6,7 @@ from functools import wraps
 from typing import Any, Literal
 
 from celery import Celery, Task, shared_task
+from celery.schedules import crontab
 from flask import Flask
 from kombu.entity import Queue
 
@@ -18,7 +19,7 @@ task_routes: dict[str, dict[str, str]] = {}
 
 def background_task(
     *,
-    interval: timedelta | None = None,
+    interval: timedelta | crontab | None = None,
     queue: Literal["default", "realtime"] = "default",
     time_limit_seconds: int = 120,
     **celery_options: Any,
@@ -33,7 +34,9 @@ def background_task(
         name = f"{function.__module__}.{function.__name__}"
         task_routes[name] = {"queue": queue}
         if interval:
-            beat_schedule[name] = {"task": name, "schedule": interval, "options": {"expires": interval.total_seconds()}}
+            # Runs that queued up during an outage expire, since the next one does their work.
+            options = {"expires": interval.total_seconds()} if isinstance(interval, timedelta) else {}
+            beat_schedule[name] = {"task": name, "schedule": interval, "options": options}
         return shared_task(name=name, time_limit=time_limit_seconds, **celery_options)(run_task)
 
     return register_task

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from functools import partial
 
+from celery.schedules import crontab
 from sqlalchemy import select
 
 from ortak.clock import get_utc_now
@@ -14,7 +15,8 @@ from ortak.tasks import background_task, enqueue_task, process_in_batches
 PURGE_DELAY = timedelta(hours=1)
 
 
-@background_task(interval=timedelta(days=1))
+# A time of day, because an interval of a day would start anew whenever the scheduler loses its state file.
+@background_task(interval=crontab(hour=1, minute=0))
 def purge_deleted_accounts() -> None:
     """Queue one task per account, so that a failure or a timeout delays no other account."""
     statement = select(PendingPurge.user_id).where(PendingPurge.created_at <= get_utc_now() - PURGE_DELAY)
