@@ -8,7 +8,7 @@ from hypothesis import strategies as st
 from PIL import Image
 
 from ortak.errors import InvalidInputError
-from ortak.media.processing import process_upload
+from ortak.media.processing.dispatch import process_upload
 from ortak.media.purposes import PURPOSES
 from tests.support.files import build_image, build_pdf, build_video, build_voice_note, damage_file
 
