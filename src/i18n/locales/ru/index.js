@@ -9,7 +9,6 @@ import errors from './errors.json';
 import experts from './experts.json';
 import feed from './feed.json';
 import markets from './markets.json';
-import media from './media.json';
 import messaging from './messaging.json';
 import moderation from './moderation.json';
 import navigation from './navigation.json';
@@ -36,7 +35,6 @@ export default {
   experts,
   feed,
   markets,
-  media,
   messaging,
   moderation,
   navigation,
