@@ -8,8 +8,19 @@ import threading
 import time
 
 from gunicorn.workers.base import Worker
+from gunicorn.workers.ggevent import GeventWorker
 
-worker_class = "gevent"
+
+class ApiWorker(GeventWorker):
+    def run(self) -> None:
+        """`run` returns only after a graceful shutdown. A quit or a timeout raises, and leaves the heartbeat."""
+        heartbeat = self.wsgi.extensions["heartbeat"]
+        heartbeat.start()
+        super().run()
+        heartbeat.stop()
+
+
+worker_class = ApiWorker
 worker_connections = 10_000
 graceful_timeout = 10
 keepalive = 75

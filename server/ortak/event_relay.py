@@ -20,6 +20,8 @@ logger = logging.getLogger(__name__)
 
 RETRY_DELAY_SECONDS = 1
 SILENCE_TIMEOUT_SECONDS = 5
+# Each closed socket costs a reconnect and a few reads, so a process that resynchronises closes 20 a second.
+CLOSE_INTERVAL_SECONDS = 0.05
 NAMESPACE = "/"
 
 Message = dict[str, Any]
@@ -38,6 +40,15 @@ class EventRelay(PubSubManager):  # type: ignore[misc]
 
     def close_all_connections(self) -> None:
         self._close_connections(list(self.server.eio.sockets))
+
+    def resynchronise_all_apps(self) -> None:
+        """Have every API process close its sockets, one after another."""
+        self.redis.publish(self.channel, orjson.dumps({"method": "resynchronise"}))
+
+    def _close_all_connections_gradually(self) -> None:
+        for connection_id in list(self.server.eio.sockets):
+            self._close_connections([connection_id])
+            time.sleep(CLOSE_INTERVAL_SECONDS)
 
     def _close_connections(self, connection_ids: Iterable[str]) -> None:
         """Close at the transport level, after which an app reconnects with its current token and a random delay."""
@@ -96,7 +107,9 @@ class EventRelay(PubSubManager):  # type: ignore[misc]
             if reply["type"] != "message":
                 continue
             message = orjson.loads(reply["data"])
-            if message["method"] != "missed":
+            if message["method"] == "resynchronise":
+                threading.Thread(target=self._close_all_connections_gradually, daemon=True).start()
+            elif message["method"] != "missed":
                 yield message
             elif message["host_id"] != self.host_id:
                 self._close_connections(dict(self.get_participants(NAMESPACE, message["rooms"])).values())

@@ -9,6 +9,7 @@ from redis import Redis
 
 from ortak.database import run_after_commit
 from ortak.event_relay import EventRelay
+from ortak.heartbeat import Heartbeat
 
 MAX_EVENT_BYTES = 256 * 1024
 
@@ -16,9 +17,12 @@ socketio = SocketIO()
 
 
 def init_realtime(app: Flask, redis: Redis | None) -> None:
+    relay = EventRelay(redis) if redis else None
+    if relay:
+        app.extensions["heartbeat"] = Heartbeat(relay)
     socketio.init_app(
         app,
-        client_manager=EventRelay(redis) if redis else None,
+        client_manager=relay,
         transports=["websocket"],
         max_http_buffer_size=MAX_EVENT_BYTES,
         # One connection's events are handled in order.

@@ -3,11 +3,16 @@ import socket
 import pytest
 
 from ortak.database import transaction
+from ortak.heartbeat import HEARTBEATS_KEY
 from system_tests.deployment import run_deployment
 from system_tests.faults.phone import Phone
 from system_tests.faults.traffic import Partners
 from system_tests.members import sign_in
+from system_tests.processes import wait_until
 from tests.trade.factories import create_buyer, create_supplier
+
+# Two API processes and two workers.
+PUBLISHER_COUNT = 4
 
 
 @pytest.fixture(scope="session")
@@ -24,6 +29,18 @@ def deployment(gateway_socket, tmp_path_factory):
     directory = tmp_path_factory.mktemp("deployment")
     with run_deployment(directory, MAIL_SERVER="127.0.0.1", MAIL_PORT=str(port), **urls) as deployment:
         yield deployment
+
+
+@pytest.fixture
+def redis_client(deployment):
+    return deployment.app.extensions["redis"]
+
+
+@pytest.fixture(autouse=True)
+def _reset_heartbeats(redis_client):
+    """A process that an earlier test killed would close this test's sockets, and so hide a lost event."""
+    redis_client.delete(HEARTBEATS_KEY)
+    wait_until(lambda: redis_client.zcard(HEARTBEATS_KEY) == PUBLISHER_COUNT, "a heartbeat of each process")
 
 
 @pytest.fixture

@@ -47,6 +47,12 @@ class Phone:
         with self.refetch_lock:
             self.screen_by_path[path] = self.request("GET", path)
 
+    def wait_for_screen(self, path, **expected_fields):
+        wait_until(lambda: self.screen_by_path[path].items() >= expected_fields.items(), f"{path} to be refetched")
+
+    def wait_for_push(self, link):
+        wait_until(lambda: link in self.push_links, f"the push of {link}")
+
     def list_chat_client_ids(self):
         return [message["clientId"] for _, message in sorted(self.message_by_sequence.copy().items())]
 

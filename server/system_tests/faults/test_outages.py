@@ -89,4 +89,4 @@ def assert_background_tasks_run(deployment, partners):
     run_count = count_periodic_runs()
     wait_until(lambda: count_periodic_runs() > run_count, "the scheduler to queue a task")
     offer_id = partners.submit_offer(partners.publish_request())
-    wait_until(lambda: f"ortak://offers/{offer_id}" in partners.buyer.push_links, "a push from the worker")
+    partners.buyer.wait_for_push(f"ortak://offers/{offer_id}")

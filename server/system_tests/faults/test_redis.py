@@ -15,15 +15,6 @@ from system_tests.processes import wait_until
 MAX_ACCEPT_SECONDS = {"killed": 2, "frozen": 6}
 
 
-@pytest.fixture
-def redis_client(deployment):
-    return deployment.app.extensions["redis"]
-
-
-def wait_for_screen(phone, path, **expected_fields):
-    wait_until(lambda: phone.screen_by_path[path].items() >= expected_fields.items(), f"{path} to be refetched")
-
-
 def post_anonymously(deployment, path, body):
     return requests.post(deployment.api_urls[0] + path, json=body).json()
 
@@ -35,7 +26,7 @@ def test_offer_made_while_redis_is_down_reaches_the_buyers_screen(deployment, pa
     with deployment.redis.killed():
         partners.submit_offer(request_id)
 
-    wait_for_screen(partners.buyer, f"/requests/{request_id}", status="negotiating")
+    partners.buyer.wait_for_screen(f"/requests/{request_id}", status="negotiating")
 
 
 def test_message_published_while_the_recipients_process_is_not_subscribed_arrives(partners, redis_client):
@@ -55,7 +46,7 @@ def test_offer_that_only_its_own_process_failed_to_publish_reaches_the_buyers_sc
     partners.submit_offer(request_id)
     redis_client.client_unpause()
 
-    wait_for_screen(partners.buyer, f"/requests/{request_id}", status="negotiating")
+    partners.buyer.wait_for_screen(f"/requests/{request_id}", status="negotiating")
 
 
 @pytest.mark.parametrize("outage", MAX_ACCEPT_SECONDS)

@@ -6,7 +6,7 @@ from contextlib import ExitStack, contextmanager, suppress
 import pytest
 
 from ortak.rates.tasks import POLL_KEY, refresh_rates
-from system_tests.processes import TIMEOUT_SECONDS, wait_until
+from system_tests.processes import TIMEOUT_SECONDS
 
 # More than a process has database connections.
 CALL_COUNT = 25
@@ -36,7 +36,7 @@ def hold_gateway_calls(deployment, gateway_socket):
 def use_other_features(partners):
     partners.buyer.send_message("Is the denim in stock?")
     offer_id = partners.submit_offer(partners.publish_request())
-    wait_until(lambda: f"ortak://offers/{offer_id}" in partners.buyer.push_links, "a push from the worker")
+    partners.buyer.wait_for_push(f"ortak://offers/{offer_id}")
 
 
 def build_sms_call(_partners, index):
