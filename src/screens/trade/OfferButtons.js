@@ -52,7 +52,7 @@ export function OfferButtons({ offer, request, size }) {
     const body = { revisionNumber: terms.n };
     const content = (
       <Stack>
-        <TermsFacts terms={terms} unit={request.unit} isComplete />
+        <TermsFacts offer={offer} unit={request.unit} isComplete />
         <TotalRow total={terms.total} currency={terms.currency} />
       </Stack>
     );

@@ -85,7 +85,7 @@ function CounterForm({ offer }) {
   const [firstSeenNumber] = useState(offer.latestRevision.n);
   const { request, latestRevision: latest } = offer;
   const hasNewTerms = latest.n !== firstSeenNumber;
-  const latestFacts = <TermsFacts terms={latest} unit={request.unit} isComplete />;
+  const latestFacts = <TermsFacts offer={offer} unit={request.unit} isComplete />;
 
   function confirmNewTerms() {
     const { note } = offer.revisions.at(-1);

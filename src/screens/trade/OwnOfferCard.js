@@ -33,7 +33,7 @@ export const OwnOfferCard = memo(function OwnOfferCard({ offer }) {
       <Text variant="subheading" numberOfLines={2}>
         {request.title}
       </Text>
-      <TermsFacts terms={latestRevision} unit={request.unit} />
+      <TermsFacts offer={offer} unit={request.unit} />
       <Row>
         <CompanyLabel company={request.company} />
         <Text weight="bold" tabular>

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { FactTiles, Row, Text } from '../../components';
 import { useFormatters } from '../../hooks';
 import { joinParts } from '../../utils';
+import { PaymentTerms } from './PaymentTerms';
 
 /** `FCA Bursa` */
 export function formatDelivery(terms) {
   return joinParts([terms.incoterm, terms.incotermLocation], ' ');
 }
 
-/** A revision's price, quantity and lead time; with `isComplete`, all of its terms. */
-export function TermsFacts({ terms, unit, isComplete = false }) {
+/** The price, quantity and lead time of the offer's latest revision; with `isComplete`, all terms. */
+export function TermsFacts({ offer, unit, isComplete = false }) {
+  const terms = offer.latestRevision;
   const { t } = useTranslation();
   const { formatDate, formatDayCount, formatQuantity, formatUnitPrice } = useFormatters();
   return (
@@ -31,7 +33,7 @@ export function TermsFacts({ terms, unit, isComplete = false }) {
         isComplete &&
           terms.paymentTerms && {
             label: t('trade.fields.paymentTerms'),
-            value: <Text variant="label">{terms.paymentTerms}</Text>,
+            value: <PaymentTerms offer={offer} />,
           },
       ]}
     />

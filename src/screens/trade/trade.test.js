@@ -205,6 +205,19 @@ describe('the offer thread', () => {
     expect(await waitForBodies(server, 'acceptOffer')).toEqual([{ revisionNumber: 2 }]);
   });
 
+  test('the accept sheet translates the payment terms and keeps the binding original', async () => {
+    const terms = { ...TERMS, paymentTerms: 'Yarısı peşin', sourceLang: 'tr' };
+    const getTranslation = { texts: { paymentTerms: 'Half in advance' } };
+    await renderThread(buildOffer([terms]), { getTranslation });
+    await pressButton('Accept');
+
+    await pressButton('Show translation');
+
+    expect(await screen.findByText('Half in advance')).toBeOnTheScreen();
+    expect(screen.getByText('Yarısı peşin')).toBeOnTheScreen();
+    expect(screen.getByText('Translation. Only the original above is binding.')).toBeOnTheScreen();
+  });
+
   test('a stale counter keeps the input and shows the new terms before it is sent', async () => {
     const replies = { getOffer: buildOffer([TERMS]) };
     const { server } = await renderWithReplies('OfferEditor', { offerId: '7' }, replies);

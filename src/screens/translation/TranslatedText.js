@@ -18,6 +18,7 @@ import { selectIsTranslationAutomatic } from '../../store/translationSlice';
  * @param {Record<string, string | null>} props.texts The originals to translate, in display order,
  *   by the field names of the server's source. A `title` is shown in bold.
  * @param {'body'|'secondary'} [props.variant]
+ * @param {string} [props.caption] Stands between the original and its translation.
  * @param {import('react').ReactNode} [props.trailing] Ends the toggle's line, such as a message's time.
  */
 export function TranslatedText(props) {
@@ -30,7 +31,7 @@ export function TranslatedText(props) {
   return <TranslationToggle key={props.sourceId} language={i18n.language} {...props} />;
 }
 
-function TranslationToggle({ variant = 'body', trailing, ...source }) {
+function TranslationToggle({ variant = 'body', caption, trailing, ...source }) {
   const isAutomatic = useSelector(selectIsTranslationAutomatic);
   const [choice, setChoice] = useState(null);
   const isShown = choice ?? isAutomatic;
@@ -40,7 +41,12 @@ function TranslationToggle({ variant = 'body', trailing, ...source }) {
   return (
     <Stack gap="xs">
       {translation && (
-        <Translation translation={translation} originals={source.texts} variant={variant} />
+        <Translation
+          translation={translation}
+          originals={source.texts}
+          variant={variant}
+          caption={caption}
+        />
       )}
       <Row justify="space-between">
         <ToggleControl query={query} isShown={isShown} onToggle={() => setChoice(!isShown)} />
@@ -50,12 +56,17 @@ function TranslationToggle({ variant = 'body', trailing, ...source }) {
   );
 }
 
-function Translation({ translation, originals, variant }) {
+function Translation({ translation, originals, variant, caption }) {
   const { t } = useTranslation();
   const fieldNames = Object.keys(originals).filter(name => translation.texts[name]);
   return (
     <>
       <Divider />
+      {caption && (
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+      )}
       {fieldNames.map(name => (
         <Text key={name} variant={variant} weight={name === 'title' ? 'semiBold' : undefined}>
           {translation.texts[name]}

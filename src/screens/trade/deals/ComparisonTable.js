@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Avatar, Badge, Button, Card, MetaText, Row, Stack, Text } from '../../../components';
 import { useFormatters } from '../../../hooks';
 import { createThemedStyles, spacing } from '../../../theme';
+import { PaymentTerms } from '../PaymentTerms';
 import { OfferStatusBadge } from '../StatusBadges';
 import { formatDelivery } from '../TermsFacts';
 import { ConvertedAmount, RankBadges } from './ComparisonParts';
@@ -67,7 +68,10 @@ function useRows({ currency, targetPrice, unit }) {
     },
     { label: t('trade.facts.leadTime'), render: (_, terms) => formatDayCount(terms.leadTimeDays) },
     { label: t('trade.fields.incoterm'), render: (_, terms) => formatDelivery(terms) },
-    { label: t('trade.fields.paymentTerms'), render: (_, terms) => terms.paymentTerms || '—' },
+    {
+      label: t('trade.fields.paymentTerms'),
+      render: ({ offer }, terms) => (terms.paymentTerms ? <PaymentTerms offer={offer} /> : '—'),
+    },
     {
       label: t('trade.fields.validUntil'),
       render(_, terms) {

@@ -1,6 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer, renderComponent, renderScreen } from '../../../../dev/testing';
+import {
+  createFakeServer,
+  pressButton,
+  renderComponent,
+  renderScreen,
+} from '../../../../dev/testing';
 import { ShareRecordButton } from './ShareRecordButton';
 
 function buildOffer(id, name, terms) {
@@ -9,6 +14,7 @@ function buildOffer(id, name, terms) {
     total: '50',
     incoterm: 'FCA',
     incotermLocation: '',
+    paymentTerms: '',
     ...terms,
   };
   return { id, status: 'sent', supplier: { name }, latestRevision };
@@ -60,6 +66,39 @@ test('without rates the comparison says so and marks no price as the lowest', as
   await screen.findByText(/No exchange rates are available/);
 
   expect(screen.queryByText('Lowest price')).not.toBeOnTheScreen();
+});
+
+describe('payment terms in the comparison', () => {
+  const FIRST_TERMS = { id: '11', n: 1, paymentTerms: 'Yarısı peşin', sourceLang: 'tr' };
+
+  async function showTranslation(revisions) {
+    const server = createFakeServer();
+    const { hasOwnPaymentTerms: _isOwn, ...latestTerms } = revisions.at(-1);
+    const offers = [buildOffer('1', 'Supplier USD', { ...latestTerms, currency: 'USD' })];
+    server.on('getRequest', { id: '1', currency: 'USD', unit: 'metre', offers });
+    server.on('getOffer', { revisions });
+    server.on('getTranslation', { texts: { paymentTerms: 'Half in advance' } });
+    await renderScreen('OfferComparison', { params: { requestId: '1' }, server });
+    await pressButton('Show translation');
+    await screen.findByText('Half in advance');
+    return server;
+  }
+
+  test("a first offer's are translated without loading its thread", async () => {
+    const server = await showTranslation([FIRST_TERMS]);
+
+    expect(screen.getByText('Yarısı peşin')).toBeOnTheScreen();
+    expect(server.getRequests('getOffer')).toEqual([]);
+  });
+
+  test('those that a counter carried over are translated from the revision that wrote them', async () => {
+    const server = await showTranslation([
+      { ...FIRST_TERMS, hasOwnPaymentTerms: true },
+      { ...FIRST_TERMS, id: '12', n: 2, sourceLang: 'en', hasOwnPaymentTerms: false },
+    ]);
+
+    expect(server.getRequests('getTranslation')[0].query.sourceId).toBe('11');
+  });
 });
 
 test('the record is downloaded with the access token and shared', async () => {
