@@ -29,7 +29,7 @@ const PARAMS_BY_SCREEN = {
   Chat: { userId: '2' },
   OfferEditor: { requestId: '11' },
   ModerationQueue: { category: 'verification' },
-  RequestEditor: {},
+  RequestEditor: { values: { sector: 'textiles', preferredCompanyId: '6' } },
   Stories: { authorId: '2' },
   WebPage: { page: 'terms' },
 };
@@ -40,6 +40,7 @@ const SAMPLE_REPLIES = {
   getExpert: { member: PEER },
   getOffer: { revisions: [{ n: 1 }] },
   getRates: { rates: Object.fromEntries(CURRENCIES.map(code => [code, 1])) },
+  getRequest: { id: '11', sector: 'textiles' },
   listMessages: { items: [{ sequence: 2 }, { sequence: 1 }] },
   listStories: {
     items: [{ author: PEER, stories: [{ text: 'Fuar', expiresAt: '2100-01-01T00:00:00Z' }] }],
@@ -70,14 +71,15 @@ async function waitForIdle(getRequestCount) {
 
 /**
  * Starts the app against a server that has a sample reply to every read, for tests that visit each
- * screen. `holdReplies` delays the replies until `releaseReplies`. It needs fake timers.
+ * screen. `holdReplies` delays the replies until `releaseReplies`, and `isHeld` those of the
+ * launch too. It needs fake timers.
  */
-export async function startScreenTour() {
+export async function startScreenTour({ isHeld = false } = {}) {
   // The timers that an earlier tour left pending hold its app.
   jest.clearAllTimers();
   const server = createFakeServer();
   const requestNames = [];
-  let heldReplies = null;
+  let heldReplies = isHeld ? [] : null;
   const waitForRequests = () => waitForIdle(() => requestNames.length);
 
   OPERATIONS.filter(({ method, responseSchema }) => method === 'get' && responseSchema)
@@ -101,11 +103,12 @@ export async function startScreenTour() {
   }
 
   return {
-    openScreen: name =>
+    launchRequests: [...requestNames],
+    openScreen: (name, params = PARAMS_BY_SCREEN[name] ?? RECORD_IDS) =>
       recordRequests(() =>
         TABS.some(tab => tab.name === name)
           ? navigation.navigate('Tabs', { screen: name })
-          : navigation.navigate(name, PARAMS_BY_SCREEN[name] ?? RECORD_IDS),
+          : navigation.navigate(name, params),
       ),
     returnToStart: () =>
       recordRequests(() =>

@@ -35,10 +35,7 @@ moderationApi.enhanceEndpoints({
     'user',
   ],
   endpoints: {
-    // Other moderators change these, and no event says so. A screen that opens loads them anew.
-    ...Object.fromEntries(
-      QUERY_NAMES.map(name => [name, { providesTags: [MODERATION_TAG], keepUnusedDataFor: 0 }]),
-    ),
+    ...Object.fromEntries(QUERY_NAMES.map(name => [name, { providesTags: [MODERATION_TAG] }])),
     decideVerificationCase: invalidateDecision('company', 'user'),
     revokeVerification: invalidateDecision('company', 'user'),
     decideCertificateCase: invalidateDecision('expert', 'user'),

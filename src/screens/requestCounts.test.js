@@ -1,16 +1,41 @@
 import { screen } from '@testing-library/react-native';
 
 import { startScreenTour, TOUR_SCREEN_NAMES } from '../../dev/testing';
-import { moderationRoutes } from './moderation/routes';
 
 const MAX_REQUEST_COUNT = 3;
 
 jest.useFakeTimers();
 
-/** The web view loads its page itself, and other moderators change the cases without an event. */
+/** The web view loads its page itself, with the caching that the operator's site allows. */
 function isCachedScreen(name) {
-  return name !== 'WebPage' && !moderationRoutes.some(route => route.name === name);
+  return name !== 'WebPage';
 }
+
+test('Discover and the tab badges load in one round trip', async () => {
+  const tour = await startScreenTour({ isHeld: true });
+
+  const laterRequests = await tour.releaseReplies();
+
+  expect(laterRequests).toEqual([]);
+  expect(tour.launchRequests.sort()).toEqual([
+    'countPendingTradeActions',
+    'countUnreadMessages',
+    'countUnreadNotifications',
+    'getConnectionCounts',
+    'getRates',
+    'listPosts',
+    'listStories',
+  ]);
+});
+
+test('a draft loads with its reach in one round trip', async () => {
+  const tour = await startScreenTour();
+  tour.holdReplies();
+
+  await tour.openScreen('RequestEditor', { requestId: '11', values: { sector: 'textiles' } });
+
+  expect(await tour.releaseReplies()).toEqual([]);
+});
 
 test.each(TOUR_SCREEN_NAMES)('%s loads in one round trip', async name => {
   const tour = await startScreenTour();

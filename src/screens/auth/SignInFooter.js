@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useGetAboutQuery } from '../../api/auth';
 import { Chip, Row, Stack, Text } from '../../components';
 import { NATIVE_LANGUAGE_NAMES } from '../../i18n';
 
@@ -17,6 +18,8 @@ function PageLink({ page, children }) {
 /** The choice of language, and the links to the terms and the privacy notice. */
 export function SignInFooter({ onLanguageChange }) {
   const { t, i18n } = useTranslation();
+  // Loads the pages' addresses, so that opening one takes a single round trip.
+  useGetAboutQuery();
   return (
     <Stack gap="lg">
       <Row gap="xs" justify="center" wrap style={styles.languages}>

@@ -181,8 +181,9 @@ test('a link that launched the app opens after sign-in', async () => {
 });
 
 test('the terms open in the web view at the server’s address', async () => {
-  const { server } = await renderSignIn();
+  const server = createFakeServer();
   server.on('getAbout', { termsUrl: 'https://example.com/terms' });
+  await renderApp({ account: null, server });
 
   await userEvent.press(screen.getByRole('link', { name: 'Terms' }));
 

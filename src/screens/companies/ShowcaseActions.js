@@ -51,6 +51,7 @@ export function ShowcaseActionBar({ company }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: companyId, contact, viewerRole } = company;
+  const requestValues = { sector: company.sectors[0] ?? null, preferredCompanyId: companyId };
 
   if (viewerRole === 'admin') {
     return (
@@ -79,7 +80,7 @@ export function ShowcaseActionBar({ company }) {
       <Button
         grow
         label={t('companies.requestOffer')}
-        onPress={() => navigation.navigate('RequestEditor', { companyId })}
+        onPress={() => navigation.navigate('RequestEditor', { values: requestValues })}
       />
     </ActionBar>
   );

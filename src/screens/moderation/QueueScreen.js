@@ -26,7 +26,8 @@ export function QueueScreen({ route, navigation }) {
   const { category } = route.params;
   const { t } = useTranslation();
   const { useCases, CaseCard } = QUEUE_BY_CATEGORY[category];
-  const query = useCases({});
+  // Other moderators change a queue, and no event says so.
+  const query = useCases({}, { refetchOnMountOrArgChange: true });
   const openCase = caseId => navigation.navigate(CASE_ROUTE_BY_CATEGORY[category], { caseId });
   return (
     <Screen>

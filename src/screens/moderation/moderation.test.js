@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer, pressButton, renderComponent, renderScreen } from '../../../dev/testing';
 import { Button } from '../../components';
@@ -96,6 +96,25 @@ describe('the row in Profile', () => {
     expect(screen.queryByText('Moderation')).not.toBeOnTheScreen();
     expect(server.getRequests('getQueueCounts')).toEqual([]);
   });
+});
+
+test('a queue that opens again loses the cases that another moderator decided', async () => {
+  const server = createFakeServer();
+  server.on('listVerificationCases', { items: [{ company: { name: 'Bursa Tekstil' } }] });
+  const params = { category: 'verification' };
+  const { navigation } = await renderScreen('ModerationQueue', {
+    params,
+    account: MODERATOR,
+    server,
+  });
+  await screen.findByText('Bursa Tekstil');
+  await pressButton('Back');
+  server.on('listVerificationCases', { items: [] });
+
+  await act(async () => navigation.navigate('ModerationQueue', params));
+
+  await waitFor(() => expect(screen.queryByText('Bursa Tekstil')).not.toBeOnTheScreen());
+  expect(server.getRequests('listVerificationCases')).toHaveLength(2);
 });
 
 describe('a verification case', () => {

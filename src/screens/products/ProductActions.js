@@ -51,6 +51,10 @@ export function ProductActionBar({ product }) {
   return product.viewerRole ? null : <BuyerActionBar product={product} />;
 }
 
+function getRequestValues({ title, sector, moq, unit, companyId }) {
+  return { title, sector, quantity: moq, unit, preferredCompanyId: companyId };
+}
+
 function BuyerActionBar({ product }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -61,7 +65,7 @@ function BuyerActionBar({ product }) {
         grow
         variant={contact ? 'outline' : 'primary'}
         label={t('companies.requestOffer')}
-        onPress={() => navigation.navigate('RequestEditor', { productId })}
+        onPress={() => navigation.navigate('RequestEditor', { values: getRequestValues(product) })}
       />
       {contact && (
         <Button

@@ -6,15 +6,21 @@ import { useEstimateReachQuery } from '../../api/trade';
 import { Notice } from '../../components';
 import { joinParts } from '../../utils';
 
-/** How many suppliers the request would reach in the sector that the form holds. */
-export function ReachNotice() {
-  const { t } = useTranslation();
-  const [sector, companyId] = useWatch({ name: ['sector', 'preferredCompanyId'] });
+/** Returns the `reach` of a request with these values, and its preferred `company`. */
+export function useReach({ sector, preferredCompanyId: companyId }) {
   const { currentData: company } = useGetCompanyQuery({ companyId }, { skip: !companyId });
   const { currentData: reach } = useEstimateReachQuery(
     { sector, preferredCompanyId: companyId ?? undefined },
-    { skip: !sector, refetchOnMountOrArgChange: true },
+    { skip: !sector },
   );
+  return { reach, company };
+}
+
+/** How many suppliers the request would reach in the sector that the form holds. */
+export function ReachNotice() {
+  const { t } = useTranslation();
+  const [sector, preferredCompanyId] = useWatch({ name: ['sector', 'preferredCompanyId'] });
+  const { reach, company } = useReach({ sector, preferredCompanyId });
   if (!reach) {
     return null;
   }

@@ -16,16 +16,20 @@ import {
 } from '../../components';
 import { useFormatters } from '../../hooks';
 import { CompanyLabel, RequestDeadline, RequestFacts } from './RequestParts';
+import { getDraftParams } from './requestValues';
 import { OfferStatusBadge, RequestStatusBadge, YourTurnBadge } from './StatusBadges';
 import { useDraftDeletion } from './useRequestActions';
 
 /** `footer` is part of the pressable area; `children` follow it, so they can hold buttons. */
 function RequestCard({ request, footer, children }) {
   const navigation = useNavigation();
-  const routeName = request.allowedActions.includes('edit') ? 'RequestEditor' : 'RequestDetail';
+  const openRequest = () =>
+    request.allowedActions.includes('edit')
+      ? navigation.navigate('RequestEditor', getDraftParams(request))
+      : navigation.navigate('RequestDetail', { requestId: request.id });
   return (
     <Card>
-      <Touchable onPress={() => navigation.navigate(routeName, { requestId: request.id })}>
+      <Touchable onPress={openRequest}>
         <Stack>
           <Row justify="space-between">
             <RequestStatusBadge request={request} />

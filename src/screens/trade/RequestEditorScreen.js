@@ -1,21 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGetCompanyQuery } from '../../api/companies';
-import { useGetProductQuery } from '../../api/products';
 import { useGetRequestQuery } from '../../api/trade';
 import { EmptyState, RecordScreen, Screen, ScreenHeader } from '../../components';
 import { useAccount } from '../../hooks';
+import { useReach } from './ReachNotice';
 import { RequestForm } from './RequestForm';
-import { getCompanyValues, getDraftValues, getProductValues } from './requestValues';
+import { getDraftValues } from './requestValues';
 
-/** Route params: `requestId` edits a draft; `productId` or `companyId` prefills a new request. */
+/**
+ * Route params: `requestId` edits a draft, and `values` prefills a new request. With a draft,
+ * `values` holds what the caller knows of it, so that its reach loads in the same round trip.
+ */
 export function RequestEditorScreen({ route }) {
   const { t } = useTranslation();
   const { companyRole } = useAccount();
-  const { requestId, productId, companyId } = route.params ?? {};
+  const { requestId, values = {} } = route.params ?? {};
   const draftQuery = useGetRequestQuery({ requestId, isForForm: true }, { skip: !requestId });
-  const productQuery = useGetProductQuery({ productId }, { skip: !productId });
-  const companyQuery = useGetCompanyQuery({ companyId }, { skip: !companyId });
+  useReach(values);
   const title = t(requestId ? 'trade.editor.draftTitle' : 'trade.editor.newTitle');
 
   if (companyRole === 'member') {
@@ -31,23 +32,13 @@ export function RequestEditorScreen({ route }) {
     );
   }
 
-  const prefill = [
-    { query: draftQuery, getValues: getDraftValues },
-    { query: productQuery, getValues: getProductValues },
-    { query: companyQuery, getValues: getCompanyValues },
-  ].find(({ query }) => !query.isUninitialized);
-
-  return prefill ? (
-    <RecordScreen isForm query={prefill.query} title={title}>
-      {record => (
-        <RequestForm
-          title={title}
-          requestId={requestId}
-          initialValues={prefill.getValues(record)}
-        />
+  return requestId ? (
+    <RecordScreen isForm query={draftQuery} title={title}>
+      {draft => (
+        <RequestForm title={title} requestId={requestId} initialValues={getDraftValues(draft)} />
       )}
     </RecordScreen>
   ) : (
-    <RequestForm title={title} />
+    <RequestForm title={title} initialValues={values} />
   );
 }

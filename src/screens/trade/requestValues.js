@@ -30,18 +30,10 @@ export function getDraftValues(draft) {
   };
 }
 
-export function getProductValues(product) {
-  return {
-    title: product.title,
-    sector: product.sector,
-    quantity: product.moq,
-    unit: product.unit,
-    preferredCompanyId: product.companyId,
-  };
-}
-
-export function getCompanyValues(company) {
-  return { sector: company.sectors[0] ?? null, preferredCompanyId: company.id };
+/** Returns the RequestEditor's route params for the draft `request`, or its copy `requestId`. */
+export function getDraftParams(request, requestId = request.id) {
+  const { sector, progress } = request;
+  return { requestId, values: { sector, preferredCompanyId: progress?.preferredCompanyId } };
 }
 
 export function createRequestBody({ attachments, ...values }, { publish }) {

@@ -20,6 +20,7 @@ import {
 } from '../../components';
 import { addDays, createClientId, toIsoDate } from '../../utils';
 import { performAction } from './performAction';
+import { getDraftParams } from './requestValues';
 
 /** Returns the `minDate` and `maxDate` of a deadline or a validity date. */
 export function getDeadlineRange() {
@@ -106,7 +107,7 @@ export function useRequestActions(request) {
       return;
     }
     setDraftClientId(createClientId());
-    navigation.navigate('RequestEditor', { requestId: data.id });
+    navigation.navigate('RequestEditor', getDraftParams(request, data.id));
   }
 
   async function leaveAfter(successPromise) {
@@ -118,7 +119,7 @@ export function useRequestActions(request) {
   const actions = {
     edit: {
       icon: 'pencil-outline',
-      onPress: () => navigation.replace('RequestEditor', { requestId }),
+      onPress: () => navigation.replace('RequestEditor', getDraftParams(request)),
     },
     offer: {
       icon: 'tag-outline',
