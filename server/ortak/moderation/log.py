@@ -1,4 +1,4 @@
-"""The decision log. Entries are only appended."""
+"""The decision log. Only the purge of an account changes an entry."""
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload

@@ -11,7 +11,7 @@ OUTCOMES = ("approved", "rejected", "revoked", "upheld", "dismissed", "suspended
 
 
 class Decision(Model):
-    """An entry of the decision log. It copies no name, so that purging a member only has to clear two ids."""
+    """An entry of the decision log. It refers to members by id, so only `reason` can hold a name."""
 
     __tablename__ = "moderation_decisions"
     __table_args__ = (Index(None, "category", "id"),)

@@ -8,7 +8,15 @@ from ortak.reports.removal import anonymise_reports, purge_cases
 
 
 def purge_moderation_records(user_id: int, batch_size: int) -> int:
-    """Purge one batch, and return `batch_size` if there may be more. The log's entries stay, without the member."""
-    for column in (Decision.moderator_id, Decision.member_id):
-        db.session.execute(update(Decision).where(column == user_id).values({column: None}))
+    """Purge one batch, and return `batch_size` if there may be more.
+
+    The log's entries stay, without the member, and without the reason of those about them, which could name them.
+    """
+    db.session.execute(update(Decision).filter_by(moderator_id=user_id).values(moderator_id=None))
+    db.session.execute(update(Decision).filter_by(member_id=user_id).values(member_id=None, reason=""))
     return max(anonymise_reports(user_id, batch_size), purge_cases(user_id, batch_size))
+
+
+def erase_company_reasons(company_id: int) -> None:
+    """Erase the reasons of the decisions about a purged member's closed company, which could name that member."""
+    db.session.execute(update(Decision).filter_by(company_id=company_id).values(reason=""))

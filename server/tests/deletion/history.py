@@ -134,7 +134,7 @@ class HistoryBuilder:
 
     def _moderate(self):
         moderator = create_user(is_moderator=True)
-        decide_application(moderator, "certificate", self.member.id, version=1, outcome="approved")
+        decide_application(moderator, "certificate", self.member.id, version=1, outcome="approved", reason=MARKER)
         applicant_id = create_application().user_id
         decide_application(self.member, "certificate", applicant_id, version=1, outcome="approved")
         post_id = create_post(self.peer).id

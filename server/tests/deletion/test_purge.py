@@ -9,6 +9,7 @@ from ortak.deletion.tasks import purge_deleted_accounts
 from ortak.media.models import Media
 from ortak.media.storage import get_storage
 from ortak.media.tasks import delete_expired_media
+from ortak.moderation.log import log_decision
 from ortak.users.models import Block
 from tests.deletion.history import MARKER, PHONE, HistoryBuilder
 from tests.messaging.factories import list_history
@@ -145,6 +146,17 @@ def test_purge_keeps_the_moderation_log(sole_member_history, delete_and_purge, s
 
     decisions = sign_in(create_user(is_moderator=True)).get("/moderation/decisions").json["items"]
     assert [decision["outcome"] for decision in decisions] == ["dismissed", "approved", "approved"]
+
+
+@pytest.mark.parametrize(("colleague_count", "expected_reason"), [(0, ""), (1, "Signed by Elif")])
+def test_purge_erases_the_reasons_about_a_company_only_if_it_closed(delete_and_purge, colleague_count, expected_reason):
+    company = create_company()
+    member, *_colleagues = [create_user(company) for _ in range(1 + colleague_count)]
+    log_decision(create_user(is_moderator=True), "verification", "rejected", "Signed by Elif", company_id=company.id)
+
+    delete_and_purge(member)
+
+    assert [decision.reason for decision in read_table("moderation_decisions")] == [expected_reason]
 
 
 def test_purge_erases_the_name_of_a_closed_company_that_is_on_no_record(delete_and_purge):

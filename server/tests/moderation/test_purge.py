@@ -56,14 +56,15 @@ def test_case_about_the_closed_company_of_a_purged_member_is_deleted(client):
     assert client.get("/moderation/reports").json["items"] == []
 
 
-def test_log_keeps_a_decision_without_its_subject(client):
+def test_log_keeps_a_decision_without_its_subject_and_reason(client):
     member = create_user()
     decide_report(client, create_report("member", member.id), "upheld")
 
     purge_member(member)
 
     (decision,) = list_decisions(client)
-    assert (decision["member"], decision["reportCaseId"], decision["reason"]) == (None, None, REASON)
+    assert (decision["member"], decision["reportCaseId"], decision["reason"]) == (None, None, "")
+    assert decision["outcome"] == "upheld"
 
 
 def test_log_keeps_a_decision_without_its_moderator(client, moderator, sign_in):
@@ -72,4 +73,4 @@ def test_log_keeps_a_decision_without_its_moderator(client, moderator, sign_in):
     purge_member(moderator)
 
     (decision,) = list_decisions(sign_in(create_user(is_moderator=True)))
-    assert (decision["moderator"], decision["outcome"]) == (None, "dismissed")
+    assert (decision["moderator"], decision["outcome"], decision["reason"]) == (None, "dismissed", REASON)
