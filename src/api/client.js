@@ -37,6 +37,7 @@ export function createClient({ platform, onSessionExpired, httpAdapter }) {
 
   async function sendWithRefresh(config) {
     const accessToken = tokenManager.getAccessToken();
+    const userId = tokenManager.getUserId();
     try {
       return await sendWithToken(config, accessToken);
     } catch (error) {
@@ -44,6 +45,10 @@ export function createClient({ platform, onSessionExpired, httpAdapter }) {
         throw error;
       }
       await tokenManager.refresh(accessToken);
+      // After a change of account, a repeat would act as the other member.
+      if (tokenManager.getUserId() !== userId) {
+        throw error;
+      }
       return sendWithToken(config, tokenManager.getAccessToken());
     }
   }

@@ -73,6 +73,18 @@ test('a refresh that ends after a sign-out stores no tokens', async () => {
   expect(await platform.tokenStore.getTokens()).toBeNull();
 });
 
+test('a request that is refused after a change of account is not repeated as the new member', async () => {
+  const { sendRequest, server, tokenManager } = await startRuntime();
+  server.on('getAccount', async () => {
+    await tokenManager.save(createTokens('2'));
+    throw new Refusal({ status: 401, code: 'token_expired' });
+  });
+
+  await expect(sendRequest(ACCOUNT_REQUEST)).rejects.toMatchObject({ status: 401 });
+
+  expect(server.getRequests('getAccount')).toHaveLength(1);
+});
+
 test('a refusal keeps its status, code, fields and details', async () => {
   const { sendRequest, server } = await startRuntime();
   const refusal = {
