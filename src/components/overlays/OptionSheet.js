@@ -58,7 +58,7 @@ function OptionRow({ option, multiple, isSelected, disabled, onPress }) {
  *
  * @param {object} props
  * @param {boolean} props.visible
- * @param {() => void} props.onClose
+ * @param {() => void} props.onClose Called once, after the closing animation.
  * @param {string} props.title
  * @param {Option[]} props.options
  * @param {unknown} props.value
@@ -78,6 +78,7 @@ export function OptionSheet({
 }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const [isClosing, setIsClosing] = useState(false);
   const selectedValues = multiple ? value : [value];
   const isFull = multiple && selectedValues.length >= maxCount;
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
@@ -88,7 +89,7 @@ export function OptionSheet({
   function selectOption(optionValue) {
     if (!multiple) {
       onChange(optionValue);
-      onClose();
+      setIsClosing(true);
     } else if (value.includes(optionValue)) {
       onChange(value.filter(selectedValue => selectedValue !== optionValue));
     } else {
@@ -98,12 +99,13 @@ export function OptionSheet({
 
   function handleClose() {
     setQuery('');
+    setIsClosing(false);
     onClose();
   }
 
   return (
     <Sheet
-      visible={visible}
+      visible={visible && !isClosing}
       onClose={handleClose}
       title={maxCount ? `${title} · ${selectedValues.length} / ${maxCount}` : title}
       padded={false}
@@ -113,7 +115,9 @@ export function OptionSheet({
           <SearchField value={query} onChangeText={setQuery} placeholder={t('common.search')} />
         )
       }
-      footer={multiple && <Button label={t('common.done')} grow onPress={() => onClose()} />}
+      footer={
+        multiple && <Button label={t('common.done')} grow onPress={() => setIsClosing(true)} />
+      }
     >
       {matches.map(option => {
         const isSelected = selectedValues.includes(option.value);

@@ -30,6 +30,25 @@ describe('the feed', () => {
     await waitFor(() => expect(server.getRequests('listPosts').at(-1).query.sector).toBe('metals'));
   });
 
+  test('the chosen sectors are saved once while the reply is pending', async () => {
+    const server = createFakeServer();
+    server.add('Post', POST);
+    server.on('updateAccount', () => new Promise(() => {}));
+    await renderApp({ account: { sectors: ['textiles'] }, server });
+    await screen.findByText(AUTHOR.name);
+
+    await pressControl('button', 'Choose sectors');
+    await pressControl('checkbox', 'Metals');
+    await pressControl('button', 'Done');
+
+    await waitFor(() => expect(screen.queryByText('Done')).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(server.getRequests('updateAccount').map(({ body }) => body)).toEqual([
+        { sectors: ['textiles', 'metals'] },
+      ]),
+    );
+  });
+
   test('unfollowing every sector saves nothing', async () => {
     const server = createFakeServer();
     server.add('Post', POST);
