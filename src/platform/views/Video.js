@@ -14,8 +14,6 @@ export function Video({ uri, muted = false, loop = false, resizeMode = 'cover', 
       resizeMode={resizeMode}
       // A muted video leaves other apps' audio playing.
       disableFocus={muted}
-      // A mounted player would otherwise take the iOS audio session from a call.
-      disableAudioSessionManagement
       onLoad={({ duration }) => onLoad?.({ durationMs: duration * 1000 })}
       onProgress={({ currentTime }) => onProgress?.({ positionMs: currentTime * 1000 })}
       onError={({ error }) =>
