@@ -47,6 +47,10 @@ describe('the Xcode project', () => {
     expect(plist.parse(readFile('Ortak/PrivacyInfo.xcprivacy')).NSPrivacyTracking).toBe(false);
   });
 
+  test.each(['ringtone', 'ringback'])('copies the %s of calls', toneName => {
+    expect(listResourcePaths()).toContain(`Ortak/incallmanager_${toneName}.mp3`);
+  });
+
   test.each(Object.values(fonts))('copies and registers the font %s', fontName => {
     expect(listResourcePaths()).toContain(`../assets/fonts/${fontName}.ttf`);
     expect(info.UIAppFonts).toContain(`${fontName}.ttf`);

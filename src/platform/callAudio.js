@@ -4,14 +4,17 @@ import { startCallService, stopCallService } from './callService';
 import { withPlatformErrors } from './PlatformError';
 
 const VIBRATION_PATTERN_MS = [0, 800, 1200];
-// iOS has no tone generator, so it plays ios/Ortak/incallmanager_ringback.mp3.
+// iOS gives an app neither the member's ringtone nor a tone generator, so there `_BUNDLE_` plays
+// ios/Ortak/incallmanager_ringtone.mp3 and incallmanager_ringback.mp3.
+const RINGTONE_SOURCES = { android: '_DEFAULT_', ios: '_BUNDLE_' };
 const RINGBACK_SOURCES = { android: '_DTMF_', ios: '_BUNDLE_' };
 
 const loadInCallManager = () => require('react-native-incall-manager').default;
 
 /** @type {import('./types').CallAudio} */
 export const callAudio = withPlatformErrors({
-  startRingtone: () => loadInCallManager().startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS),
+  startRingtone: () =>
+    loadInCallManager().startRingtone(RINGTONE_SOURCES[Platform.OS], VIBRATION_PATTERN_MS),
   stopRingtone: () => loadInCallManager().stopRingtone(),
   startRingback: () => loadInCallManager().startRingback(RINGBACK_SOURCES[Platform.OS]),
   stopRingback: () => loadInCallManager().stopRingback(),

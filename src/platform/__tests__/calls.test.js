@@ -20,6 +20,7 @@ jest.mock('react-native-incall-manager', () => ({
     startRingback: jest.fn(),
     stop: jest.fn(),
     stopRingback: jest.fn(),
+    startRingtone: jest.fn(),
     stopRingtone: jest.fn(),
   },
 }));
@@ -132,6 +133,17 @@ describe('callAudio', () => {
     await callAudio.stop();
     expect(InCallManager.stopRingtone).toHaveBeenCalled();
     expect(InCallManager.stopRingback).toHaveBeenCalled();
+  });
+
+  test('iOS plays the bundled ringtone', () => {
+    callAudio.startRingtone();
+    expect(InCallManager.startRingtone).toHaveBeenCalledWith('_BUNDLE_', expect.any(Array));
+  });
+
+  test("Android plays the member's ringtone", () => {
+    runOnAndroid();
+    callAudio.startRingtone();
+    expect(InCallManager.startRingtone).toHaveBeenCalledWith('_DEFAULT_', expect.any(Array));
   });
 
   test('iOS plays the bundled ringback tone', () => {
