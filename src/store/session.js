@@ -2,7 +2,10 @@ import { cacheAccount } from '../api/account';
 import { api } from '../api/baseApi';
 import {
   accountDeleted,
+  deletionUnconfirmed,
   selectDataOwnerId,
+  selectIsDeletionUnconfirmed,
+  selectIsSessionExpired,
   selectUserId,
   sessionExpired,
   signedIn,
@@ -63,9 +66,15 @@ export function startSession({ accessToken, refreshToken, user }) {
   };
 }
 
-/** Ends a session that the server refuses. The outbox waits for the same member. */
+/**
+ * Ends a session that the server refuses. The outbox waits for the same member, unless the refusal
+ * confirms a deletion whose reply was lost.
+ */
 export function expireSession() {
-  return endSession(sessionExpired());
+  return (dispatch, getState) =>
+    dispatch(
+      selectIsDeletionUnconfirmed(getState()) ? finishDeletion() : endSession(sessionExpired()),
+    );
 }
 
 /** Removes the account from this device without telling the server, as after its deletion. */
@@ -88,8 +97,26 @@ export function signOut() {
  * closes the socket before it replies, and the reset that follows would abort a mutation.
  */
 export function deleteAccount() {
-  return async (dispatch, _getState, { sendRequest }) => {
-    await sendRequest({ method: 'DELETE', url: '/users/me' });
+  return async (dispatch, getState, { sendRequest }) => {
+    try {
+      await sendRequest({ method: 'DELETE', url: '/users/me' });
+    } catch (error) {
+      const isRefused = error.status !== null && error.status < 500;
+      if (isRefused) {
+        throw error;
+      }
+      // Without the API's reply, only the end of the session shows that the account is deleted.
+      if (!selectIsSessionExpired(getState())) {
+        dispatch(deletionUnconfirmed());
+        throw error;
+      }
+    }
+    await dispatch(finishDeletion());
+  };
+}
+
+function finishDeletion() {
+  return async dispatch => {
     await dispatch(forgetAccount());
     dispatch(accountDeleted());
   };
