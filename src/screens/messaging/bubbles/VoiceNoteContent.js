@@ -37,6 +37,7 @@ export function VoiceNoteContent({ message, onLongPress }) {
       />
       <Stack gap="none" grow>
         <Pressable
+          testID="voice-note-track"
           accessible={false}
           hitSlop={{ top: spacing.md, bottom: spacing.md }}
           onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}

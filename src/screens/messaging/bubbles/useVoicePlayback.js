@@ -14,18 +14,17 @@ export function useVoicePlayback(message) {
   const { voicePlayer } = usePlatform();
   const loadVoiceNote = useAttachmentLoader(message);
   const [playback, setPlayback] = useState(IDLE);
-  const isMounted = useRef(true);
   const ownsPlayer = useRef(false);
 
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
+  useEffect(
+    () => () => {
       if (ownsPlayer.current) {
+        ownsPlayer.current = false;
         voicePlayer.stop().catch(error => console.warn('Cannot stop a voice note', error));
       }
-    };
-  }, [voicePlayer]);
+    },
+    [voicePlayer],
+  );
 
   function updatePlayback(changes) {
     setPlayback(previous => (previous === IDLE ? IDLE : { ...previous, ...changes }));
@@ -38,9 +37,10 @@ export function useVoicePlayback(message) {
 
   async function startPlayback() {
     setPlayback({ ...IDLE, state: 'loading' });
+    ownsPlayer.current = true;
     const { url } = await loadVoiceNote();
-    if (isMounted.current) {
-      ownsPlayer.current = true;
+    // A call may have started, or the chat closed, while the URL was renewed.
+    if (ownsPlayer.current) {
       const onProgress = ({ positionMs }) => updatePlayback({ positionMs });
       await voicePlayer.play(url, { onProgress, onEnd: resetPlayback });
       updatePlayback({ state: 'playing' });
