@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { createFakeServer, pressButton, renderComponent, renderScreen } from '../../../dev/testing';
 import { Button } from '../../components';
+import { i18n } from '../../i18n';
 import { useReport } from '../reports/useReport';
 import { ModerationCard } from './ModerationCard';
 
@@ -198,5 +199,58 @@ test('upholding a report can suspend its author', async () => {
     outcome: 'upheld',
     reason: 'Fraud',
     suspendAuthor: true,
+  });
+});
+
+describe('a reported recording', () => {
+  const VALID_URL = '/media/a?expires=9999999999';
+
+  function serveCase(server, media) {
+    const snapshot = { id: '4', media: [{ id: 'a'.repeat(32), durationSeconds: 8, ...media }] };
+    server.on('getReportCase', { status: 'open', snapshots: [snapshot] });
+  }
+
+  async function playRecording(label, media) {
+    const server = createFakeServer();
+    serveCase(server, media);
+    await renderScreen('ReportCase', { params: { caseId: '9' }, account: MODERATOR, server });
+    await pressButton(label);
+    return { server, player: await screen.findByTestId('platform-Video') };
+  }
+
+  const playVideo = url => playRecording('Play the video', { mimeType: 'video/mp4', url });
+
+  test.each([
+    ['video/mp4', 'Play the video'],
+    ['audio/mp4', 'Play the voice note'],
+  ])('in %s plays from its URL', async (mimeType, label) => {
+    const { player } = await playRecording(label, { mimeType, url: VALID_URL });
+
+    expect(player).toHaveProp('uri', VALID_URL);
+  });
+
+  test('closes at its end', async () => {
+    const { player } = await playVideo(VALID_URL);
+
+    fireEvent(player, 'end');
+
+    expect(screen.queryByTestId('platform-Video')).not.toBeOnTheScreen();
+  });
+
+  test('that cannot be played says so', async () => {
+    const { player } = await playVideo(VALID_URL);
+
+    fireEvent(player, 'error');
+
+    expect(screen.getByText(i18n.t('common.files.openFailed'))).toBeOnTheScreen();
+  });
+
+  test('whose URL has expired plays from a new one', async () => {
+    const { player, server } = await playVideo('/media/a?expires=1');
+    serveCase(server, { mimeType: 'video/mp4', url: VALID_URL });
+
+    fireEvent(player, 'error');
+
+    await waitFor(() => expect(screen.getByTestId('platform-Video')).toHaveProp('uri', VALID_URL));
   });
 });

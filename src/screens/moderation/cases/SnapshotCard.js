@@ -10,7 +10,7 @@ import {
   MetaText,
   Notice,
   Text,
-  useOverlay,
+  useMediaFailure,
   ViewerModal,
 } from '../../../components';
 import { useFormatters } from '../../../hooks';
@@ -24,15 +24,15 @@ const isRecording = media => media.durationSeconds !== null;
 function RecordingViewer({ media, title, onClose }) {
   const { t } = useTranslation();
   const { Video } = usePlatform().components;
-  const [hasFailed, setHasFailed] = useState(false);
+  const { hasFailed, handleError } = useMediaFailure(media.url);
   return (
     <ViewerModal title={title} onClose={onClose}>
       {hasFailed && <Notice tone="error" message={t('common.files.openFailed')} />}
       <Video
         uri={media.url}
         resizeMode="contain"
-        onEnd={() => onClose()}
-        onError={() => setHasFailed(true)}
+        onEnd={onClose}
+        onError={handleError}
         style={styles.fill}
       />
     </ViewerModal>
@@ -41,17 +41,15 @@ function RecordingViewer({ media, title, onClose }) {
 
 function RecordingButton({ media }) {
   const { t } = useTranslation();
-  const showOverlay = useOverlay();
+  const [isOpen, setIsOpen] = useState(false);
   const title = media.mimeType.startsWith('video/')
     ? t('moderation.case.playVideo')
     : t('moderation.case.playVoiceNote');
   return (
-    <Button
-      variant="outline"
-      icon="play"
-      label={title}
-      onPress={() => showOverlay(RecordingViewer, { media, title })}
-    />
+    <>
+      <Button variant="outline" icon="play" label={title} onPress={() => setIsOpen(true)} />
+      {isOpen && <RecordingViewer media={media} title={title} onClose={() => setIsOpen(false)} />}
+    </>
   );
 }
 
