@@ -37,12 +37,13 @@ function checkOperationName(name) {
   return findOperation(operation => operation.name === name, name).name;
 }
 
-function readRequest(operation, { url, params: query = {}, data, headers }) {
+function readRequest(operation, { url, params: query = {}, data, headers, signal }) {
   return {
     params: { ...operation.pattern.exec(url).groups },
     query: Object.fromEntries(Object.entries(query).filter(([, value]) => value != null)),
     body: data instanceof FormData ? Object.fromEntries(data) : data && JSON.parse(data),
     token: headers.get('Authorization')?.replace('Bearer ', ''),
+    signal,
   };
 }
 
@@ -121,7 +122,7 @@ export function createFakeServer() {
     /** Undoes `on` and `fail`. */
     restore: operationName => void handlers.delete(checkOperationName(operationName)),
 
-    /** Returns the `{params, query, body, token}` of each request to an operation so far. */
+    /** Returns the `{params, query, body, token, signal}` of each request to an operation so far. */
     getRequests(operationName) {
       checkOperationName(operationName);
       return requests.filter(({ name }) => name === operationName).map(({ request }) => request);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildRecord,
@@ -8,6 +8,7 @@ import {
   renderApp,
   renderScreen,
 } from '../../../dev/testing';
+import { i18n } from '../../i18n';
 
 const AUTHOR = { id: '7', name: 'Dilnoza Karimova' };
 const POST = { kind: 'post', author: AUTHOR, organisation: null, isPublic: true, sourceLang: 'en' };
@@ -104,6 +105,29 @@ describe('a post', () => {
     expect(screen.queryByRole('menuitem', { name: 'Share' })).not.toBeOnTheScreen();
   });
 
+  test('is reported from its menu', async () => {
+    const { post, server } = await renderPost();
+
+    await pressControl('button', 'More actions');
+    await pressControl('menuitem', 'Report');
+    await pressControl('radio', 'Fraud or scam');
+    await pressControl('button', i18n.t('moderation.report.submit'));
+
+    expect(await screen.findByText(i18n.t('moderation.report.sent'))).toBeOnTheScreen();
+    expect(server.getRequests('createReport').map(({ body }) => body)).toEqual([
+      { targetType: 'post', targetId: post.id, reason: 'fraud', comment: '' },
+    ]);
+  });
+
+  test('cannot be reported by its author', async () => {
+    await renderPost({ author: { id: '1' }, canDelete: true });
+
+    await pressControl('button', 'More actions');
+
+    expect(await screen.findByRole('menuitem', { name: 'Delete' })).toBeOnTheScreen();
+    expect(screen.queryByRole('menuitem', { name: 'Report' })).not.toBeOnTheScreen();
+  });
+
   test('is no longer available after it is deleted', async () => {
     await renderPost({ canDelete: true });
 
@@ -161,6 +185,33 @@ describe('the composer', () => {
     expect(server.getRequests('createPost')[0].body).toMatchObject({
       isStory: true,
       videoId: 'a'.repeat(32),
+    });
+  });
+
+  describe('with a cancelled video upload', () => {
+    async function cancelUpload() {
+      const app = await renderComposer();
+      let sendReply;
+      app.server.on('uploadMedia', () => new Promise(resolve => (sendReply = resolve)));
+      await pickVideo(app.platform);
+      await waitFor(() => expect(app.server.getRequests('uploadMedia')).toHaveLength(1));
+      await pressControl('button', i18n.t('common.uploads.cancel', { name: 'loom.mp4' }));
+      return { ...app, sendReply };
+    }
+
+    test('aborts the request', async () => {
+      const { server } = await cancelUpload();
+
+      expect(server.getRequests('uploadMedia')[0].signal.aborted).toBe(true);
+    });
+
+    test('attaches nothing when the reply still arrives', async () => {
+      const { sendReply } = await cancelUpload();
+
+      await act(async () => sendReply({ id: 'a'.repeat(32), mimeType: 'video/mp4' }));
+
+      expect(screen.getByRole('button', { name: 'Choose a video' })).toBeOnTheScreen();
+      expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
     });
   });
 

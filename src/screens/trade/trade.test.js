@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import {
+  createFakeChat,
   createFakeServer,
   pressButton,
   pressConfirmation,
@@ -194,6 +195,34 @@ describe('the offer thread', () => {
 
     expect(await screen.findByText(/There is a block/)).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: /^(Accept|Counter|Reject)$/ })).toHaveLength(1);
+  });
+
+  test('Message opens the chat with the contact, with the offer attached', async () => {
+    const contact = { id: '2', name: 'Kerem Demir' };
+    const offer = buildOffer([TERMS], {
+      contact,
+      request: { title: 'Denim fabric', unit: 'metre' },
+    });
+    const { server } = await renderThread(offer);
+    createFakeChat(server, contact);
+
+    await pressButton('Message Kerem Demir');
+    await enterText('Message', 'Can you ship sooner?');
+    await pressButton('Send');
+
+    await waitFor(() =>
+      expect(server.socket.getEvents('message:send')).toMatchObject([
+        { recipientId: '2', type: 'offer', refId: '7', text: 'Can you ship sooner?' },
+      ]),
+    );
+  });
+
+  test('there is no Message button when the other company has no admin left', async () => {
+    await renderThread(buildOffer([TERMS], { contact: null }));
+
+    await screen.findByTestId('revision-1');
+
+    expect(screen.queryByRole('button', { name: /^Message/ })).not.toBeOnTheScreen();
   });
 
   test('accepting names the revision that was confirmed', async () => {
