@@ -3,14 +3,15 @@
 import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from functools import cache, partial
 from typing import Annotated, Any, ParamSpec, TypeVar
 
 from flask_sqlalchemy import SQLAlchemy
 from kombu.exceptions import OperationalError as BrokerError
-from pymysql.constants import ER
+from pymysql.constants import ER, FIELD_TYPE
+from pymysql.converters import conversions
 from redis import RedisError
 from sqlalchemy import BigInteger, MetaData, Numeric, Select, String, Table, Text, bindparam, event, select
 from sqlalchemy.dialects.mysql import DATETIME
@@ -28,6 +29,8 @@ CHARSET = "utf8mb4"
 COLLATION = "utf8mb4_unicode_520_ci"
 BINARY_COLLATION = "utf8mb4_bin"
 MAX_DEADLOCK_RETRY_COUNT = 2
+# PyMySQL's own parsers of these two types take over ten times as long.
+VALUE_CONVERTERS = {**conversions, FIELD_TYPE.DATETIME: datetime.fromisoformat, FIELD_TYPE.DATE: date.fromisoformat}
 
 PrimaryKey = Annotated[int, mapped_column(BigInteger, primary_key=True)]
 CreationTime = Annotated[datetime, mapped_column(default=get_utc_now)]
@@ -71,7 +74,7 @@ db = SQLAlchemy(
         "pool_reset_on_return": None,
         # Parameters hold members' text and must not reach the log through an exception.
         "hide_parameters": True,
-        "connect_args": {"charset": CHARSET, "connect_timeout": 5},
+        "connect_args": {"charset": CHARSET, "connect_timeout": 5, "conv": VALUE_CONVERTERS},
     },
 )
 
