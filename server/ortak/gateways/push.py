@@ -16,7 +16,10 @@ class PushGateway(Protocol):
         """Make a device's `token` known to the gateway, or raise GatewayError."""
 
     def send(self, user_id: int, payload: PushPayload) -> None:
-        """Deliver `payload` to the devices of `user_id`, or raise GatewayError."""
+        """Deliver `payload` to the devices of `user_id`, or raise GatewayError.
+
+        A request waits for this call, so an implementation that calls a remote service queues a task.
+        """
 
 
 class SocketPushGateway:

@@ -27,7 +27,6 @@ KIND_BY_TYPE = {
 
 
 def push_message(message: Message, sender: User, recipient: User) -> None:
-    """Push after the commit, in this process: a Celery task would cost more than the send itself."""
     kind = KIND_BY_TYPE["text" if message.text else message.type]
     parameters = {"sender_name": sender.name or "", "text": (message.text or "")[:MAX_PUSH_TEXT_LENGTH]}
     run_after_commit(push_to_user, recipient, kind, f"ortak://chats/{sender.id}", parameters)

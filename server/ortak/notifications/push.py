@@ -1,4 +1,7 @@
-"""Pushes. They are best effort: the stored notification is the record."""
+"""Pushes. They are best effort: the stored notification is the record.
+
+The acting process sends them after its commit, because a Celery task would cost more than the push itself.
+"""
 
 import logging
 
@@ -6,12 +9,12 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import load_only
 
 from ortak.auth.models import DeviceSession
-from ortak.database import commit, db, get_record
+from ortak.database import commit, db, get_record, run_after_commit
 from ortak.errors import UnavailableError
 from ortak.gateways import get_gateways
 from ortak.gateways.http import GatewayError
 from ortak.gateways.push import PushPayload
-from ortak.notifications.kinds import NotificationKind, kind_by_name
+from ortak.notifications.kinds import NotificationKind
 from ortak.users.models import User
 
 logger = logging.getLogger(__name__)
@@ -30,11 +33,10 @@ def register_push_token(session_id: int, token: str) -> None:
         raise UnavailableError("service_unavailable", "The push gateway is unavailable.") from error
 
 
-def push_to_users(user_ids: list[int], kind_name: str, link: str, parameters: dict[str, str]) -> None:
-    recipients = db.session.scalars(SELECT_RECIPIENTS, {"user_ids": user_ids}).all()
-    commit()
-    for recipient in recipients:
-        push_to_user(recipient, kind_by_name[kind_name], link, parameters)
+def push_to_users(user_ids: list[int], kind: NotificationKind, link: str, parameters: dict[str, str]) -> None:
+    """Push once the current transaction has committed."""
+    for recipient in db.session.scalars(SELECT_RECIPIENTS, {"user_ids": user_ids}):
+        run_after_commit(push_to_user, recipient, kind, link, parameters)
 
 
 def push_to_user(recipient: User, kind: NotificationKind, link: str, parameters: dict[str, str]) -> None:

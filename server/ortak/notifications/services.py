@@ -8,10 +8,9 @@ from ortak.clock import get_utc_now
 from ortak.database import db
 from ortak.notifications.kinds import NotificationKind, kind_by_name
 from ortak.notifications.models import Notification
-from ortak.notifications.tasks import send_pushes
+from ortak.notifications.push import push_to_users
 from ortak.pagination import Page, count_rows, paginate
 from ortak.realtime import emit_records_changed
-from ortak.tasks import enqueue_task
 from ortak.users.models import User
 
 MAX_UNREAD_COUNT = 100
@@ -45,7 +44,7 @@ def notify_users(
     values = {"actor_id": actor_id, "kind": kind.name, "parameters": parameters, "link": link}
     db.session.execute(INSERT_NOTIFICATION, [{"user_id": user_id, **values} for user_id in recipient_ids])
     emit_records_changed(recipient_ids, ("notification", None))
-    enqueue_task(send_pushes, recipient_ids, kind.name, link, parameters, argsrepr=kind.name)
+    push_to_users(recipient_ids, kind, link, parameters)
 
 
 def list_notifications(user: User, *, cursor: str | None, limit: int) -> Page[RenderedNotification]:

@@ -11,7 +11,7 @@ from ortak.auth.recipients import parse_recipient
 from ortak.database import transaction
 from system_tests.processes import wait_until
 
-# An accept queues pushes and emits events. Each failed attempt to reach a frozen Redis takes 2 s.
+# An accept emits events and pushes. Each failed attempt to reach a frozen Redis takes 2 s.
 MAX_ACCEPT_SECONDS = {"killed": 2, "frozen": 6}
 
 

@@ -9,7 +9,7 @@ from ortak.database import db
 from ortak.logs import JsonFormatter
 from ortak.media import routes as media_routes
 from ortak.messaging import services as messaging_services
-from ortak.notifications import tasks as notification_tasks
+from ortak.trade import tasks as trade_tasks
 from tests.messaging.factories import build_payload
 from tests.support.client import run_isolated
 from tests.support.factories import create_user
@@ -116,8 +116,8 @@ def test_database_error_is_logged_by_its_number_without_the_value(sign_in, monke
 
 
 def test_task_that_raises_logs_no_argument(monkeypatch, read_log):
-    monkeypatch.setattr(notification_tasks, "push_to_users", raise_with_arguments)
+    monkeypatch.setattr(trade_tasks, "match_open_requests", raise_with_arguments)
 
-    run_isolated(notification_tasks.send_pushes.apply, ([1], "kind", "link", {"title": MESSAGE_TEXT}), throw=False)
+    run_isolated(trade_tasks.match_new_supplier.apply, (MESSAGE_TEXT,), throw=False)
 
     assert list_logged(read_log, "ValueError", MESSAGE_TEXT) == ["ValueError"]
