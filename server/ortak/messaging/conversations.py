@@ -5,7 +5,7 @@ from itertools import permutations
 from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.mysql import insert
 
-from ortak.database import db
+from ortak.database import db, get_record
 from ortak.errors import NotFoundError
 from ortak.messaging.models import Conversation, Message, Participant
 from ortak.realtime import emit_to_users
@@ -16,12 +16,13 @@ SELECT_CONVERSATION = select(Conversation).where(
     Conversation.second_member_id == bindparam("second_member_id"),
 )
 LOCK_CONVERSATION = SELECT_CONVERSATION.with_for_update().execution_options(populate_existing=True)
+INSERT_CONVERSATION = insert(Conversation).on_duplicate_key_update(id=Conversation.id)
+INSERT_PARTICIPANT = insert(Participant).on_duplicate_key_update(user_id=Participant.user_id)
 
 
 def lock_conversation(user_id: int, peer_id: int) -> Conversation:
     """Return the pair's conversation, created if need be, and hold its lock until the commit."""
-    pair = _order_pair(user_id, peer_id)
-    return db.session.scalar(LOCK_CONVERSATION, pair) or _create_conversation(pair)
+    return db.session.scalar(LOCK_CONVERSATION, _order_pair(user_id, peer_id)) or _create_conversation(user_id, peer_id)
 
 
 def has_product_enquiry(user_id: int, peer_id: int) -> bool:
@@ -60,15 +61,17 @@ def _order_pair(user_id: int, peer_id: int) -> dict[str, int]:
     return {"first_member_id": min(user_id, peer_id), "second_member_id": max(user_id, peer_id)}
 
 
-def _create_conversation(pair: dict[str, int]) -> Conversation:
+def _create_conversation(user_id: int, peer_id: int) -> Conversation:
     """Insert the conversation and its participants, unless a simultaneous call has just done so."""
-    db.session.execute(insert(Conversation).values(pair).on_duplicate_key_update(id=Conversation.id))
+    peer = get_record(User, peer_id)
+    pair = _order_pair(user_id, peer.id)
+    db.session.connection().execute(INSERT_CONVERSATION, pair)
     conversation = db.session.scalars(LOCK_CONVERSATION, pair).one()
     participants = [
-        {"conversation_id": conversation.id, "user_id": user_id, "peer_id": peer_id}
-        for user_id, peer_id in permutations(conversation.member_ids)
+        {"conversation_id": conversation.id, "user_id": member_id, "peer_id": other_id}
+        for member_id, other_id in permutations(conversation.member_ids)
     ]
-    db.session.execute(insert(Participant).values(participants).on_duplicate_key_update(user_id=Participant.user_id))
+    db.session.connection().execute(INSERT_PARTICIPANT, participants)
     return conversation
 
 

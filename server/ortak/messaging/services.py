@@ -33,11 +33,13 @@ RECIPIENT_COLUMNS = (
     User.suspended_at,
     User.deletion_requested_at,
 )
-SELECT_RECIPIENT = (
-    select(User, IS_BLOCKED).where(User.id == bindparam("recipient_id")).options(load_only(*RECIPIENT_COLUMNS))
+STORED_MESSAGE_ID = (
+    select(Message.id).filter_by(sender_id=bindparam("sender_id"), client_id=bindparam("client_id")).scalar_subquery()
 )
-SELECT_SENT_MESSAGE_ID = select(Message.id).filter_by(
-    sender_id=bindparam("sender_id"), client_id=bindparam("client_id")
+SELECT_SEND_STATE = (
+    select(User, IS_BLOCKED, STORED_MESSAGE_ID)
+    .where(User.id == bindparam("recipient_id"))
+    .options(load_only(*RECIPIENT_COLUMNS))
 )
 SELECT_MAY_REPORT_TYPING = select(
     exists().where(
@@ -73,10 +75,12 @@ class NewMessage:
 
 def send_message(sender: User, new_message: NewMessage) -> Message:
     """Store and deliver `new_message`, or return the message that an earlier attempt stored."""
-    recipient, is_blocked = _load_recipient(sender, new_message.recipient_id)
-    conversation = lock_conversation(sender.id, recipient.id)
+    if new_message.recipient_id == sender.id:
+        raise InvalidFieldError("recipientId", "invalid")
+    conversation = lock_conversation(sender.id, new_message.recipient_id)
+    parameters = {"sender_id": sender.id, "recipient_id": new_message.recipient_id, "client_id": new_message.client_id}
+    recipient, is_blocked, stored_id = db.session.execute(SELECT_SEND_STATE, parameters).one()
     # This precedes every refusal: a message that was stored must be acknowledged, whatever has changed since.
-    stored_id = db.session.scalar(SELECT_SENT_MESSAGE_ID, {"sender_id": sender.id, "client_id": new_message.client_id})
     if stored_id:
         # The earlier attempt's process may have died between the commit and its event.
         if not is_blocked:
@@ -122,16 +126,6 @@ def report_typing(sender: User, recipient_id: int) -> None:
     consume_rate_limit(TYPING_LIMIT, "report_typing", sender.id)
     if db.session.scalar(SELECT_MAY_REPORT_TYPING, {"sender_id": sender.id, "recipient_id": recipient_id}):
         emit_to_users([recipient_id], "message:typing", {"senderId": str(sender.id)})
-
-
-def _load_recipient(sender: User, recipient_id: int) -> tuple[User, bool]:
-    """Return the recipient, and whether there is a block between the two."""
-    if recipient_id == sender.id:
-        raise InvalidFieldError("recipientId", "invalid")
-    row = db.session.execute(SELECT_RECIPIENT, {"sender_id": sender.id, "recipient_id": recipient_id}).first()
-    if row is None:
-        raise NotFoundError("User", recipient_id)
-    return row[0], row[1]
 
 
 def _check_may_send(sender: User, recipient: User, conversation: Conversation, *, is_blocked: bool) -> None:
