@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Select, delete
+from sqlalchemy import Select, bindparam, delete
 
 from ortak.catalogue.models import SavedProduct
 from ortak.catalogue.services import CATALOGUE_PRODUCT, select_listed_products
@@ -16,13 +16,25 @@ from ortak.users.models import User
 MAX_SAVED_PRODUCT_COUNT = 300
 
 
+def _select_saved_products(column: Any) -> Select[Any]:
+    return (
+        select_listed_products(column)
+        .join(SavedProduct, SavedProduct.product_id == Product.id)
+        .where(SavedProduct.user_id == bindparam("user_id"))
+    )
+
+
+SELECT_SAVED_PRODUCTS = _select_saved_products(CATALOGUE_PRODUCT)
+SELECT_SAVED_PRODUCT_IDS = _select_saved_products(Product.id)
+
+
 def list_saved_products(user: User, *, cursor: str | None, limit: int) -> Page[Any]:
-    statement = _select_saved_products(user, CATALOGUE_PRODUCT)
-    return paginate(statement, SavedProduct.created_at, SavedProduct.product_id, cursor=cursor, limit=limit)
+    sort_columns = (SavedProduct.created_at, SavedProduct.product_id)
+    return paginate(SELECT_SAVED_PRODUCTS, *sort_columns, cursor=cursor, limit=limit, user_id=user.id)
 
 
 def list_saved_product_ids(user: User) -> list[int]:
-    return list(db.session.scalars(_select_saved_products(user, Product.id)))
+    return list(db.session.scalars(SELECT_SAVED_PRODUCT_IDS, {"user_id": user.id}))
 
 
 def save_product(user: User, product_id: int) -> None:
@@ -47,11 +59,3 @@ def unsave_product(user: User, product_id: int) -> None:
 
 def delete_saved_products(user_id: int) -> None:
     db.session.execute(delete(SavedProduct).where(SavedProduct.user_id == user_id))
-
-
-def _select_saved_products(user: User, column: Any) -> Select[Any]:
-    return (
-        select_listed_products(column)
-        .join(SavedProduct, SavedProduct.product_id == Product.id)
-        .where(SavedProduct.user_id == user.id)
-    )

@@ -79,7 +79,7 @@ def _lock_own_product(user: User, product_id: int) -> Product:
     check_product_visible(user, product)
     company = lock_administered_company(user, product.company_id)
     # The lock's previous holder may have changed or removed the product.
-    db.session.refresh(product, with_for_update=True)
+    product = get_record(Product, product_id, lock=True)
     check_product_visible(user, product)
     # The session holds rows weakly, and would otherwise read the company again.
     product.company = company

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 
 from sqlalchemy import bindparam, or_, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, with_expression
 
 from ortak.database import db, get_record
 from ortak.errors import NotFoundError
@@ -30,7 +30,11 @@ RELOAD_OFFER = SELECT_OFFER.options(joinedload(Offer.latest_revision, innerjoin=
 SELECT_MATCH = (
     select(RequestMatch)
     .filter_by(request_id=bindparam("request_id"), company_id=bindparam("company_id"))
-    .options(joinedload(RequestMatch.offer))
+    .options(
+        joinedload(RequestMatch.offer),
+        with_expression(RequestMatch.has_block, build_block_condition(bindparam("user_id"), bindparam("owner_id"))),
+    )
+    .execution_options(populate_existing=True)
 )
 SELECT_BLOCKED_IDS = select(User.id).where(
     User.id.in_(bindparam("member_ids")), build_block_condition(bindparam("user_id"), User.id)
@@ -40,14 +44,21 @@ SELECT_BLOCKED_IDS = select(User.id).where(
 def get_readable_request(
     user: User, request_id: int, *, lock: bool = False
 ) -> tuple[TradeRequest, RequestMatch | None]:
-    """Return the request and, for a supplier, its match. Anyone but the buyer and the matches gets NotFoundError."""
     request = get_record(TradeRequest, request_id, lock=lock)
+    return request, get_reader_match(user, request)
+
+
+def get_reader_match(user: User, request: TradeRequest) -> RequestMatch | None:
+    """Return a supplier's match, or None for the buyer. Anyone else gets NotFoundError."""
     if request.company_id == user.company_id:
-        return request, None
-    match = db.session.scalar(SELECT_MATCH, {"request_id": request_id, "company_id": user.company_id})
+        return None
+    match = db.session.scalar(
+        SELECT_MATCH,
+        {"request_id": request.id, "company_id": user.company_id, "user_id": user.id, "owner_id": request.owner_id},
+    )
     if match is None:
-        raise NotFoundError("TradeRequest", request_id)
-    return request, match
+        raise NotFoundError("TradeRequest", request.id)
+    return match
 
 
 def get_readable_offer(user: User, offer_id: int) -> Offer:
@@ -86,15 +97,13 @@ def find_blocked_ids(user: User, member_ids: Iterable[int]) -> set[int]:
     return set(db.session.scalars(SELECT_BLOCKED_IDS, {"user_id": user.id, "member_ids": distinct_ids}))
 
 
-def build_request_context(
-    user: User, request: TradeRequest, match: RequestMatch | None, *, is_blocked: bool = False
-) -> ActionContext:
+def build_request_context(user: User, request: TradeRequest, match: RequestMatch | None) -> ActionContext:
     return ActionContext(
         status=request.current_status,
         side=get_side(user, request),
         is_admin=user.is_company_admin,
         is_request_active=request.is_active,
-        is_blocked=is_blocked,
+        is_blocked=match is not None and match.has_block,
         has_offer=match is not None and match.offer is not None,
         is_dismissed=match is not None and match.stage == "dismissed",
     )
@@ -113,8 +122,7 @@ def build_offer_context(user: User, offer: Offer, *, is_blocked: bool) -> Action
 
 
 def check_request_action(user: User, request: TradeRequest, match: RequestMatch | None, action: str) -> None:
-    has_block = match is not None and is_blocked(user.id, request.owner_id)
-    check_action(build_request_context(user, request, match, is_blocked=has_block), action)
+    check_action(build_request_context(user, request, match), action)
 
 
 def check_offer_action(user: User, offer: Offer, action: str) -> None:

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import bindparam, false, select
+from sqlalchemy import bindparam, select, union_all
 
 from ortak.companies.models import Company
 from ortak.database import db
@@ -14,37 +14,46 @@ from ortak.trade.models import UNDECIDED_OFFER_STATUSES, Offer, RequestMatch, Tr
 from ortak.users.blocks import build_block_condition
 from ortak.users.models import User
 
-SELECT_TEAM_MEMBERS = select(User.id, User.company_id, User.company_role).where(
-    User.company_id.in_(bindparam("company_ids"))
+SELECT_TEAM_IDS = select(User.id).where(User.company_id.in_(bindparam("company_ids")))
+SELECT_ADMIN_IDS = SELECT_TEAM_IDS.where(User.company_role == "admin")
+SELECT_UNBLOCKED_ADMIN_IDS = SELECT_ADMIN_IDS.where(~build_block_condition(bindparam("owner_id"), User.id))
+SELECT_READER_IDS = union_all(
+    select(User.id).where(User.company_id == bindparam("buyer_company_id")),
+    select(User.id)
+    .join(RequestMatch, RequestMatch.company_id == User.company_id)
+    .where(RequestMatch.request_id == bindparam("request_id")),
 )
-SELECT_COMPANY_NAME = select(Company.name).filter_by(id=bindparam("company_id"))
+SELECT_NEGOTIATING_SUPPLIER_IDS = select(Offer.supplier_company_id).where(
+    Offer.request_id == bindparam("request_id"), Offer.status.in_(UNDECIDED_OFFER_STATUSES)
+)
+# A closed company has no team, and gives one row without a member.
+SELECT_TEAMS = (
+    select(Company.id.label("company_id"), Company.name, User.id.label("user_id"), User.company_role)
+    .outerjoin(User, User.company_id == Company.id)
+    .where(Company.id.in_(bindparam("company_ids")))
+)
 
 
 def emit_request_changed(request: TradeRequest, company_ids: Collection[int]) -> None:
-    member_ids = db.session.scalars(SELECT_TEAM_MEMBERS, {"company_ids": list(company_ids)})
+    member_ids = db.session.scalars(SELECT_TEAM_IDS, {"company_ids": list(company_ids)})
     emit_records_changed(member_ids, ("request", request.id), ("offer", None))
 
 
 def emit_request_changed_to_readers(request: TradeRequest) -> None:
-    supplier_ids = db.session.scalars(select(RequestMatch.company_id).filter_by(request_id=request.id))
-    emit_request_changed(request, [request.company_id, *supplier_ids])
+    parameters = {"request_id": request.id, "buyer_company_id": request.company_id}
+    emit_records_changed(db.session.scalars(SELECT_READER_IDS, parameters), ("request", request.id), ("offer", None))
 
 
 def list_negotiating_supplier_ids(request: TradeRequest) -> list[int]:
-    statement = select(Offer.supplier_company_id).where(
-        Offer.request_id == request.id, Offer.status.in_(UNDECIDED_OFFER_STATUSES)
-    )
-    return list(db.session.scalars(statement))
+    return list(db.session.scalars(SELECT_NEGOTIATING_SUPPLIER_IDS, {"request_id": request.id}))
 
 
 def notify_of_request(request: TradeRequest, kind: NotificationKind, company_ids: Collection[int]) -> None:
     if not company_ids:
         return
     # An admin who has a block with the request's owner still sees the match, but is not told of it.
-    is_excluded = build_block_condition(request.owner_id, User.id) if kind is notifications.REQUEST_MATCHED else false()
-    admin_ids = db.session.scalars(
-        select(User.id).where(User.company_id.in_(company_ids), User.company_role == "admin", ~is_excluded)
-    ).all()
+    statement = SELECT_UNBLOCKED_ADMIN_IDS if kind is notifications.REQUEST_MATCHED else SELECT_ADMIN_IDS
+    admin_ids = db.session.scalars(statement, {"company_ids": list(company_ids), "owner_id": request.owner_id}).all()
     parameters = {"company": request.company.name, "title": request.title}
     notify_users(admin_ids, kind, path=f"requests/{request.id}", actor_id=request.owner_id, **parameters)
 
@@ -52,13 +61,13 @@ def notify_of_request(request: TradeRequest, kind: NotificationKind, company_ids
 def deliver_offer_change(offer: Offer, kind: NotificationKind, acting_side: str, actor: User | None) -> None:
     request = offer.request
     acting_company_id = offer.buyer_company_id if acting_side == "buyer" else offer.supplier_company_id
-    members = db.session.execute(SELECT_TEAM_MEMBERS, {"company_ids": offer.company_ids}).all()
-    emit_records_changed((member.id for member in members), ("offer", offer.id), ("request", request.id))
+    rows = db.session.execute(SELECT_TEAMS, {"company_ids": offer.company_ids}).all()
+    emit_records_changed((row.user_id for row in rows if row.user_id), ("offer", offer.id), ("request", request.id))
     notify_users(
-        (member.id for member in members if member.company_id != acting_company_id and member.company_role == "admin"),
+        (row.user_id for row in rows if row.company_id != acting_company_id and row.company_role == "admin"),
         kind,
         path=f"offers/{offer.id}",
         actor_id=actor.id if actor else None,
-        company=db.session.scalars(SELECT_COMPANY_NAME, {"company_id": acting_company_id}).one(),
+        company=next(row.name for row in rows if row.company_id == acting_company_id),
         title=request.title,
     )

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from itertools import islice
 
-from sqlalchemy import Row, select, update
+from sqlalchemy import Row, bindparam, select, update
 
 from ortak.clock import get_utc_now
 from ortak.companies.models import Company
@@ -16,6 +16,8 @@ MAX_MATCH_COUNT = 50
 UNVERIFIED_PENALTY = 2
 NO_EXPORT_PENALTY = 1
 
+SELECT_LISTINGS = select(SupplierListing).filter_by(company_id=bindparam("company_id"))
+
 
 def calculate_priority(*, is_verified: bool, is_exporting: bool) -> int:
     return (0 if is_verified else UNVERIFIED_PENALTY) + (0 if is_exporting else NO_EXPORT_PENALTY)
@@ -25,7 +27,7 @@ def update_listings(company: Company) -> bool:
     """Make the company's listings agree with its profile. Return whether it now qualifies for a further sector."""
     qualifies = company.active_product_count > 0 and company.hidden_at is None
     sectors = set(company.sectors) if qualifies else set()
-    listings = list(db.session.scalars(select(SupplierListing).filter_by(company_id=company.id)))
+    listings = list(db.session.scalars(SELECT_LISTINGS, {"company_id": company.id}))
     new_sectors = sectors - {listing.sector for listing in listings}
     listings += [
         SupplierListing(company_id=company.id, sector=sector, country=country)

@@ -231,7 +231,7 @@ class RequestMatch(Model):
         " foreign(RequestMatch.company_id) == Offer.supplier_company_id)",
         viewonly=True,
     )
-    # Whether the reader has a block with the request's owner. Only the Incoming list loads it.
+    # Whether the reader has a block with the request's owner. Each statement that reads a match loads it.
     has_block: Mapped[bool] = query_expression()
 
 

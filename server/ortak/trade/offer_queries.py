@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 
 from sqlalchemy import bindparam, exists, or_, select
-from sqlalchemy.orm import joinedload, load_only, selectinload
+from sqlalchemy.orm import joinedload, lazyload, load_only
 
 from ortak.companies.models import COMPANY_SUMMARY_COLUMNS
 from ortak.database import db
@@ -27,8 +27,34 @@ REQUEST_HEADING_COLUMNS = (
     TradeRequest.expires_at,
 )
 
+# What OfferSummarySchema and the rules read.
+OFFER_SUMMARY_COLUMNS = (
+    Offer.request_id,
+    Offer.position,
+    Offer.supplier_contact_id,
+    Offer.status,
+    Offer.revision_count,
+    Offer.updated_at,
+)
+# What TermsSchema reads.
+TERMS_COLUMNS = (
+    Revision.n,
+    Revision.side,
+    Revision.unit_price,
+    Revision.currency,
+    Revision.quantity,
+    Revision.lead_time_days,
+    Revision.incoterm,
+    Revision.incoterm_location,
+    Revision.payment_terms,
+    Revision.valid_until,
+    Revision.expires_at,
+    Revision.source_lang,
+    Revision.created_at,
+)
+
 LOAD_SUPPLIER = joinedload(Offer.supplier, innerjoin=True).load_only(*COMPANY_SUMMARY_COLUMNS)
-LOAD_LATEST_TERMS = joinedload(Offer.latest_revision, innerjoin=True).defer(Revision.note)
+LOAD_LATEST_TERMS = joinedload(Offer.latest_revision, innerjoin=True).load_only(*TERMS_COLUMNS)
 LOAD_REQUEST_HEADING = (
     joinedload(Offer.request, innerjoin=True)
     .load_only(*REQUEST_HEADING_COLUMNS)
@@ -38,14 +64,14 @@ LOAD_REQUEST_HEADING = (
 SELECT_OFFER_ENTRIES = select(Offer).options(LOAD_SUPPLIER, LOAD_LATEST_TERMS, LOAD_REQUEST_HEADING)
 SELECT_OWN_OFFERS = SELECT_OFFER_ENTRIES.filter_by(
     supplier_company_id=bindparam("company_id"), stage=bindparam("stage")
-)
+).options(load_only(*OFFER_SUMMARY_COLUMNS))
 SELECT_REQUEST_OFFERS = (
     select(Offer)
     .where(Offer.request_id == bindparam("request_id"), IS_READABLE_OFFER)
-    .options(LOAD_SUPPLIER, LOAD_LATEST_TERMS)
+    .options(load_only(*OFFER_SUMMARY_COLUMNS), LOAD_SUPPLIER, LOAD_LATEST_TERMS)
 )
 SELECT_OFFER_THREAD = SELECT_OFFER_ENTRIES.where(Offer.id == bindparam("offer_id"), IS_READABLE_OFFER).options(
-    selectinload(Offer.revisions).joinedload(Revision.author, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS)
+    lazyload(Offer.revisions).joinedload(Revision.author, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS)
 )
 SELECT_CONTACT = (
     select(User)

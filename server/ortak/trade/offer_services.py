@@ -1,7 +1,7 @@
 from itertools import groupby
 from typing import Any
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from ortak.clock import get_utc_now
 from ortak.companies.models import Company
@@ -11,9 +11,24 @@ from ortak.trade import delivery, notifications
 from ortak.trade.access import check_offer_action, check_request_action, get_readable_request, get_side, lock_offer
 from ortak.trade.deadlines import calculate_expiry
 from ortak.trade.models import UNDECIDED_OFFER_STATUSES, Offer, RequestMatch, Revision
-from ortak.trade.transitions import finish_offer_change, set_offer_decision, set_request_status
+from ortak.trade.transitions import finish_offer_change, set_offer_decision, set_request_status, update_offer_totals
 from ortak.translation.detection import detect_language
 from ortak.users.models import User
+
+SELECT_UNDECIDED_OFFERS = select(Offer).where(
+    Offer.request_id == bindparam("request_id"), Offer.status.in_(UNDECIDED_OFFER_STATUSES)
+)
+SELECT_STORED_REVISION = select(Revision).filter_by(offer_id=bindparam("offer_id"), client_id=bindparam("client_id"))
+SELECT_MATCHED_IDS = select(RequestMatch.company_id).filter_by(request_id=bindparam("request_id"))
+SELECT_COMPANY_IDS = select(Company.id).where(Company.id.in_(bindparam("company_ids"))).order_by(Company.id)
+LOCK_COMPANIES = SELECT_COMPANY_IDS.with_for_update()
+SHARE_LOCK_COMPANIES = SELECT_COMPANY_IDS.with_for_update(read=True)
+COUNT_AWARDED_DEAL = (
+    update(Company)
+    .where(Company.id.in_(bindparam("company_ids")))
+    .values(awarded_deal_count=Company.awarded_deal_count + 1)
+    .execution_options(synchronize_session=False)
+)
 
 
 def submit_offer(user: User, request_id: int, *, client_id: str, **terms: Any) -> Offer:
@@ -24,13 +39,11 @@ def submit_offer(user: User, request_id: int, *, client_id: str, **terms: Any) -
         return _confirm_retry(match.offer)
     check_request_action(user, request, match, "offer")
 
-    request.offer_count += 1
-    set_request_status(request, "negotiating")
     match.stage = "active"
     match.is_new = False
     offer = Offer(
         request=request,
-        position=request.offer_count,
+        position=request.offer_count + 1,
         buyer_company_id=request.company_id,
         supplier_company_id=match.company_id,
         supplier_contact_id=user.id,
@@ -40,7 +53,10 @@ def submit_offer(user: User, request_id: int, *, client_id: str, **terms: Any) -
     db.session.flush()
     db.session.expire(match, ["offer"])
     _insert_revision(user, offer, client_id, terms, previous=None)
-    finish_offer_change(offer, notifications.OFFER_RECEIVED, "supplier", user)
+    update_offer_totals(request)
+    request.offer_count = offer.position
+    set_request_status(request, "negotiating")
+    delivery.deliver_offer_change(offer, notifications.OFFER_RECEIVED, "supplier", user)
     return offer
 
 
@@ -73,14 +89,13 @@ def accept_offer(user: User, offer_id: int, *, revision_number: int) -> Offer:
 
     _count_awarded_deal(offer)
     set_offer_decision(offer, "accepted", user)
-    other_offers = db.session.scalars(
-        select(Offer).where(Offer.request_id == request.id, Offer.status.in_(UNDECIDED_OFFER_STATUSES))
-    ).all()
+    other_offers = db.session.scalars(SELECT_UNDECIDED_OFFERS, {"request_id": request.id}).all()
     for other_offer in other_offers:
         set_offer_decision(other_offer, "rejected", actor=None)
+    update_offer_totals(request)
     set_request_status(request, "awarded")
 
-    finish_offer_change(offer, notifications.OFFER_ACCEPTED, get_side(user, request), user)
+    delivery.deliver_offer_change(offer, notifications.OFFER_ACCEPTED, get_side(user, request), user)
     other_supplier_ids = [other_offer.supplier_company_id for other_offer in other_offers]
     delivery.notify_of_request(request, notifications.AWARDED_ELSEWHERE, other_supplier_ids)
     delivery.emit_request_changed_to_readers(request)
@@ -110,21 +125,16 @@ def record_withdrawal(offer: Offer, actor: User | None) -> None:
 def _count_awarded_deal(offer: Offer) -> None:
     # Ending the request's matches takes a shared lock on each matched company, through the foreign key. Two awards
     # that had each locked only their own companies would deadlock there, so all are locked first, in id order.
-    matched_ids = db.session.scalars(select(RequestMatch.company_id).filter_by(request_id=offer.request_id))
+    matched_ids = db.session.scalars(SELECT_MATCHED_IDS, {"request_id": offer.request_id})
     sorted_ids = sorted([offer.buyer_company_id, *matched_ids])
     for is_party, company_ids in groupby(sorted_ids, key=lambda company_id: company_id in offer.company_ids):
-        statement = select(Company.id).where(Company.id.in_(list(company_ids))).order_by(Company.id)
-        db.session.execute(statement.with_for_update(read=not is_party))
-    db.session.execute(
-        update(Company)
-        .where(Company.id.in_(offer.company_ids))
-        .values(awarded_deal_count=Company.awarded_deal_count + 1)
-    )
+        db.session.execute(LOCK_COMPANIES if is_party else SHARE_LOCK_COMPANIES, {"company_ids": list(company_ids)})
+    db.session.execute(COUNT_AWARDED_DEAL, {"company_ids": offer.company_ids})
 
 
 def _is_retry(offer: Offer, client_id: str, terms: dict[str, Any]) -> bool:
     """Return whether these terms are already stored. Other terms under a used `client_id` are not a retry."""
-    revision = db.session.scalar(select(Revision).filter_by(offer_id=offer.id, client_id=client_id))
+    revision = db.session.scalar(SELECT_STORED_REVISION, {"offer_id": offer.id, "client_id": client_id})
     return revision is not None and all(getattr(revision, name) == value for name, value in terms.items())
 
 

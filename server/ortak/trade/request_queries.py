@@ -6,12 +6,13 @@ from sqlalchemy.orm import contains_eager, joinedload, load_only, with_expressio
 
 from ortak.companies.models import COMPANY_SUMMARY_COLUMNS, Company
 from ortak.database import db
+from ortak.errors import NotFoundError
 from ortak.pagination import Page, paginate
-from ortak.trade.access import get_readable_request
+from ortak.trade.access import get_reader_match
 from ortak.trade.models import Offer, RequestMatch, TradeRequest
 from ortak.trade.offer_queries import REQUEST_HEADING_COLUMNS, list_request_offers
 from ortak.trade.views import RequestView, create_buyer_view, create_supplier_view
-from ortak.users.blocks import build_block_condition, is_blocked
+from ortak.users.blocks import build_block_condition
 from ortak.users.models import User
 
 SHOWN_SUPPLIER_COUNT = 3
@@ -35,6 +36,11 @@ PROGRESS_COLUMNS = (
 )
 LOAD_BUYER = joinedload(TradeRequest.company, innerjoin=True).load_only(*COMPANY_SUMMARY_COLUMNS)
 
+SELECT_REQUEST = (
+    select(TradeRequest)
+    .filter_by(id=bindparam("request_id"))
+    .options(LOAD_BUYER, joinedload(TradeRequest.attachment_rows))
+)
 SELECT_OWN_REQUESTS = (
     select(TradeRequest)
     .filter_by(company_id=bindparam("company_id"), stage=bindparam("stage"))
@@ -60,6 +66,25 @@ SELECT_FIRST_SUPPLIERS = (
     .order_by(Offer.request_id, Offer.position)
     .options(load_only(*COMPANY_SUMMARY_COLUMNS))
 )
+PENDING_CONDITIONS = {
+    "request_count": (
+        TradeRequest.company_id == bindparam("company_id"),
+        TradeRequest.stage == "active",
+        TradeRequest.sent_offer_count > 0,
+    ),
+    "incoming_count": (RequestMatch.company_id == bindparam("company_id"), RequestMatch.is_new),
+    "offer_count": (
+        Offer.supplier_company_id == bindparam("company_id"),
+        Offer.stage == "active",
+        Offer.status == "countered",
+    ),
+}
+SELECT_PENDING_COUNTS = select(
+    *(
+        select(func.count()).where(*conditions).scalar_subquery().label(name)
+        for name, conditions in PENDING_CONDITIONS.items()
+    )
+)
 
 
 def list_own_requests(user: User, *, stage: str, cursor: str | None, limit: int) -> Page[RequestView]:
@@ -76,16 +101,18 @@ def list_incoming_requests(user: User, *, stage: str, cursor: str | None, limit:
     sort_columns = (RequestMatch.matched_at, RequestMatch.request_id)
     parameters: dict[str, Any] = {"user_id": user.id, "company_id": user.company_id, "stage": stage}
     page = paginate(statement, *sort_columns, cursor=cursor, limit=limit, **parameters)
-    views = [create_supplier_view(user, match, is_blocked=match.has_block) for match in page.items]
-    return Page(views, page.next_cursor)
+    return Page([create_supplier_view(user, match) for match in page.items], page.next_cursor)
 
 
 def get_request_view(user: User, request_id: int) -> RequestView:
     """Return the request with the offers that `user` may read: all for the buyer, and its own for a supplier."""
-    request, match = get_readable_request(user, request_id)
+    request = db.session.scalars(SELECT_REQUEST, {"request_id": request_id}).unique().one_or_none()
+    if request is None:
+        raise NotFoundError("TradeRequest", request_id)
+    match = get_reader_match(user, request)
     offers = list_request_offers(user, request)
     if match:
-        view = create_supplier_view(user, match, is_blocked=is_blocked(user.id, request.owner_id))
+        view = create_supplier_view(user, match)
     else:
         first_suppliers = [offer.supplier for offer in offers if offer.position <= SHOWN_SUPPLIER_COUNT]
         view = create_buyer_view(user, request, first_suppliers)
@@ -95,18 +122,7 @@ def get_request_view(user: User, request_id: int) -> RequestView:
 
 def count_pending_actions(user: User) -> dict[str, int]:
     """Count, for each segment of the Trade tab, the entries that wait for the member's company."""
-    company_id = user.company_id
-    count_statements = {
-        "request_count": select(func.count()).where(
-            TradeRequest.company_id == company_id, TradeRequest.stage == "active", TradeRequest.sent_offer_count > 0
-        ),
-        "incoming_count": select(func.count()).where(RequestMatch.company_id == company_id, RequestMatch.is_new),
-        "offer_count": select(func.count()).where(
-            Offer.supplier_company_id == company_id, Offer.stage == "active", Offer.status == "countered"
-        ),
-    }
-    statement = select(*(count.scalar_subquery().label(name) for name, count in count_statements.items()))
-    return dict(db.session.execute(statement).mappings().one())
+    return dict(db.session.execute(SELECT_PENDING_COUNTS, {"company_id": user.company_id}).mappings().one())
 
 
 def _load_first_suppliers(request_ids: list[int]) -> defaultdict[int, list[Company]]:

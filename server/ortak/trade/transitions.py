@@ -24,6 +24,18 @@ SELECT_OFFER_TOTALS = (
     .where(Offer.request_id == bindparam("request_id"), Offer.status.in_((*UNDECIDED_OFFER_STATUSES, "accepted")))
     .group_by(Offer.status, Revision.currency)
 )
+UPDATE_MATCH_STAGES = (
+    update(RequestMatch)
+    .where(RequestMatch.request_id == bindparam("target_request_id"), RequestMatch.stage != "dismissed")
+    .values(stage=bindparam("new_stage"), is_new=False)
+    .execution_options(synchronize_session=False)
+)
+UPDATE_OFFER_STAGES = (
+    update(Offer)
+    .where(Offer.request_id == bindparam("target_request_id"), Offer.status.in_(UNDECIDED_OFFER_STATUSES))
+    .values(stage=bindparam("new_stage"), updated_at=bindparam("now"))
+    .execution_options(synchronize_session=False)
+)
 
 
 def set_request_status(request: TradeRequest, status: str) -> None:
@@ -54,24 +66,17 @@ def set_offer_decision(offer: Offer, status: str, actor: User | None) -> None:
 
 
 def finish_offer_change(offer: Offer, kind: NotificationKind, acting_side: str, actor: User | None) -> None:
-    _update_offer_totals(offer.request)
+    update_offer_totals(offer.request)
     delivery.deliver_offer_change(offer, kind, acting_side, actor)
 
 
 def _set_supplier_stages(request: TradeRequest, stage: str) -> None:
-    db.session.execute(
-        update(RequestMatch)
-        .where(RequestMatch.request_id == request.id, RequestMatch.stage != "dismissed")
-        .values(stage=stage, is_new=False)
-    )
-    db.session.execute(
-        update(Offer)
-        .where(Offer.request_id == request.id, Offer.status.in_(UNDECIDED_OFFER_STATUSES))
-        .values(stage=stage, updated_at=get_utc_now())
-    )
+    parameters = {"target_request_id": request.id, "new_stage": stage}
+    db.session.execute(UPDATE_MATCH_STAGES, parameters)
+    db.session.execute(UPDATE_OFFER_STAGES, {**parameters, "now": request.updated_at})
 
 
-def _update_offer_totals(request: TradeRequest) -> None:
+def update_offer_totals(request: TradeRequest) -> None:
     groups = db.session.execute(SELECT_OFFER_TOTALS, {"request_id": request.id}).all()
     has_one_currency = len({group.currency for group in groups}) == 1
     request.undecided_offer_count = sum(group.offer_count for group in groups if group.status != "accepted")

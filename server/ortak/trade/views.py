@@ -43,8 +43,8 @@ class OfferView(RecordView):
 class RequestView(RecordView):
     """`progress` is the buyer's and `match` the supplier's, so that a supplier learns nothing of its competitors."""
 
-    def __init__(self, user: User, request: TradeRequest, match: RequestMatch | None, *, is_blocked: bool) -> None:
-        super().__init__(request, build_request_context(user, request, match, is_blocked=is_blocked))
+    def __init__(self, user: User, request: TradeRequest, match: RequestMatch | None) -> None:
+        super().__init__(request, build_request_context(user, request, match))
         self.progress: dict[str, Any] | None = None
         self.match: dict[str, Any] | None = None
         self.offers: list[OfferView] = []
@@ -52,7 +52,7 @@ class RequestView(RecordView):
 
 
 def create_buyer_view(user: User, request: TradeRequest, first_suppliers: list[Company]) -> RequestView:
-    view = RequestView(user, request, None, is_blocked=False)
+    view = RequestView(user, request, None)
     view.is_your_turn = request.is_active and request.sent_offer_count > 0
     view.progress = {
         "match_count": request.match_count,
@@ -65,9 +65,9 @@ def create_buyer_view(user: User, request: TradeRequest, first_suppliers: list[C
     return view
 
 
-def create_supplier_view(user: User, match: RequestMatch, *, is_blocked: bool) -> RequestView:
+def create_supplier_view(user: User, match: RequestMatch) -> RequestView:
     request, offer = match.request, match.offer
-    view = RequestView(user, request, match, is_blocked=is_blocked)
+    view = RequestView(user, request, match)
     view.is_your_turn = request.is_active and offer is not None and TURN_BY_OFFER_STATUS.get(offer.status) == "supplier"
     view.match = {
         "is_new": match.is_new,

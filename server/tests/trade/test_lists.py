@@ -131,4 +131,4 @@ def test_buyers_reads_take_a_fixed_number_of_statements(sign_in, buyer, offer):
 
     paths = ["/requests", f"/requests/{offer.request_id}", f"/offers/{offer.id}"]
 
-    assert [client.get(path).query_count for path in paths] == [3, 6, 5]
+    assert [client.get(path).query_count for path in paths] == [3, 4, 5]
