@@ -6,8 +6,7 @@ import {
   useRejectOfferMutation,
   useWithdrawOfferMutation,
 } from '../../api/trade';
-import { Button, Stack, useConfirm } from '../../components';
-import { performAction } from './performAction';
+import { Button, Stack, useAction } from '../../components';
 import { TermsFacts, TotalRow } from './TermsFacts';
 
 /** The company with which the reader negotiates `offer`. */
@@ -26,25 +25,25 @@ export function getOtherCompany(offer, request) {
 export function OfferButtons({ offer, request, size }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const { runAction } = useAction();
   const [acceptOffer, acceptance] = useAcceptOfferMutation();
   const [rejectOffer, rejection] = useRejectOfferMutation();
   const [withdrawOffer, withdrawal] = useWithdrawOfferMutation();
   const { id: offerId, latestRevision: terms } = offer;
 
-  async function confirmDecision(action, sendDecision, confirmationProps) {
-    const isConfirmed = await confirm({
-      title: t(`trade.confirm.${action}.title`),
-      message: t(`trade.confirm.${action}.message`, {
-        company: getOtherCompany(offer, request).name,
-        context: offer.side,
-      }),
-      confirmLabel: t(`trade.confirm.${action}.button`),
-      ...confirmationProps,
+  function confirmDecision(action, sendDecision, confirmationProps) {
+    return runAction(sendDecision, {
+      confirmation: {
+        title: t(`trade.confirm.${action}.title`),
+        message: t(`trade.confirm.${action}.message`, {
+          company: getOtherCompany(offer, request).name,
+          context: offer.side,
+        }),
+        confirmLabel: t(`trade.confirm.${action}.button`),
+        ...confirmationProps,
+      },
+      successMessage: t(`trade.done.${action}`),
     });
-    if (isConfirmed) {
-      await performAction(sendDecision(), t(`trade.done.${action}`));
-    }
   }
 
   function confirmAcceptance() {

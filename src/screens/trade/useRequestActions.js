@@ -11,15 +11,8 @@ import {
   useRepeatRequestMutation,
   useRestoreRequestMutation,
 } from '../../api/trade';
-import {
-  DateSheet,
-  showErrorToast,
-  useConfirm,
-  useOverlay,
-  useSheetResult,
-} from '../../components';
+import { DateSheet, showErrorToast, useAction, useOverlay, useSheetResult } from '../../components';
 import { addDays, createClientId, toIsoDate } from '../../utils';
-import { performAction } from './performAction';
 import { getDraftParams } from './requestValues';
 
 /** Returns the `minDate` and `maxDate` of a deadline or a validity date. */
@@ -47,19 +40,18 @@ function ExtensionSheet({ deadline, onClose }) {
 /** Returns a function that asks, deletes the draft, and resolves whether it did. */
 export function useDraftDeletion(request) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const { runAction } = useAction();
   const [deleteDraft] = useDeleteDraftMutation();
-  return async () => {
-    const isConfirmed = await confirm({
-      title: t('trade.confirm.delete.title'),
-      message: t('trade.confirm.delete.message', { title: request.title }),
-      confirmLabel: t('trade.actions.delete'),
-      destructive: true,
+  return () =>
+    runAction(() => deleteDraft({ requestId: request.id }), {
+      confirmation: {
+        title: t('trade.confirm.delete.title'),
+        message: t('trade.confirm.delete.message', { title: request.title }),
+        confirmLabel: t('trade.actions.delete'),
+        destructive: true,
+      },
+      successMessage: t('trade.done.delete'),
     });
-    return (
-      isConfirmed && performAction(deleteDraft({ requestId: request.id }), t('trade.done.delete'))
-    );
-  };
 }
 
 /**
@@ -70,7 +62,7 @@ export function useDraftDeletion(request) {
 export function useRequestActions(request) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const { runAction } = useAction();
   const showOverlay = useOverlay();
   const deleteDraft = useDraftDeletion(request);
   const [closeRequest] = useCloseRequestMutation();
@@ -81,22 +73,24 @@ export function useRequestActions(request) {
   const [draftClientId, setDraftClientId] = useState(createClientId);
   const requestId = request.id;
 
-  async function confirmClose() {
-    const isConfirmed = await confirm({
-      title: t('trade.confirm.close.title'),
-      message: t('trade.confirm.close.message'),
-      confirmLabel: t('trade.actions.close'),
-      destructive: true,
+  function confirmClose() {
+    return runAction(() => closeRequest({ requestId }), {
+      confirmation: {
+        title: t('trade.confirm.close.title'),
+        message: t('trade.confirm.close.message'),
+        confirmLabel: t('trade.actions.close'),
+        destructive: true,
+      },
+      successMessage: t('trade.done.close'),
     });
-    if (isConfirmed) {
-      await performAction(closeRequest({ requestId }), t('trade.done.close'));
-    }
   }
 
   async function chooseDeadline() {
     const deadline = await showOverlay(ExtensionSheet, { deadline: request.deadline });
     if (deadline) {
-      await performAction(extendRequest({ requestId, body: { deadline } }), t('trade.done.extend'));
+      await runAction(() => extendRequest({ requestId, body: { deadline } }), {
+        successMessage: t('trade.done.extend'),
+      });
     }
   }
 
@@ -110,7 +104,7 @@ export function useRequestActions(request) {
     navigation.navigate('RequestEditor', getDraftParams(request, data.id));
   }
 
-  async function leaveAfter(successPromise) {
+  async function goBackOnSuccess(successPromise) {
     if (await successPromise) {
       navigation.goBack();
     }
@@ -130,17 +124,22 @@ export function useRequestActions(request) {
     dismiss: {
       icon: 'eye-off-outline',
       onPress: () =>
-        leaveAfter(performAction(dismissRequest({ requestId }), t('trade.done.dismiss'))),
+        goBackOnSuccess(
+          runAction(() => dismissRequest({ requestId }), {
+            successMessage: t('trade.done.dismiss'),
+          }),
+        ),
     },
     restore: {
       icon: 'eye-outline',
-      onPress: () => performAction(restoreRequest({ requestId }), t('trade.done.restore')),
+      onPress: () =>
+        runAction(() => restoreRequest({ requestId }), { successMessage: t('trade.done.restore') }),
     },
     close: { icon: 'close-circle-outline', destructive: true, onPress: confirmClose },
     delete: {
       icon: 'trash-can-outline',
       destructive: true,
-      onPress: () => leaveAfter(deleteDraft()),
+      onPress: () => goBackOnSuccess(deleteDraft()),
     },
   };
   return Object.fromEntries(
