@@ -1,6 +1,6 @@
 import { provideList } from './cache';
 import { callsApi } from './generated/calls';
-import { keepOffline } from './offlineCache';
+import { isUnfiltered, keepOffline } from './offlineCache';
 
 callsApi.enhanceEndpoints({
   addTagTypes: ['call', 'connection'],
@@ -12,7 +12,7 @@ callsApi.enhanceEndpoints({
   },
 });
 
-keepOffline(callsApi.endpoints.listCalls, { isKept: query => !query.q });
+keepOffline(callsApi.endpoints.listCalls, { isKept: isUnfiltered });
 
 /** Loads the permission beside a screen's own record, not after it. Skips without `userId`. */
 export function useCallPermissionPrefetch(userId) {

@@ -1,6 +1,6 @@
 import { createListTag, invalidateLists, provideList } from './cache';
 import { catalogueApi } from './generated/catalogue';
-import { keepOffline } from './offlineCache';
+import { isUnfiltered, keepOffline } from './offlineCache';
 
 const SAVED_LIST_TAG = createListTag('saved_product');
 
@@ -35,9 +35,7 @@ catalogueApi.enhanceEndpoints({
   },
 });
 
-keepOffline(catalogueApi.endpoints.listProducts, {
-  isKept: query => !Object.values(query).some(Boolean),
-});
+keepOffline(catalogueApi.endpoints.listProducts, { isKept: isUnfiltered });
 keepOffline(catalogueApi.endpoints.listSavedProducts);
 keepOffline(catalogueApi.endpoints.getSavedProductIds);
 

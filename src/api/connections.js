@@ -1,6 +1,6 @@
 import { createChangeTags, createListTag, invalidateOnChange, provideList } from './cache';
 import { connectionsApi } from './generated/connections';
-import { keepOffline } from './offlineCache';
+import { isUnfiltered, keepOffline } from './offlineCache';
 
 /** The API stops counting here. */
 export const MAX_CONNECTION_COUNT = 500;
@@ -36,7 +36,7 @@ connectionsApi.enhanceEndpoints({
 });
 
 keepOffline(connectionsApi.endpoints.getBusinessCard, { maxEntries: OFFLINE_CARD_COUNT });
-keepOffline(connectionsApi.endpoints.listConnections, { isKept: query => !query.q });
+keepOffline(connectionsApi.endpoints.listConnections, { isKept: isUnfiltered });
 keepOffline(connectionsApi.endpoints.listConnectionInvitations, { maxEntries: 2 });
 keepOffline(connectionsApi.endpoints.getConnectionCounts);
 

@@ -1,5 +1,7 @@
 import { isAxiosError, isCancel } from 'axios';
 
+const UNAVAILABLE_STATUSES = [403, 404];
+
 /**
  * The one shape of a failed request or socket event.
  * @typedef {object} ApiError
@@ -17,6 +19,11 @@ export function createApiError({ status = null, code, message, fields, details }
 
 export function createNetworkError(message) {
   return createApiError({ code: 'network_error', message });
+}
+
+/** Returns whether the server refused a read because its record is removed or hidden. */
+export function isRecordUnavailable(error) {
+  return UNAVAILABLE_STATUSES.includes(error?.status);
 }
 
 /** Converts the rejection of an axios request to an {@link ApiError}. */

@@ -1,7 +1,7 @@
 import { ACCOUNT_TAG } from './account';
 import { createListTag, invalidateOnChange, provideList, provideRecord } from './cache';
 import { expertsApi } from './generated/experts';
-import { keepOffline } from './offlineCache';
+import { isUnfiltered, keepOffline } from './offlineCache';
 
 // A change of the member's own profile can remove the badge from their account and their card.
 const invalidateOwnProfile = invalidateOnChange(() => ['expert', 'user', ACCOUNT_TAG]);
@@ -17,7 +17,7 @@ expertsApi.enhanceEndpoints({
   },
 });
 
-keepOffline(expertsApi.endpoints.listExperts, { isKept: query => Object.keys(query).length === 0 });
+keepOffline(expertsApi.endpoints.listExperts, { isKept: isUnfiltered });
 
 export {
   useDeleteExpertProfileMutation,

@@ -7,7 +7,7 @@ import {
   provideRecord,
 } from './cache';
 import { feedApi } from './generated/feed';
-import { keepOffline } from './offlineCache';
+import { isUnfiltered, keepOffline } from './offlineCache';
 
 /** Returns the action that makes a listed `post` the cached result of `getPost`. */
 export function cachePost(post) {
@@ -51,7 +51,7 @@ feedApi.enhanceEndpoints({
 });
 
 // Stories are not kept: they expire, and so do the URLs of their files.
-keepOffline(feedApi.endpoints.listPosts, { isKept: query => Object.keys(query).length === 0 });
+keepOffline(feedApi.endpoints.listPosts, { isKept: isUnfiltered });
 
 export {
   useCreatePostMutation,

@@ -2,7 +2,7 @@ import { api } from './baseApi';
 import { createListTag } from './cache';
 import { messagingApi } from './generated/messaging';
 import { OFFLINE_CHAT_COUNT } from './messageHistory';
-import { keepOffline } from './offlineCache';
+import { isUnfiltered, keepOffline } from './offlineCache';
 import { getItems } from './paging';
 
 /** The argument of the unfiltered list, which events patch. Filtered lists are refetched. */
@@ -11,10 +11,6 @@ export const ALL_CONVERSATIONS = {};
 const LIST_TAG = createListTag('conversation');
 const FILTERED_LISTS_TAG = { type: 'conversation', id: 'FILTERED_LISTS' };
 const UNREAD_COUNT_TAG = { type: 'conversation', id: 'UNREAD_COUNT' };
-
-function isUnfiltered({ q, isUnread }) {
-  return !q && !isUnread;
-}
 
 export function createChatTag(userId) {
   return { type: 'conversation', id: userId };

@@ -1,11 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { api } from './baseApi';
+import { isRecordUnavailable } from './errors';
 
 // RTK Query drops an unused result when it expires or is invalidated, so the results that must be
 // readable offline are copied to this persisted slice and put back when their query next starts.
 
-const GONE_STATUSES = [403, 404];
 const rulesByEndpoint = new Map();
 
 /**
@@ -20,6 +20,11 @@ const rulesByEndpoint = new Map();
 export function keepOffline(endpoint, rule) {
   const defaults = { maxEntries: 1, isKept: () => true, trim: keepFirstPage };
   rulesByEndpoint.set(endpoint.name, { ...defaults, ...rule });
+}
+
+/** An `isKept` rule for a list whose argument holds only a search text and filters. */
+export function isUnfiltered(argument = {}) {
+  return !Object.values(argument).some(Boolean);
 }
 
 function omitCopy(copies = [], cacheKey) {
@@ -54,7 +59,7 @@ function synchroniseCopy({ dispatch, getState }, cacheKey, entry, previousEntry)
   if (!rule?.isKept(originalArgs)) {
     return;
   }
-  if (GONE_STATUSES.includes(error?.status)) {
+  if (isRecordUnavailable(error)) {
     dispatch(copyRemoved({ endpointName, cacheKey }));
   } else if (data !== previousEntry?.data) {
     const { maxEntries, trim } = rule;

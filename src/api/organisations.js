@@ -1,6 +1,6 @@
 import { invalidateLists, invalidateRecordAndLists, provideList, provideRecord } from './cache';
 import { organisationsApi } from './generated/organisations';
-import { keepOffline } from './offlineCache';
+import { isUnfiltered, keepOffline } from './offlineCache';
 
 const OFFLINE_PAGE_COUNT = 10;
 
@@ -29,10 +29,8 @@ organisationsApi.enhanceEndpoints({
   },
 });
 
-keepOffline(organisationsApi.endpoints.listOrganisations, {
-  isKept: query => Object.keys(query).length === 0,
-});
-keepOffline(organisationsApi.endpoints.listMemberships, { isKept: query => !query?.role });
+keepOffline(organisationsApi.endpoints.listOrganisations, { isKept: isUnfiltered });
+keepOffline(organisationsApi.endpoints.listMemberships, { isKept: isUnfiltered });
 keepOffline(organisationsApi.endpoints.getOrganisation, { maxEntries: OFFLINE_PAGE_COUNT });
 
 export {

@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { isRecordUnavailable } from '../../api/errors';
 import { spacing } from '../../theme';
 import { ErrorState, UnavailableState } from './EmptyState';
 import { Skeleton } from './Skeleton';
-
-const UNAVAILABLE_STATUSES = [403, 404, 410];
 
 /**
  * Renders what stands in for the content of `query`: "no longer available", an error or a skeleton.
@@ -26,7 +25,7 @@ export function LoadStateView({ query, skeleton, errorTitle }) {
 
 /** Returns whether the server refused `query` because its record is removed or hidden. */
 export function isUnavailable(query) {
-  return query.isError && UNAVAILABLE_STATUSES.includes(query.error?.status);
+  return query.isError && isRecordUnavailable(query.error);
 }
 
 /**
