@@ -1,6 +1,6 @@
 import { MEDIA_PURPOSES } from '../api/generated/reference';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 const FILE_TYPE_NAMES = {
   'image/jpeg': 'JPEG',

@@ -1,10 +1,10 @@
 import { formatDuration, formatTime, getDaysUntil, toDate } from './dates';
+import { BYTES_PER_MEGABYTE } from './files';
 import { formatMoney, formatNumber, formatPercent, formatPriceRange } from './numberFormat';
 import { formatRate } from './rates';
 import { joinParts } from './text';
 
 const BYTES_PER_KILOBYTE = 1024;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const DAYS_PER_WEEK = 7;
 const SECONDS_PER_MINUTE = 60;
 
@@ -130,6 +130,9 @@ export function createFormatters(t, language) {
     formatLocation: (city, country) =>
       joinParts([city, country && t(`reference.countries.${country}`)], ', '),
 
+    /** `Azerbaijan, Kazakhstan` */
+    formatCountries: countries =>
+      countries.map(country => t(`reference.countries.${country}`)).join(', '),
     /** `Textiles, Apparel` */
     formatSectors: sectors => sectors.map(sector => t(`reference.sectors.${sector}`)).join(', '),
 

@@ -6,6 +6,7 @@ import { useListCallsInfiniteQuery } from '../../api/calls';
 import { Avatar, IconButton, ListRow, MetaText, PagedList, VerifiedName } from '../../components';
 import { useFormatters } from '../../hooks';
 import { joinParts } from '../../utils';
+import { useNoResultsState } from '../search/SearchControls';
 import { CALL_KIND_ICONS } from './CallButton';
 import { describeCall } from './describeCall';
 import { useStartCall } from './useStartCall';
@@ -63,12 +64,8 @@ export const CallList = memo(function CallList({ q }) {
   const navigation = useNavigation();
   const query = useListCallsInfiniteQuery(q ? { q } : {});
   const startCall = useStartCall();
-  const noResults = {
-    icon: 'magnify',
-    title: t('common.states.noResults'),
-    message: t('common.states.noResultsHint'),
-  };
-  const noCalls = {
+  const noResultsState = useNoResultsState();
+  const emptyState = {
     icon: 'phone-outline',
     title: t('calls.log.emptyTitle'),
     message: t('calls.log.emptyMessage'),
@@ -84,7 +81,7 @@ export const CallList = memo(function CallList({ q }) {
       layout="rows"
       renderItem={({ item }) => <CallRow call={item} onCallBack={startCall} />}
       keepPreviousItems={Boolean(q)}
-      empty={q ? noResults : noCalls}
+      empty={q ? noResultsState : emptyState}
     />
   );
 });

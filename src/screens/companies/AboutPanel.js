@@ -8,7 +8,7 @@ import { TranslatedText } from '../translation/TranslatedText';
 
 export function AboutPanel({ company }) {
   const { t } = useTranslation();
-  const { formatDate, formatLocation, formatSectors } = useFormatters();
+  const { formatCountries, formatDate, formatLocation, formatSectors } = useFormatters();
   const { description, exportCountries } = company;
   return (
     <Stack style={styles.panel}>
@@ -38,7 +38,7 @@ export function AboutPanel({ company }) {
           <ListRow
             icon="earth"
             title={t('companies.facts.exportCountries')}
-            subtitle={exportCountries.map(code => t(`reference.countries.${code}`)).join(', ')}
+            subtitle={formatCountries(exportCountries)}
           />
         )}
         <ListRow

@@ -55,7 +55,7 @@ export function ShowcaseScreen({ route }) {
     value,
     label: t(`products.statuses.${value}`),
   }));
-  const refresh = () =>
+  const refetchQueries = () =>
     Promise.all([companyQuery.refetch(), productsQuery.refetch({ refetchCachedPages: false })]);
 
   function renderShowcase(company) {
@@ -64,7 +64,7 @@ export function ShowcaseScreen({ route }) {
       <>
         <ProductGrid
           query={productsQuery}
-          onRefresh={refresh}
+          onRefresh={refetchQueries}
           cover={
             <ShowcaseHero company={company}>
               <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />

@@ -24,7 +24,7 @@ import { useExpertOptions } from './useExpertOptions';
 export function ExpertScreen({ route, navigation }) {
   const { userId } = route.params;
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatCountries, formatDate } = useFormatters();
   const { formatLanguages } = useExpertOptions();
   const query = useGetExpertQuery({ userId });
   useCallPermissionPrefetch(useAccount().id === userId ? null : userId);
@@ -44,7 +44,7 @@ export function ExpertScreen({ route, navigation }) {
           <ListRow
             icon="earth"
             title={t('experts.fields.countries')}
-            subtitle={expert.countries.map(code => t(`reference.countries.${code}`)).join(', ')}
+            subtitle={formatCountries(expert.countries)}
           />
           <ListRow
             icon="card-account-details-outline"

@@ -17,10 +17,13 @@ export function ApproximatePrice({ minimum, maximum = null, currency, ...textPro
   if (!snapshot || currency === baseCurrency || !(minimum || maximum)) {
     return null;
   }
-  const convert = amount => amount && convertAmount(amount, snapshot.rates, currency, baseCurrency);
+  const convertToBase = amount =>
+    amount && convertAmount(amount, snapshot.rates, currency, baseCurrency);
   return (
     <Text variant="caption" color="textMuted" tabular {...textProps}>
-      {formatPriceRange(convert(minimum), convert(maximum), baseCurrency, { approximate: true })}
+      {formatPriceRange(convertToBase(minimum), convertToBase(maximum), baseCurrency, {
+        approximate: true,
+      })}
     </Text>
   );
 }

@@ -30,7 +30,7 @@ export function MarketsScreen() {
   const [baseCurrency, saveBaseCurrency] = useAccountSetting('baseCurrency');
   const ratesQuery = useGetRatesQuery();
   const historyQuery = useGetRateHistoryQuery();
-  const refetch = () => Promise.all([ratesQuery.refetch(), historyQuery.refetch()]);
+  const refetchQueries = () => Promise.all([ratesQuery.refetch(), historyQuery.refetch()]);
   const hasNoRates = !ratesQuery.data && ratesQuery.error?.code === 'rates_unavailable';
 
   return (
@@ -45,16 +45,16 @@ export function MarketsScreen() {
           icon="chart-line"
           title={t('markets.empty.title')}
           message={t('markets.empty.message')}
-          action={{ label: t('common.retry'), onPress: refetch }}
+          action={{ label: t('common.retry'), onPress: refetchQueries }}
         />
       ) : (
-        <QueryView query={{ ...ratesQuery, refetch }}>
+        <QueryView query={{ ...ratesQuery, refetch: refetchQueries }}>
           {snapshot => (
             <Rates
               snapshot={snapshot}
               history={historyQuery.data?.snapshots ?? []}
               baseCurrency={baseCurrency}
-              onRefresh={refetch}
+              onRefresh={refetchQueries}
             />
           )}
         </QueryView>

@@ -34,10 +34,7 @@ export function DecisionCard({ decision, onPress }) {
       </Row>
       {Boolean(reason) && <Text>{reason}</Text>}
       <MetaText icon="shield-account-outline" numberOfLines={2}>
-        {joinParts(
-          [formatMemberName(decision.moderator), formatDateTime(decision.createdAt)],
-          ' · ',
-        )}
+        {joinParts([formatMemberName(decision.moderator), formatDateTime(decision.createdAt)])}
       </MetaText>
     </Card>
   );

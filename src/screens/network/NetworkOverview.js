@@ -120,11 +120,11 @@ export const NetworkOverview = memo(function NetworkOverview({ searchFieldRef })
   const invitationsQuery = useListConnectionInvitationsInfiniteQuery({ direction: 'received' });
   const countsQuery = useGetConnectionCountsQuery();
   const counts = countsQuery.data ?? {};
-  const refresh = () =>
+  const refetchQueries = () =>
     Promise.all([connectionsQuery, invitationsQuery, countsQuery].map(query => query.refetch()));
 
   return (
-    <ScreenContent onRefresh={refresh} keyboardDismissMode="on-drag">
+    <ScreenContent onRefresh={refetchQueries} keyboardDismissMode="on-drag">
       <Row gap="md" align="stretch">
         <DirectoryTile
           routeName="Experts"

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '../../components';
-import { createThemedStyles, radii, tones, useTheme } from '../../theme';
+import { radii, tones, useTheme } from '../../theme';
 import { useAuthorFormatter } from './RevisionItem';
 import { TimelineItem } from './TimelineItem';
 
@@ -18,7 +18,6 @@ const APPEARANCES = {
 /** The end of the thread. A decision without an author is shown in the name of its company. */
 export function DecisionItem({ offer }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { colors } = useTheme();
   const formatAuthor = useAuthorFormatter();
   const { kind, author, at } = offer.decision;
@@ -44,7 +43,7 @@ export function DecisionItem({ offer }) {
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
@@ -52,4 +51,4 @@ const useStyles = createThemedStyles(() => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-}));
+});

@@ -8,7 +8,7 @@ const RING_TIMEOUT_MS = 50_000;
 
 /**
  * Runs one call on this device. The server owns its state; the session follows that state with the
- * devices and the peer connection, and releases them in `finish`, which every ending passes through.
+ * devices and the peer connection, and releases them in `finishCall`, which every ending passes through.
  *
  * @param {object} options
  * @param {import('../../../store/callSlice').ActiveCall} options.call

@@ -15,8 +15,8 @@ export function useLeaveCompany({ isOnlyMember }) {
 
   async function requestLeave() {
     const textKey = isOnlyMember ? 'companies.close' : 'companies.leave';
-    const leave = () => removeTeamMember({ companyId, userId, closeCompany: isOnlyMember });
-    const hasLeft = await runAction(leave, {
+    const leaveTeam = () => removeTeamMember({ companyId, userId, closeCompany: isOnlyMember });
+    const hasLeft = await runAction(leaveTeam, {
       confirmation: {
         title: t(`${textKey}.title`, { name: companyName }),
         message: t(`${textKey}.message`),

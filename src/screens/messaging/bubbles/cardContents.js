@@ -1,17 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, Row, Stack, Text, Touchable } from '../../../components';
-import { useOpenLink } from '../../../navigation/links';
-import { createThemedStyles, radii, spacing } from '../../../theme';
 import { OfferSummary, ProductSummary } from '../cardSummaries';
+import { useFrameStyles } from '../useFrameStyles';
 
-function CardFrame({ link, isOwn, onLongPress, children }) {
-  const styles = useStyles();
-  const openLink = useOpenLink();
+function CardFrame({ route, isOwn, onLongPress, children }) {
+  const styles = useFrameStyles();
+  const navigation = useNavigation();
   return (
     <Touchable
-      role={link ? 'link' : 'none'}
-      onPress={link ? () => openLink(link) : undefined}
+      role={route ? 'link' : 'none'}
+      onPress={route ? () => navigation.push(...route) : undefined}
       onLongPress={onLongPress}
       style={[styles.frame, isOwn && styles.ownFrame]}
     >
@@ -37,7 +37,7 @@ function HiddenCard({ icon, title, reason }) {
 export function ProductContent({ message: { product }, ...frameProps }) {
   const { t } = useTranslation();
   return (
-    <CardFrame link={product && `ortak://products/${product.id}`} {...frameProps}>
+    <CardFrame route={product && ['ProductDetail', { productId: product.id }]} {...frameProps}>
       {product ? (
         <ProductSummary product={product} />
       ) : (
@@ -54,7 +54,7 @@ export function ProductContent({ message: { product }, ...frameProps }) {
 export function OfferContent({ message: { offer }, ...frameProps }) {
   const { t } = useTranslation();
   return (
-    <CardFrame link={offer && `ortak://offers/${offer.id}`} {...frameProps}>
+    <CardFrame route={offer && ['OfferThread', { offerId: offer.id }]} {...frameProps}>
       {offer ? (
         <OfferSummary offer={offer} />
       ) : (
@@ -67,14 +67,3 @@ export function OfferContent({ message: { offer }, ...frameProps }) {
     </CardFrame>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  frame: {
-    padding: spacing.sm,
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  ownFrame: { borderColor: colors.surface },
-}));

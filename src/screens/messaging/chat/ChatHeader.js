@@ -1,15 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ScreenHeader } from '../../../components';
 import { useFormatters } from '../../../hooks';
-import { useOpenLink } from '../../../navigation/links';
 import { CallButton } from '../../calls/CallButton';
 import { useIsPeerTyping } from './typing';
 
 /** `peer` is undefined until the chat has loaded. */
 export function ChatHeader({ peer, restriction }) {
   const { t } = useTranslation();
-  const openLink = useOpenLink();
+  const navigation = useNavigation();
   const { formatMemberName } = useFormatters();
   const isTyping = useIsPeerTyping(peer?.id);
   const hasCard = peer && restriction !== 'recipient_unavailable';
@@ -20,7 +20,9 @@ export function ChatHeader({ peer, restriction }) {
       subtitle={isTyping ? t('messaging.typing') : peer?.companyName || peer?.title}
       verified={peer?.verified}
       leading={<Avatar name={peer?.name} uri={peer?.photoUrl} />}
-      onTitlePress={hasCard ? () => openLink(`ortak://users/${peer.id}`) : undefined}
+      onTitlePress={
+        hasCard ? () => navigation.push('BusinessCard', { userId: peer.id }) : undefined
+      }
       actions={
         peer &&
         !restriction && (

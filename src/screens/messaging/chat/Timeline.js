@@ -82,7 +82,7 @@ export function Timeline({ userId: peerId, chatQuery }) {
 
   const queries = [history.query, chatQuery];
   const failedQuery = queries.find(query => query.isError && !query.isFetching && !query.data);
-  const retry = () => queries.forEach(query => query.refetch());
+  const refetchQueries = () => queries.forEach(query => query.refetch());
 
   if (entries.length > 0) {
     return (
@@ -91,7 +91,7 @@ export function Timeline({ userId: peerId, chatQuery }) {
           <Notice
             tone="warning"
             message={t('messaging.loadFailed')}
-            action={{ label: t('common.retry'), onPress: retry }}
+            action={{ label: t('common.retry'), onPress: refetchQueries }}
             style={styles.notice}
           />
         )}
@@ -106,7 +106,11 @@ export function Timeline({ userId: peerId, chatQuery }) {
   if (failedQuery) {
     return (
       <View style={styles.centred}>
-        <ErrorState error={failedQuery.error} title={t('messaging.loadFailed')} onRetry={retry} />
+        <ErrorState
+          error={failedQuery.error}
+          title={t('messaging.loadFailed')}
+          onRetry={refetchQueries}
+        />
       </View>
     );
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   FileIcon,
@@ -11,8 +11,9 @@ import {
   Text,
 } from '../../../components';
 import { getErrorMessage } from '../../../i18n';
-import { createThemedStyles, radii, spacing } from '../../../theme';
+import { radii } from '../../../theme';
 import { OfferSummary, ProductSummary } from '../cardSummaries';
+import { useFrameStyles } from '../useFrameStyles';
 
 const PREVIEW_SIZE = 52;
 
@@ -49,9 +50,9 @@ function CardPreview({ card: { type, content, error } }) {
 }
 
 function FilePreview({ content: { type, file }, onRemove }) {
-  const styles = useStyles();
+  const { frame } = useFrameStyles();
   return (
-    <Row style={styles.frame}>
+    <Row style={frame}>
       {type === 'image' ? (
         <Photo uri={file.uri} label={file.name} style={styles.thumbnail} />
       ) : (
@@ -69,7 +70,7 @@ function FilePreview({ content: { type, file }, onRemove }) {
 
 /** What the next message will carry. `attachments` comes from useAttachments. */
 export function PendingAttachments({ attachments: { card, fileContents, removeFile } }) {
-  const styles = useStyles();
+  const { frame } = useFrameStyles();
   const { t } = useTranslation();
   return (
     <>
@@ -83,7 +84,7 @@ export function PendingAttachments({ attachments: { card, fileContents, removeFi
         </ScrollView>
       )}
       {card.type && (
-        <Row style={styles.frame}>
+        <Row style={frame}>
           <View style={styles.fill}>
             <CardPreview card={card} />
           </View>
@@ -94,15 +95,8 @@ export function PendingAttachments({ attachments: { card, fileContents, removeFi
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
-  frame: {
-    padding: spacing.sm,
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
   thumbnail: { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: radii.badge },
   fileName: { maxWidth: 160 },
-}));
+});

@@ -33,8 +33,8 @@ export function ApplicationScreen({ category, query, getName, sendDecision, chil
   const requestDecision = useDecision();
 
   async function decideCase({ version }, outcome, texts) {
-    const send = values => sendDecision({ version, outcome, ...values });
-    if (await requestDecision({ outcome, ...texts, sendDecision: send })) {
+    const sendValues = values => sendDecision({ version, outcome, ...values });
+    if (await requestDecision({ outcome, ...texts, sendDecision: sendValues })) {
       navigation.goBack();
     }
   }

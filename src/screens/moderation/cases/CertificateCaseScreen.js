@@ -5,6 +5,7 @@ import {
   useGetCertificateCaseQuery,
 } from '../../../api/moderation';
 import { ListCard, ListRow } from '../../../components';
+import { useFormatters } from '../../../hooks';
 import { LinkedMemberRow } from '../../connections/memberRows';
 import { useExpertOptions } from '../../experts/useExpertOptions';
 import { ApplicationScreen } from './ApplicationScreen';
@@ -13,6 +14,7 @@ import { DocumentsSection } from './DocumentsSection';
 export function CertificateCaseScreen({ route }) {
   const { caseId } = route.params;
   const { t } = useTranslation();
+  const { formatCountries } = useFormatters();
   const { formatLanguages } = useExpertOptions();
   const query = useGetCertificateCaseQuery({ caseId });
   const [decideCase] = useDecideCertificateCaseMutation();
@@ -41,7 +43,7 @@ export function CertificateCaseScreen({ route }) {
             <ListRow
               icon="earth"
               title={t('experts.fields.countries')}
-              subtitle={countries.map(code => t(`reference.countries.${code}`)).join(', ')}
+              subtitle={formatCountries(countries)}
             />
           </ListCard>
           <DocumentsSection title={t('experts.fields.certificates')} documents={certificates} />
