@@ -3,18 +3,19 @@
 from dataclasses import dataclass
 
 from limits import RateLimitItemPerMinute
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm.attributes import set_committed_value
 
 from ortak.calls.models import Call, CallParticipant
 from ortak.calls.notifications import push_incoming_call
-from ortak.calls.permissions import check_may_call
+from ortak.calls.permissions import get_permitted_callee
 from ortak.calls.queries import find_live_participant
 from ortak.calls.tasks import expire_call
 from ortak.calls.transitions import RING_TIMEOUT, answer_call, finish_call, lock_call
 from ortak.calls.views import emit_call
 from ortak.clock import get_utc_now
-from ortak.database import commit, db, get_record
+from ortak.database import commit, db
 from ortak.errors import ConflictError
 from ortak.messaging.conversations import lock_conversation
 from ortak.rate_limits import consume_rate_limit
@@ -33,6 +34,12 @@ SELECT_OVERDUE_CALLS = (
         Call.expires_at <= bindparam("now"),
     )
 )
+RESERVE_PARTICIPANT = (
+    update(CallParticipant)
+    .filter_by(user_id=bindparam("member_id"), call_id=bindparam("new_call_id"))
+    .values(is_live=True)
+    .execution_options(synchronize_session=False)
+)
 
 
 @dataclass(frozen=True)
@@ -44,8 +51,7 @@ class Invitation:
 
 def place_call(caller: User, session_id: int, invitation: Invitation) -> CallParticipant:
     """Return the caller's side of a new call, or of the callee's own ringing call, which this one answers."""
-    callee = get_record(User, invitation.callee_id)
-    check_may_call(caller, callee)
+    callee = get_permitted_callee(caller, invitation.callee_id)
     _finish_overdue_calls([caller.id, callee.id])
     conversation = lock_conversation(caller.id, callee.id)
 
@@ -110,13 +116,14 @@ def _reserve_participants(call: Call) -> int | None:
     """Mark both participants live, or return the id of the member who is already in a call.
 
     The unique constraint decides between simultaneous callers, and the order of ids prevents a deadlock.
+    MySQL undoes only the statement that breaks the constraint, so the transaction continues.
     """
     for user_id in sorted(call.member_ids):
         try:
-            with db.session.begin_nested():
-                call.get_participant(user_id).is_live = True
+            db.session.execute(RESERVE_PARTICIPANT, {"member_id": user_id, "new_call_id": call.id})
         except IntegrityError:
             return user_id
+        set_committed_value(call.get_participant(user_id), "is_live", True)
     return None
 
 

@@ -2,11 +2,9 @@ from ortak.api import Blueprint, Query
 from ortak.calls import permissions, queries
 from ortak.calls.schemas import CallPermissionSchema, CallSchema
 from ortak.calls.views import CallView
-from ortak.database import get_record
 from ortak.pagination import Page, create_page_schema
 from ortak.search.schemas import SearchQuerySchema
 from ortak.users.current import get_current_user
-from ortak.users.models import User
 
 blueprint = Blueprint("calls", __name__)
 
@@ -20,4 +18,4 @@ def list_calls(query: Query) -> Page[CallView]:
 @blueprint.operation("GET", "/users/<id:user_id>/call-permission", response=CallPermissionSchema)
 def get_call_permission(user_id: int) -> dict[str, str | None]:
     """Why a call to this member would be refused. `refusal` is null when it is allowed."""
-    return {"refusal": permissions.find_refusal(get_current_user(), get_record(User, user_id))}
+    return {"refusal": permissions.find_refusal(get_current_user(), user_id)}

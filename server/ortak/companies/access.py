@@ -1,15 +1,31 @@
-"""Who may act for a company."""
+"""Loading and locking a company, and who may act for it.
+
+The company's lock orders all changes to it, its team and its products.
+"""
 
 from collections.abc import Iterable
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
 
 from ortak.companies.models import Company
 from ortak.database import db, get_record
 from ortak.errors import ForbiddenError, NotFoundError
 from ortak.users.models import User
 
+PROFILE_OPTIONS = (joinedload(Company.sector_rows), joinedload(Company.export_country_rows))
+SELECT_PROFILE = select(Company).filter_by(id=bindparam("company_id"), hidden_at=None).options(*PROFILE_OPTIONS)
+LOCK_PROFILE = SELECT_PROFILE.with_for_update().execution_options(populate_existing=True)
+LOCK_TEAM = (
+    select(User)
+    .filter_by(company_id=bindparam("company_id"))
+    .order_by(User.company_joined_at, User.id)
+    .options(joinedload(User.sector_rows))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 SELECT_TEAM_IDS = select(User.id).where(User.company_id == bindparam("company_id"))
+SELECT_ADMIN_IDS = select(User.id).where(User.company_id.in_(bindparam("company_ids")), User.company_role == "admin")
 
 
 def get_administered_company_id(user: User) -> int:
@@ -22,7 +38,7 @@ def get_administered_company_id(user: User) -> int:
 
 def check_company_admin(user: User, company_id: int) -> None:
     if user.company_id != company_id or not user.is_company_admin:
-        raise ForbiddenError("admin_required", f"Member {user.id} is not an admin of company {company_id}.")
+        raise _build_admin_required_error(user, company_id)
 
 
 def get_visible_company(company_id: int, *, lock: bool = False) -> Company:
@@ -32,19 +48,51 @@ def get_visible_company(company_id: int, *, lock: bool = False) -> Company:
     return company
 
 
-def lock_administered_company(user: User, company_id: int) -> Company:
-    """Lock the company that `user` is an admin of. This lock orders all changes to it, its team and its products."""
-    company = get_visible_company(company_id, lock=True)
-    # The lock's previous holder may have demoted or removed `user`.
-    db.session.refresh(user, ["company_id", "company_role"])
-    check_company_admin(user, company_id)
+def find_company_profile(company_id: int, *, lock: bool = False) -> Company | None:
+    """Return a visible company with its sectors and export countries, for its showcase or `company_changed`."""
+    statement = LOCK_PROFILE if lock else SELECT_PROFILE
+    return db.session.scalars(statement, {"company_id": company_id}).unique().one_or_none()
+
+
+def get_company_profile(company_id: int, *, lock: bool = False) -> Company:
+    company = find_company_profile(company_id, lock=lock)
+    if company is None:
+        raise NotFoundError("Company", company_id)
     return company
 
 
+def lock_administered_company(user: User, company_id: int) -> Company:
+    """Lock the company that `user` is an admin of. The lock's previous holder may have demoted or removed `user`."""
+    company = get_visible_company(company_id, lock=True)
+    if user.id not in list_admin_ids([company_id]):
+        raise _build_admin_required_error(user, company_id)
+    return company
+
+
+def lock_team(company: Company) -> list[User]:
+    """Return the members of the locked `company`, the longest-serving first."""
+    return list(db.session.scalars(LOCK_TEAM, {"company_id": company.id}).unique())
+
+
+def lock_administered_team(user: User, company: Company) -> list[User]:
+    """Return the members of the locked `company`, or refuse unless `user` is one of its admins."""
+    team = lock_team(company)
+    if user.id not in get_admin_ids(team):
+        raise _build_admin_required_error(user, company.id)
+    return team
+
+
+def get_admin_ids(team: Iterable[User]) -> list[int]:
+    return [member.id for member in team if member.is_company_admin]
+
+
 def list_admin_ids(company_ids: Iterable[int]) -> list[int]:
-    statement = select(User.id).where(User.company_id.in_(list(company_ids)), User.company_role == "admin")
-    return list(db.session.scalars(statement))
+    return list(db.session.scalars(SELECT_ADMIN_IDS, {"company_ids": list(company_ids)}))
 
 
 def list_team_ids(company_id: int) -> list[int]:
     return list(db.session.scalars(SELECT_TEAM_IDS, {"company_id": company_id}))
+
+
+def _build_admin_required_error(user: User, company_id: int) -> ForbiddenError:
+    return ForbiddenError("admin_required", f"Member {user.id} is not an admin of company {company_id}.")

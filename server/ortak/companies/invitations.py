@@ -1,12 +1,13 @@
 """Invitations to a company's team."""
 
 from limits import RateLimitItemPerDay
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from ortak.companies import notifications
-from ortak.companies.access import check_company_admin, get_visible_company, list_admin_ids, lock_administered_company
-from ortak.companies.membership import add_to_team, delete_invitations
+from ortak.companies.access import check_company_admin, get_company_profile, list_admin_ids, lock_administered_company
+from ortak.companies.invitation_removal import delete_invitation
+from ortak.companies.membership import add_to_team
 from ortak.companies.models import COMPANY_CARD_COLUMNS, Company, TeamInvitation
 from ortak.database import db, get_record
 from ortak.errors import ConflictError, NotFoundError
@@ -16,9 +17,25 @@ from ortak.rate_limits import consume_rate_limit
 from ortak.realtime import emit_records_changed
 from ortak.users.blocks import check_not_blocked
 from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
-from ortak.users.services import get_visible_user
+from ortak.users.services import get_visible_user, lock_account
 
 INVITATION_LIMIT = RateLimitItemPerDay(100)
+
+SELECT_INVITATION = (
+    select(TeamInvitation)
+    .filter_by(id=bindparam("invitation_id"))
+    .options(joinedload(TeamInvitation.company, innerjoin=True).load_only(Company.name))
+)
+SELECT_PAIR_INVITATION = select(TeamInvitation).filter_by(
+    company_id=bindparam("company_id"), invitee_id=bindparam("invitee_id")
+)
+SELECT_LISTED = select(TeamInvitation).options(
+    joinedload(TeamInvitation.company).load_only(*COMPANY_CARD_COLUMNS),
+    joinedload(TeamInvitation.invitee).load_only(*MEMBER_SUMMARY_COLUMNS),
+    joinedload(TeamInvitation.inviter).load_only(*MEMBER_SUMMARY_COLUMNS),
+)
+SELECT_SENT = SELECT_LISTED.filter_by(company_id=bindparam("company_id"))
+SELECT_RECEIVED = SELECT_LISTED.filter_by(invitee_id=bindparam("user_id"))
 
 
 def invite_team_member(user: User, company_id: int, *, invitee_id: int, role: str) -> TeamInvitation:
@@ -29,7 +46,7 @@ def invite_team_member(user: User, company_id: int, *, invitee_id: int, role: st
     if invitee.company_id is not None:
         raise ConflictError("invitee_in_company", f"Member {invitee_id} already belongs to a company.")
 
-    invitation = db.session.scalar(select(TeamInvitation).filter_by(company_id=company_id, invitee_id=invitee_id))
+    invitation = db.session.scalar(SELECT_PAIR_INVITATION, {"company_id": company_id, "invitee_id": invitee_id})
     if invitation is None:
         consume_rate_limit(INVITATION_LIMIT, "invitation", user.id)
         invitation = TeamInvitation(company=company, invitee=invitee, inviter=user, role=role)
@@ -49,17 +66,17 @@ def invite_team_member(user: User, company_id: int, *, invitee_id: int, role: st
 
 def list_sent_invitations(user: User, company_id: int, *, cursor: str | None, limit: int) -> Page[TeamInvitation]:
     check_company_admin(user, company_id)
-    return _list_invitations(TeamInvitation.company_id == company_id, cursor, limit)
+    return paginate(SELECT_SENT, TeamInvitation.id, cursor=cursor, limit=limit, company_id=company_id)
 
 
 def list_received_invitations(user: User, *, cursor: str | None, limit: int) -> Page[TeamInvitation]:
-    return _list_invitations(TeamInvitation.invitee_id == user.id, cursor, limit)
+    return paginate(SELECT_RECEIVED, TeamInvitation.id, cursor=cursor, limit=limit, user_id=user.id)
 
 
 def accept_invitation(user: User, invitation_id: int) -> Company:
-    company = get_visible_company(_get_received_invitation(user, invitation_id).company_id, lock=True)
+    company = get_company_profile(_get_received_invitation(user, invitation_id).company_id, lock=True)
     # The member is locked before the invitation, which their acceptance of another one would delete.
-    get_record(User, user.id, lock=True)
+    user = lock_account(user.id)
     invitation = get_record(TeamInvitation, invitation_id, lock=True)
     admin_ids = list_admin_ids([company.id])
     add_to_team(company, user, invitation.role)
@@ -72,32 +89,19 @@ def decline_invitation(user: User, invitation_id: int) -> None:
     notifications.notify_about_member(
         [invitation.inviter_id], notifications.INVITATION_DECLINED, user, invitation.company
     )
-    delete_invitations(TeamInvitation.id == invitation_id)
+    delete_invitation(invitation_id)
 
 
 def cancel_invitation(user: User, invitation_id: int) -> None:
-    invitation = get_record(TeamInvitation, invitation_id)
-    if invitation.company_id != user.company_id:
+    invitation = db.session.scalar(SELECT_INVITATION, {"invitation_id": invitation_id})
+    if invitation is None or invitation.company_id != user.company_id:
         raise NotFoundError("TeamInvitation", invitation_id)
     lock_administered_company(user, invitation.company_id)
-    delete_invitations(TeamInvitation.id == invitation_id)
+    delete_invitation(invitation_id)
 
 
 def _get_received_invitation(user: User, invitation_id: int) -> TeamInvitation:
-    invitation = get_record(TeamInvitation, invitation_id)
-    if invitation.invitee_id != user.id:
+    invitation = db.session.scalar(SELECT_INVITATION, {"invitation_id": invitation_id})
+    if invitation is None or invitation.invitee_id != user.id:
         raise NotFoundError("TeamInvitation", invitation_id)
     return invitation
-
-
-def _list_invitations(condition: ColumnElement[bool], cursor: str | None, limit: int) -> Page[TeamInvitation]:
-    statement = (
-        select(TeamInvitation)
-        .where(condition)
-        .options(
-            joinedload(TeamInvitation.company).load_only(*COMPANY_CARD_COLUMNS),
-            joinedload(TeamInvitation.invitee).load_only(*MEMBER_SUMMARY_COLUMNS),
-            joinedload(TeamInvitation.inviter).load_only(*MEMBER_SUMMARY_COLUMNS),
-        )
-    )
-    return paginate(statement, TeamInvitation.id, cursor=cursor, limit=limit)

@@ -1,8 +1,5 @@
-from sqlalchemy import and_
-
 from ortak.companies.access import get_visible_company
-from ortak.companies.membership import delete_invitations
-from ortak.companies.models import TeamInvitation
+from ortak.companies.invitation_removal import delete_pair_invitations
 from ortak.translation.sources import Source, register_source
 from ortak.users.models import User
 from ortak.users.signals import member_blocked
@@ -16,5 +13,4 @@ def load_company_source(_reader: User, company_id: int) -> Source:
 
 @member_blocked.connect
 def delete_blocked_invitations(blocker: User, *, blocked_id: int) -> None:
-    member_ids = (blocker.id, blocked_id)
-    delete_invitations(and_(TeamInvitation.inviter_id.in_(member_ids), TeamInvitation.invitee_id.in_(member_ids)))
+    delete_pair_invitations(blocker.id, blocked_id)

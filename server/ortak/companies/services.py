@@ -3,8 +3,8 @@
 from typing import Any
 
 from ortak.clock import get_utc_now
-from ortak.companies.access import lock_administered_company
-from ortak.companies.membership import add_to_team, check_has_no_company, lock_team, remove_from_team, sync_member
+from ortak.companies.access import find_company_profile, get_company_profile, lock_administered_team, lock_team
+from ortak.companies.membership import add_to_team, check_has_no_company, remove_from_team, sync_member
 from ortak.companies.models import Company
 from ortak.companies.signals import company_changed, company_hidden, company_identity_changed
 from ortak.database import assign_attributes, db, get_record
@@ -13,11 +13,12 @@ from ortak.realtime import emit_records_changed
 from ortak.translation.detection import detect_language
 from ortak.translation.services import delete_translations
 from ortak.users.models import User
+from ortak.users.services import lock_account
 
 
 def create_company(user: User, values: dict[str, Any]) -> Company:
     """Create a company with `user` as its admin. A retry with the same `client_id` returns the first result."""
-    user = get_record(User, user.id, lock=True)
+    user = lock_account(user.id)
     if user.company_id is not None and "client_id" in values:
         existing_company = get_record(Company, user.company_id)
         if existing_company.client_id == values["client_id"]:
@@ -34,20 +35,20 @@ def create_company(user: User, values: dict[str, Any]) -> Company:
 
 
 def update_company(user: User, company_id: int, changes: dict[str, Any]) -> Company:
-    company = lock_administered_company(user, company_id)
+    company = get_company_profile(company_id, lock=True)
+    team = lock_administered_team(user, company)
     previous_identity, previous_description = (company.name, company.country), company.description
     _apply_changes(user, company, changes)
     if company.description != previous_description:
         delete_translations("company", [company.id])
     if (company.name, company.country) != previous_identity:
         company_identity_changed.send(company, editor=user)
-    publish_company_change(company)
+    publish_company_change(company, team)
     return company
 
 
-def publish_company_change(company: Company) -> None:
-    """Carry a change of the locked `company` to its team's cards, the other domains and the team's apps."""
-    team = lock_team(company)
+def publish_company_change(company: Company, team: list[User]) -> None:
+    """Carry a change of the locked `company` to its locked `team`, the other domains and the team's apps."""
     for member in team:
         if (member.company_name, member.verified) != (company.name, company.verified):
             sync_member(member, company)
@@ -55,18 +56,20 @@ def publish_company_change(company: Company) -> None:
     emit_records_changed([member.id for member in team], ("company", company.id))
 
 
-def hide_company(company_id: int) -> Company:
-    """Close a company for good: release its team and erase its showcase. The caller has checked access."""
-    company = get_record(Company, company_id, lock=True)
-    if company.hidden_at is not None:
-        return company
-    company.hidden_at = get_utc_now()
+def hide_company(company_id: int) -> None:
+    """Close a company unless it is closed already. The caller has checked access."""
+    if company := find_company_profile(company_id, lock=True):
+        hide_locked_company(company, lock_team(company))
+
+
+def hide_locked_company(company: Company, team: list[User]) -> None:
+    """Close a company for good: release its locked `team` and erase its showcase."""
     _erase_showcase(company)
+    company.hidden_at = get_utc_now()
     company_hidden.send(company)
-    for member in lock_team(company):
+    for member in team:
         remove_from_team(company, member)
     company_changed.send(company)
-    return company
 
 
 def _apply_changes(user: User, company: Company, changes: dict[str, Any]) -> None:
@@ -80,8 +83,8 @@ def _apply_changes(user: User, company: Company, changes: dict[str, Any]) -> Non
 
 def _erase_showcase(company: Company) -> None:
     """Keep only the name and the country, which negotiation records show."""
-    release_media([company.logo_id, company.cover_id])
     delete_translations("company", [company.id])
+    release_media([company.logo_id, company.cover_id])
     company.logo_id = company.cover_id = company.tax_number = company.verified_at = None
     company.description = company.city = ""
     company.verification = "none"

@@ -4,19 +4,14 @@ from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import joinedload, load_only
+from sqlalchemy.orm import load_only
 
+from ortak.companies.access import get_company_profile
 from ortak.companies.models import Company
 from ortak.database import db
-from ortak.errors import NotFoundError
 from ortak.users.blocks import build_block_condition
 from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
 
-SELECT_COMPANY = (
-    select(Company)
-    .filter_by(id=bindparam("company_id"))
-    .options(joinedload(Company.sector_rows), joinedload(Company.export_country_rows))
-)
 SELECT_CONTACT = (
     select(User)
     .where(User.company_id == bindparam("company_id"), User.company_role == "admin", IS_VISIBLE_USER)
@@ -45,10 +40,7 @@ class Showcase:
 
 
 def get_showcase(viewer: User, company_id: int) -> Showcase:
-    company = db.session.scalars(SELECT_COMPANY, {"company_id": company_id}).unique().one_or_none()
-    if company is None or company.hidden_at is not None:
-        raise NotFoundError("Company", company_id)
-    return build_showcase(viewer, company)
+    return build_showcase(viewer, get_company_profile(company_id))
 
 
 def build_showcase(viewer: User, company: Company) -> Showcase:

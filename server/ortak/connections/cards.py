@@ -11,7 +11,7 @@ from ortak.connections.models import Connection
 from ortak.connections.queries import build_pair_condition, get_connection_state
 from ortak.database import db
 from ortak.errors import NotFoundError
-from ortak.users.models import IS_VISIBLE_USER, Block, User
+from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, Block, User
 
 VIEWER_HAS_BLOCKED = exists().where(
     Block.blocker_id == bindparam("viewer_id"), Block.blocked_id == bindparam("member_id")
@@ -24,7 +24,12 @@ SELECT_CARD = (
     .outerjoin(Company, Company.id == User.company_id)
     .outerjoin_from(User, Connection, build_pair_condition(bindparam("viewer_id"), User.id))
     .where(User.id == bindparam("member_id"), IS_VISIBLE_USER, VIEWER_HAS_BLOCKED | ~MEMBER_HAS_BLOCKED)
-    .options(joinedload(User.sector_rows), load_only(*COMPANY_CARD_COLUMNS))
+    .options(
+        load_only(*MEMBER_SUMMARY_COLUMNS, User.company_role, User.created_at),
+        joinedload(User.sector_rows),
+        load_only(*COMPANY_CARD_COLUMNS),
+        load_only(Connection.from_id, Connection.status),
+    )
 )
 
 

@@ -41,11 +41,6 @@ def build_connected_condition(first_id: UserIdExpression, second_id: UserIdExpre
     return exists().where(Contact.user_id == first_id, Contact.contact_id == second_id).correlate_except(Contact)
 
 
-def are_connected(first_id: int, second_id: int) -> bool:
-    """Return whether the two members have an accepted connection."""
-    return bool(db.session.scalar(select(build_connected_condition(first_id, second_id))))
-
-
 def build_pair_condition(first_id: UserIdExpression, second_id: UserIdExpression) -> ColumnElement[bool]:
     lower_id, higher_id = func.least(first_id, second_id), func.greatest(first_id, second_id)
     return and_(Connection.lower_id == lower_id, Connection.higher_id == higher_id)

@@ -3,7 +3,7 @@
 import math
 from datetime import timedelta
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import bindparam, delete, or_, select
 
 from ortak.clock import get_utc_now
 from ortak.companies.invitations import INVITATION_LIMIT
@@ -21,6 +21,11 @@ from ortak.users.models import User
 from ortak.users.services import get_visible_user
 
 REINVITATION_DELAY = timedelta(days=7)
+
+IS_PAIR = build_pair_condition(bindparam("first_id"), bindparam("second_id"))
+LOCK_MEMBER = select(User.id).filter_by(id=bindparam("user_id")).with_for_update()
+SELECT_CONNECTION = select(Connection).where(IS_PAIR)
+DELETE_CONNECTION = delete(Connection).where(IS_PAIR, Connection.status != "declined")
 
 
 def invite_member(user: User, member_id: int) -> Connection:
@@ -74,8 +79,7 @@ def remove_connection(user: User, member_id: int) -> None:
 
 def delete_connection(first_id: int, second_id: int) -> None:
     """Delete the pair's connection or pending invitation. A declined one stays, for REINVITATION_DELAY."""
-    statement = delete(Connection).where(build_pair_condition(first_id, second_id), Connection.status != "declined")
-    if db.session.connection().execute(statement).rowcount:
+    if db.session.connection().execute(DELETE_CONNECTION, {"first_id": first_id, "second_id": second_id}).rowcount:
         _emit_connection_changed(first_id, second_id)
 
 
@@ -92,8 +96,8 @@ def _lock_connection(first_id: int, second_id: int) -> Connection | None:
 
     Inserting a block needs a shared lock on the same member, so a block cannot pass an invitation unseen.
     """
-    db.session.execute(select(User.id).where(User.id == min(first_id, second_id)).with_for_update())
-    return db.session.scalar(select(Connection).where(build_pair_condition(first_id, second_id)))
+    db.session.execute(LOCK_MEMBER, {"user_id": min(first_id, second_id)})
+    return db.session.scalar(SELECT_CONNECTION, {"first_id": first_id, "second_id": second_id})
 
 
 def _check_may_invite_again(declined_connection: Connection, user: User) -> None:

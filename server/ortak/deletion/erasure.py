@@ -5,11 +5,12 @@ from typing import Any
 from ortak.auth.services import revoke_user_sessions
 from ortak.clock import get_utc_now
 from ortak.companies import team
-from ortak.database import assign_attributes, db, get_record
-from ortak.experts.services import delete_profile
+from ortak.database import assign_attributes
+from ortak.experts.services import delete_locked_profile
 from ortak.media.services import release_media
 from ortak.organisations import members
 from ortak.users.models import User
+from ortak.users.services import lock_account
 from ortak.users.signals import member_changed
 
 ERASED_VALUES: dict[str, Any] = {
@@ -27,13 +28,12 @@ def erase_account(user: User) -> None:
     # Organisations and companies are locked before their members.
     members.remove_deleted_member(user)
     team.remove_deleted_member(user)
-    delete_profile(user)
 
-    user = get_record(User, user.id, lock=True)
-    user.deletion_requested_at = user.deletion_requested_at or get_utc_now()
+    user = lock_account(user.id)
+    delete_locked_profile(user)
     release_media([user.photo_id])
+    user.deletion_requested_at = user.deletion_requested_at or get_utc_now()
     assign_attributes(user, ERASED_VALUES)
     user.sector_rows.clear()
-    db.session.flush()
     member_changed.send(user)
     revoke_user_sessions(user.id)

@@ -31,5 +31,5 @@ def purge_account(user_id: int) -> None:
 
 @background_task(time_limit_seconds=600)
 def delete_notifications_about_member(user_id: int) -> None:
-    """Other members' notifications hold a copy of the name, so they do not wait for the purge."""
+    """Delete the notifications beyond the batch that the deletion itself removed."""
     process_in_batches(partial(purge_notifications_about, user_id))

@@ -1,9 +1,7 @@
 from typing import Annotated
 
-from sqlalchemy import BigInteger, ForeignKey, Index
-from sqlalchemy.ext.associationproxy import AssociationProxy, association_proxy
-from sqlalchemy.ext.orderinglist import ordering_list
-from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
+from sqlalchemy import BigInteger, ForeignKey, Index, ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from ortak.database import Code, Model
 from ortak.media.models import Media, MediaId
@@ -43,32 +41,37 @@ class ExpertCertificate(Model):
     media: Mapped[Media] = relationship(lazy="joined", innerjoin=True)
 
 
+def _select_codes(
+    model: type[ExpertLanguage | ExpertCountry], code: SQLColumnExpression[str], user_id: SQLColumnExpression[int]
+) -> ScalarSelect[str]:
+    codes = func.aggregate_strings(code, ",").aggregate_order_by(model.position)
+    return select(codes).where(model.user_id == user_id).correlate_except(model).scalar_subquery()
+
+
 class ExpertProfile(Reviewable, Model):
     __tablename__ = "expert_profiles"
     __table_args__ = (Index(None, "decided_at", "submitted_at"),)
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     type: Mapped[Code]
+    # Comma-separated codes, so that reading a profile loads no language or country rows.
+    language_codes: Mapped[str] = column_property(_select_codes(ExpertLanguage, ExpertLanguage.language, user_id))
+    country_codes: Mapped[str] = column_property(_select_codes(ExpertCountry, ExpertCountry.country, user_id))
 
     member: Mapped[User] = relationship()
-    language_rows: Mapped[list[ExpertLanguage]] = relationship(
-        cascade="all, delete-orphan", order_by=ExpertLanguage.position, collection_class=ordering_list("position")
-    )
-    languages: AssociationProxy[list[str]] = association_proxy(
-        "language_rows", "language", creator=lambda language: ExpertLanguage(language=language)
-    )
-    country_rows: Mapped[list[ExpertCountry]] = relationship(
-        cascade="all, delete-orphan", order_by=ExpertCountry.position, collection_class=ordering_list("position")
-    )
-    countries: AssociationProxy[list[str]] = association_proxy(
-        "country_rows", "country", creator=lambda country: ExpertCountry(country=country)
-    )
+    language_rows: Mapped[list[ExpertLanguage]] = relationship(cascade="all, delete-orphan")
+    country_rows: Mapped[list[ExpertCountry]] = relationship(cascade="all, delete-orphan")
     certificate_rows: Mapped[list[ExpertCertificate]] = relationship(
         cascade="all, delete-orphan", order_by=ExpertCertificate.position
     )
-    # Comma-separated codes that the directory's query fills, so that a page loads no language or country rows.
-    language_codes: Mapped[str] = query_expression()
-    country_codes: Mapped[str] = query_expression()
+
+    @property
+    def languages(self) -> list[str]:
+        return self.language_codes.split(",")
+
+    @property
+    def countries(self) -> list[str]:
+        return self.country_codes.split(",")
 
     @property
     def cert_status(self) -> str:

@@ -1,30 +1,34 @@
 """The moderator's side of certification. Callers check that `moderator` is one, and log the decision."""
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, load_only
 
 from ortak.database import get_record
 from ortak.errors import ConflictError, ForbiddenError
 from ortak.experts import notifications
 from ortak.experts.models import ExpertProfile
-from ortak.experts.services import publish_profile_change
+from ortak.experts.services import get_profile, publish_profile_change
 from ortak.notifications.kinds import NotificationKind
 from ortak.notifications.services import notify_users
-from ortak.pagination import Page, count_rows, paginate
+from ortak.pagination import Page, paginate
 from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
 
-PENDING_PROFILES = select(ExpertProfile).where(ExpertProfile.decided_at.is_(None))
+IS_PENDING_CASE = ExpertProfile.decided_at.is_(None)
+SELECT_PENDING_IDS = select(ExpertProfile.user_id).where(IS_PENDING_CASE)
+SELECT_QUEUE = (
+    select(ExpertProfile)
+    .where(IS_PENDING_CASE)
+    .options(
+        load_only(ExpertProfile.type, ExpertProfile.submitted_at),
+        joinedload(ExpertProfile.member).load_only(*MEMBER_SUMMARY_COLUMNS),
+    )
+)
 
 
 def list_pending_cases(*, cursor: str | None, limit: int) -> Page[ExpertProfile]:
-    """Return the queue, oldest first, with each profile's member."""
-    statement = PENDING_PROFILES.options(joinedload(ExpertProfile.member).load_only(*MEMBER_SUMMARY_COLUMNS))
+    """Return the queue, oldest first."""
     sort_columns = (ExpertProfile.submitted_at, ExpertProfile.user_id)
-    return paginate(statement, *sort_columns, cursor=cursor, limit=limit, descending=False)
-
-
-def count_pending_cases(max_count: int) -> int:
-    return count_rows(PENDING_PROFILES.with_only_columns(ExpertProfile.user_id), max_count)
+    return paginate(SELECT_QUEUE, *sort_columns, cursor=cursor, limit=limit, descending=False)
 
 
 def approve_case(moderator: User, user_id: int, *, version: int) -> ExpertProfile:
@@ -51,7 +55,7 @@ def _lock_profile(moderator: User, user_id: int) -> ExpertProfile:
     if moderator.id == user_id:
         raise ForbiddenError("own_case", f"Moderator {moderator.id} cannot review their own certificates.")
     member = get_record(User, user_id, lock=True)
-    return get_record(ExpertProfile, member.id, lock=True)
+    return get_profile(member.id)
 
 
 def _decide_case(profile: ExpertProfile, kind: NotificationKind, *, reject_reason: str | None) -> ExpertProfile:

@@ -16,7 +16,7 @@ blueprint = Blueprint("experts", __name__)
 
 
 @blueprint.operation("GET", "/experts", query=ExpertQuerySchema, response=create_page_schema(ExpertSummarySchema))
-def list_experts(query: Query) -> Page[directory.ExpertSummary]:
+def list_experts(query: Query) -> Page[ExpertProfile]:
     """Search certified experts. A page may be short or empty: only a null `nextCursor` ends the list."""
     return directory.search_experts(get_current_user(), **query)
 

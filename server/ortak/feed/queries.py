@@ -1,6 +1,5 @@
 """The pages of Discover and of an organisation."""
 
-from ortak.database import db
 from ortak.feed.access import load_readable_posts
 from ortak.feed.models import Post
 from ortak.feed.streams import (
@@ -11,7 +10,7 @@ from ortak.feed.streams import (
     SECTOR_STREAM,
     read_streams,
 )
-from ortak.organisations.access import get_role, get_visible_organisation, select_organisation_ids
+from ortak.organisations.access import get_role, get_visible_organisation, list_organisation_ids
 from ortak.pagination import Page
 from ortak.users.models import User
 
@@ -38,7 +37,7 @@ def list_posts(
 
 
 def _list_followed_streams(reader: User) -> list[str]:
-    organisation_ids = db.session.scalars(select_organisation_ids(reader.id)).all()
+    organisation_ids = list_organisation_ids(reader.id)
     return [
         AUTHOR_STREAM.format(author_id=reader.id),
         *(SECTOR_STREAM.format(sector=sector) for sector in reader.sectors),
@@ -49,7 +48,7 @@ def _list_followed_streams(reader: User) -> list[str]:
 def _list_sector_streams(reader: User, sector: str) -> list[str]:
     return [SECTOR_STREAM.format(sector=sector)] + [
         ORGANISATION_SECTOR_STREAM.format(organisation_id=organisation_id, sector=sector)
-        for organisation_id in db.session.scalars(select_organisation_ids(reader.id))
+        for organisation_id in list_organisation_ids(reader.id)
     ]
 
 

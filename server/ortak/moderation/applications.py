@@ -3,18 +3,17 @@
 from dataclasses import dataclass
 from typing import Any
 
-from ortak.companies.access import get_visible_company
 from ortak.companies.models import Company
-from ortak.database import get_record
+from ortak.errors import NotFoundError
 from ortak.experts import review as expert_review
-from ortak.experts.models import ExpertProfile
+from ortak.experts.services import get_profile as get_expert_profile
 from ortak.moderation.log import log_decision
 from ortak.organisations import review as organisation_review
 from ortak.organisations.access import get_visible_organisation
 from ortak.organisations.views import build_organisation_view
 from ortak.users.models import User
 from ortak.verification import review as verification_review
-from ortak.verification.models import VerificationCase
+from ortak.verification.services import find_case as find_verification_case
 
 REVIEW_BY_CATEGORY = {
     "verification": verification_review,
@@ -45,13 +44,15 @@ class VerificationView(ApplicationView):
 
 
 def get_verification_case(moderator: User, company_id: int) -> VerificationView:
-    duplicates = verification_review.list_companies_with_same_tax_number(get_visible_company(company_id))
-    case = get_record(VerificationCase, company_id)
+    case = find_verification_case(company_id)
+    if case is None:
+        raise NotFoundError("VerificationCase", company_id)
+    duplicates = verification_review.list_companies_with_same_tax_number(case.company)
     return VerificationView(case, verification_review.is_own_case(moderator, case), duplicates)
 
 
 def get_certificate_case(moderator: User, user_id: int) -> ApplicationView:
-    return ApplicationView(get_record(ExpertProfile, user_id), is_own_case=moderator.id == user_id)
+    return ApplicationView(get_expert_profile(user_id), is_own_case=moderator.id == user_id)
 
 
 def get_organisation_case(moderator: User, organisation_id: int) -> ApplicationView:

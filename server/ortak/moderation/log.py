@@ -1,6 +1,6 @@
 """The decision log. Only the purge of an account changes an entry."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import joinedload
 
 from ortak.companies.models import COMPANY_SUMMARY_COLUMNS
@@ -16,16 +16,21 @@ SELECT_DECISIONS = select(Decision).options(
     joinedload(Decision.company).load_only(*COMPANY_SUMMARY_COLUMNS),
     joinedload(Decision.organisation).load_only(*ORGANISATION_SUMMARY_COLUMNS),
 )
+SELECT_CATEGORY_DECISIONS = SELECT_DECISIONS.filter_by(category=bindparam("category"))
+SELECT_REPORT_DECISION = SELECT_DECISIONS.filter_by(report_case_id=bindparam("case_id"), category="report")
+INSERT_DECISION = insert(Decision).execution_options(dml_strategy="raw")
 
 
 def log_decision(moderator: User, category: str, outcome: str, reason: str, **subject: int | str | None) -> None:
     """Append an entry. `subject` holds the columns of Decision that say whom or what it is about."""
-    db.session.add(Decision(moderator_id=moderator.id, category=category, outcome=outcome, reason=reason, **subject))
+    values = {"moderator_id": moderator.id, "category": category, "outcome": outcome, "reason": reason}
+    db.session.execute(INSERT_DECISION, {**values, **subject})
 
 
-def list_decisions(*, cursor: str | None, limit: int, **filters: str) -> Page[Decision]:
-    return paginate(SELECT_DECISIONS.filter_by(**filters), Decision.id, cursor=cursor, limit=limit)
+def list_decisions(*, category: str | None = None, cursor: str | None, limit: int) -> Page[Decision]:
+    statement = SELECT_CATEGORY_DECISIONS if category else SELECT_DECISIONS
+    return paginate(statement, Decision.id, cursor=cursor, limit=limit, category=category)
 
 
 def find_report_decision(case_id: int) -> Decision | None:
-    return db.session.scalar(SELECT_DECISIONS.filter_by(report_case_id=case_id, category="report"))
+    return db.session.scalar(SELECT_REPORT_DECISION, {"case_id": case_id})

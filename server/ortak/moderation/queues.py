@@ -1,11 +1,22 @@
+from sqlalchemy import select
+
+from ortak.database import db
 from ortak.moderation.applications import REVIEW_BY_CATEGORY
-from ortak.moderation.report_queue import count_open_cases
+from ortak.moderation.report_queue import SELECT_OPEN_IDS, build_moderator_parameters
+from ortak.pagination import build_capped_count
 from ortak.users.models import User
 
 MAX_QUEUE_COUNT = 100
 
+SELECT_COUNTS = select(
+    *(
+        build_capped_count(review.SELECT_PENDING_IDS, MAX_QUEUE_COUNT).label(category)
+        for category, review in REVIEW_BY_CATEGORY.items()
+    ),
+    build_capped_count(SELECT_OPEN_IDS, MAX_QUEUE_COUNT).label("report"),
+)
+
 
 def count_cases(moderator: User) -> dict[str, int]:
     """Return the length of each queue, capped at MAX_QUEUE_COUNT so that its cost is bounded."""
-    counts = {category: review.count_pending_cases(MAX_QUEUE_COUNT) for category, review in REVIEW_BY_CATEGORY.items()}
-    return {**counts, "report": count_open_cases(moderator, MAX_QUEUE_COUNT)}
+    return db.session.execute(SELECT_COUNTS, build_moderator_parameters(moderator)).one()._asdict()

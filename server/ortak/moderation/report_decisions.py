@@ -1,13 +1,13 @@
 """Upholding and dismissing reports."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ortak.companies.access import list_admin_ids
 from ortak.database import db
 from ortak.errors import ConflictError, ForbiddenError
 from ortak.moderation import notifications
 from ortak.moderation.log import log_decision
-from ortak.moderation.report_queue import get_visible_case, has_reported
+from ortak.moderation.report_queue import get_visible_case
 from ortak.moderation.suspensions import suspend_member
 from ortak.notifications.services import notify_users
 from ortak.reports.models import Report, ReportCase
@@ -15,12 +15,20 @@ from ortak.reports.snapshots import schedule_snapshot_deletion, unpublish_files
 from ortak.reports.targets import TARGET_BY_TYPE
 from ortak.users.models import User
 
+SELECT_REPORTER_IDS = (
+    select(User.id).join(Report).where(Report.case_id == bindparam("case_id"), User.deletion_requested_at.is_(None))
+)
+
 
 def decide_report_case(
     moderator: User, case_id: int, *, version: int, outcome: str, reason: str = "", suspend_author: bool = False
 ) -> None:
     """Resolve all reports of a case. `suspend_author` applies only when they are upheld."""
-    case = _lock_open_case(moderator, case_id, version)
+    case = get_visible_case(moderator, case_id, lock=True)
+    reporter_ids = db.session.scalars(SELECT_REPORTER_IDS, {"case_id": case_id}).all()
+    if moderator.id in reporter_ids:
+        raise ForbiddenError("own_case", f"Moderator {moderator.id} is a reporter in case {case_id}.")
+    _check_open_version(case, version)
     case.status, case.open_target_id = outcome, None
     schedule_snapshot_deletion(case.id)
     log_decision(
@@ -39,17 +47,14 @@ def decide_report_case(
             suspend_member(moderator, case.author.id, reason=reason)
     else:
         TARGET_BY_TYPE[case.target_type].set_report_count(case.target_id, 0)
-    _notify_reporters(case)
+    kind = notifications.REPORT_UPHELD if outcome == "upheld" else notifications.REPORT_DISMISSED
+    notify_users(reporter_ids, kind, path=notifications.LIST_PATH, actor_id=None)
 
 
-def _lock_open_case(moderator: User, case_id: int, version: int) -> ReportCase:
-    case = get_visible_case(moderator, case_id, lock=True)
-    if has_reported(moderator, case):
-        raise ForbiddenError("own_case", f"Moderator {moderator.id} is a reporter in case {case_id}.")
+def _check_open_version(case: ReportCase, version: int) -> None:
     if case.status != "open" or case.version != version:
         message = f"Expected open version {version}, but the case is {case.status} at version {case.version}."
         raise ConflictError("case_changed", message)
-    return case
 
 
 def _remove_content(case: ReportCase, reason: str) -> None:
@@ -62,9 +67,3 @@ def _remove_content(case: ReportCase, reason: str) -> None:
     unpublish_files(case.id)
     kind = notifications.REMOVAL_KIND_BY_TARGET_TYPE[case.target_type]
     notify_users(owner_ids, kind, path=notifications.LIST_PATH, actor_id=None, reason=reason)
-
-
-def _notify_reporters(case: ReportCase) -> None:
-    statement = select(User.id).join(Report).where(Report.case_id == case.id, User.deletion_requested_at.is_(None))
-    kind = notifications.REPORT_UPHELD if case.status == "upheld" else notifications.REPORT_DISMISSED
-    notify_users(db.session.scalars(statement), kind, path=notifications.LIST_PATH, actor_id=None)

@@ -4,15 +4,15 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Select, exists, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import and_, bindparam, exists, func, or_, select
+from sqlalchemy.orm import aliased, joinedload, load_only
 
 from ortak.companies.models import COMPANY_SUMMARY_COLUMNS
 from ortak.database import db, get_record
 from ortak.errors import NotFoundError
 from ortak.moderation.log import find_report_decision
 from ortak.moderation.models import Decision
-from ortak.pagination import Page, count_rows, paginate
+from ortak.pagination import Page, paginate
 from ortak.reports.models import Report, ReportCase, Snapshot
 from ortak.reports.services import is_own_content
 from ortak.reports.snapshots import list_snapshots
@@ -21,6 +21,43 @@ from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
 MAX_SHOWN_REPORT_COUNT = 50
 MAX_SHOWN_SNAPSHOT_COUNT = 10
 MAX_UPHELD_CASE_COUNT = 100
+
+# The SQL form of `not is_own_content`.
+IS_SHOWN_TO_MODERATOR = and_(
+    ReportCase.author_id.is_distinct_from(bindparam("moderator_id")),
+    or_(ReportCase.company_id.is_(None), ReportCase.company_id.is_distinct_from(bindparam("moderator_company_id"))),
+)
+SELECT_OPEN_IDS = select(ReportCase.id).where(ReportCase.status == "open", IS_SHOWN_TO_MODERATOR)
+SELECT_CASES = (
+    select(ReportCase)
+    .where(IS_SHOWN_TO_MODERATOR)
+    .options(
+        joinedload(ReportCase.author).load_only(*MEMBER_SUMMARY_COLUMNS, User.suspended_at),
+        joinedload(ReportCase.company).load_only(*COMPANY_SUMMARY_COLUMNS),
+    )
+)
+SELECT_QUEUE = SELECT_CASES.where(ReportCase.status == "open")
+
+HAS_REPORTED = exists().where(Report.case_id == ReportCase.id, Report.reporter_id == bindparam("moderator_id"))
+OtherCase = aliased(ReportCase)
+OTHER_UPHELD_CASE_COUNT = (
+    select(func.least(func.count(), MAX_UPHELD_CASE_COUNT))
+    .where(OtherCase.author_id == ReportCase.author_id, OtherCase.status == "upheld", OtherCase.id != ReportCase.id)
+    .scalar_subquery()
+)
+SELECT_CASE = SELECT_CASES.where(ReportCase.id == bindparam("case_id")).add_columns(
+    HAS_REPORTED, OTHER_UPHELD_CASE_COUNT
+)
+SELECT_SHOWN_REPORTS = (
+    select(Report)
+    .filter_by(case_id=bindparam("case_id"))
+    .order_by(Report.id)
+    .limit(MAX_SHOWN_REPORT_COUNT)
+    .options(
+        load_only(Report.reason, Report.comment, Report.created_at),
+        joinedload(Report.reporter).load_only(*MEMBER_SUMMARY_COLUMNS),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -39,17 +76,15 @@ class ReportCaseView:
         return getattr(self.case, name)
 
 
+def build_moderator_parameters(moderator: User) -> dict[str, Any]:
+    """Return the parameters of IS_SHOWN_TO_MODERATOR."""
+    return {"moderator_id": moderator.id, "moderator_company_id": moderator.company_id}
+
+
 def list_open_cases(moderator: User, *, cursor: str | None, limit: int) -> Page[ReportCase]:
     """Return the queue, oldest first."""
-    statement = _select_open_cases(moderator).options(
-        joinedload(ReportCase.author).load_only(*MEMBER_SUMMARY_COLUMNS),
-        joinedload(ReportCase.company).load_only(*COMPANY_SUMMARY_COLUMNS),
-    )
-    return paginate(statement, ReportCase.id, cursor=cursor, limit=limit, descending=False)
-
-
-def count_open_cases(moderator: User, max_count: int) -> int:
-    return count_rows(_select_open_cases(moderator).with_only_columns(ReportCase.id), max_count)
+    parameters = build_moderator_parameters(moderator)
+    return paginate(SELECT_QUEUE, ReportCase.id, cursor=cursor, limit=limit, descending=False, **parameters)
 
 
 def get_visible_case(moderator: User, case_id: int, *, lock: bool = False) -> ReportCase:
@@ -60,39 +95,16 @@ def get_visible_case(moderator: User, case_id: int, *, lock: bool = False) -> Re
 
 
 def get_case_view(moderator: User, case_id: int) -> ReportCaseView:
-    case = get_visible_case(moderator, case_id)
-    reports = (
-        select(Report)
-        .filter_by(case_id=case.id)
-        .options(joinedload(Report.reporter).load_only(*MEMBER_SUMMARY_COLUMNS))
-        .order_by(Report.id)
-        .limit(MAX_SHOWN_REPORT_COUNT)
-    )
+    row = db.session.execute(SELECT_CASE, {"case_id": case_id, **build_moderator_parameters(moderator)}).one_or_none()
+    if row is None:
+        raise NotFoundError("ReportCase", case_id)
+    case, has_reported, other_upheld_case_count = row
     return ReportCaseView(
         case,
-        snapshots=list_snapshots(case.id, limit=MAX_SHOWN_SNAPSHOT_COUNT),
-        reports=db.session.scalars(reports).all(),
-        decision=None if case.status == "open" else find_report_decision(case.id),
-        is_own_case=has_reported(moderator, case),
+        snapshots=list_snapshots(case_id, limit=MAX_SHOWN_SNAPSHOT_COUNT),
+        reports=db.session.scalars(SELECT_SHOWN_REPORTS, {"case_id": case_id}).all(),
+        decision=None if case.status == "open" else find_report_decision(case_id),
+        is_own_case=bool(has_reported),
         can_suspend_author=case.author is not None and case.author.is_visible,
-        other_upheld_case_count=_count_other_upheld_cases(case),
+        other_upheld_case_count=other_upheld_case_count,
     )
-
-
-def has_reported(moderator: User, case: ReportCase) -> bool:
-    is_reporter = exists().where(Report.case_id == case.id, Report.reporter_id == moderator.id)
-    return bool(db.session.scalar(select(is_reporter)))
-
-
-def _select_open_cases(moderator: User) -> Select[ReportCase]:
-    statement = select(ReportCase).filter_by(status="open").where(ReportCase.author_id.is_distinct_from(moderator.id))
-    if moderator.company_id is None:
-        return statement
-    return statement.where(ReportCase.company_id.is_distinct_from(moderator.company_id))
-
-
-def _count_other_upheld_cases(case: ReportCase) -> int:
-    if case.author_id is None:
-        return 0
-    statement = select(ReportCase.id).filter_by(author_id=case.author_id, status="upheld")
-    return count_rows(statement.where(ReportCase.id != case.id), MAX_UPHELD_CASE_COUNT)

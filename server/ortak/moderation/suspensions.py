@@ -5,14 +5,20 @@ from sqlalchemy.orm import load_only
 
 from ortak.auth.services import revoke_user_sessions
 from ortak.clock import get_utc_now
-from ortak.database import db, get_record
 from ortak.errors import ConflictError, ForbiddenError, NotFoundError
 from ortak.moderation import notifications
 from ortak.moderation.log import log_decision
 from ortak.notifications.services import notify_users
 from ortak.pagination import Page, paginate
 from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.services import lock_account
 from ortak.users.signals import member_changed
+
+SELECT_SUSPENDED = (
+    select(User)
+    .where(User.suspended_at.is_not(None), User.deletion_requested_at.is_(None))
+    .options(load_only(*MEMBER_SUMMARY_COLUMNS, User.suspended_at))
+)
 
 
 def suspend_member(moderator: User, user_id: int, *, reason: str) -> None:
@@ -34,25 +40,19 @@ def lift_suspension(moderator: User, user_id: int, *, reason: str) -> None:
 
 def list_suspended_members(*, cursor: str | None, limit: int) -> Page[User]:
     """Return the members, the last suspended first."""
-    statement = (
-        select(User)
-        .where(User.suspended_at.is_not(None), User.deletion_requested_at.is_(None))
-        .options(load_only(*MEMBER_SUMMARY_COLUMNS, User.suspended_at))
-    )
-    return paginate(statement, User.suspended_at, User.id, cursor=cursor, limit=limit)
+    return paginate(SELECT_SUSPENDED, User.suspended_at, User.id, cursor=cursor, limit=limit)
 
 
 def _lock_member(moderator: User, user_id: int) -> User:
     if moderator.id == user_id:
         raise ForbiddenError("own_case", f"Moderator {moderator.id} cannot decide on their own suspension.")
-    member = get_record(User, user_id, lock=True)
+    member = lock_account(user_id)
     if member.is_deleted:
         raise NotFoundError("User", user_id)
     return member
 
 
 def _publish_change(moderator: User, member: User, outcome: str, reason: str) -> None:
-    db.session.flush()
     member_changed.send(member)
     log_decision(moderator, "suspension", outcome, reason, member_id=member.id)
     kind = notifications.SUSPENSION_KIND_BY_OUTCOME[outcome]

@@ -1,6 +1,6 @@
 """Who may see an organisation and act for it."""
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import bindparam, select
 
 from ortak.database import db, get_record
 from ortak.errors import ForbiddenError, NotFoundError
@@ -11,18 +11,21 @@ from ortak.users.models import User
 MAX_ORGANISATION_COUNT = 100
 MAX_ADMIN_COUNT = 20
 
-SELECT_ROLE = select(Membership.role).filter_by(
+SELECT_MEMBERSHIP = select(Membership).filter_by(
     organisation_id=bindparam("organisation_id"), user_id=bindparam("user_id")
 )
+SELECT_ROLE = SELECT_MEMBERSHIP.with_only_columns(Membership.role)
+SELECT_ADMIN_IDS = select(Membership.user_id).filter_by(organisation_id=bindparam("organisation_id"), role="admin")
+SELECT_ORGANISATION_IDS = select(Membership.organisation_id).filter_by(user_id=bindparam("user_id"))
 
 
-def select_organisation_ids(user_id: int) -> Select[int]:
-    """Return the query for the ids of the organisations that `user_id` belongs to, in any role."""
-    return select(Membership.organisation_id).where(Membership.user_id == user_id)
+def list_organisation_ids(user_id: int) -> list[int]:
+    """Return the ids of the organisations that `user_id` belongs to, in any role."""
+    return list(db.session.scalars(SELECT_ORGANISATION_IDS, {"user_id": user_id}))
 
 
 def find_membership(organisation_id: int, user_id: int) -> Membership | None:
-    return db.session.get(Membership, (organisation_id, user_id))
+    return db.session.scalar(SELECT_MEMBERSHIP, {"organisation_id": organisation_id, "user_id": user_id})
 
 
 def get_role(organisation_id: int, user_id: int) -> str | None:
@@ -31,7 +34,7 @@ def get_role(organisation_id: int, user_id: int) -> str | None:
 
 
 def list_admin_ids(organisation_id: int) -> list[int]:
-    return list(db.session.scalars(select(Membership.user_id).filter_by(organisation_id=organisation_id, role="admin")))
+    return list(db.session.scalars(SELECT_ADMIN_IDS, {"organisation_id": organisation_id}))
 
 
 def get_visible_organisation(viewer: User, organisation_id: int, *, lock: bool = False) -> Organisation:

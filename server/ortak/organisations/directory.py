@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import contains_eager, load_only
 
 from ortak.organisations.models import IS_LISTED_ORGANISATION, ORGANISATION_SUMMARY_COLUMNS, Membership, Organisation
@@ -16,6 +16,13 @@ ORGANISATION_INDEX = SearchIndex("organisations")
 SELECT_LISTED_ORGANISATIONS = (
     select(Organisation).where(IS_LISTED_ORGANISATION).options(load_only(*ORGANISATION_SUMMARY_COLUMNS))
 )
+SELECT_MEMBERSHIPS = (
+    select(Membership)
+    .join(Membership.organisation)
+    .where(Membership.user_id == bindparam("user_id"))
+    .options(contains_eager(Membership.organisation).load_only(*ORGANISATION_SUMMARY_COLUMNS))
+)
+SELECT_MEMBERSHIPS_IN_ROLE = SELECT_MEMBERSHIPS.where(Membership.role == bindparam("role"))
 
 
 def build_organisation_document(organisation: Organisation) -> Document:
@@ -38,12 +45,6 @@ def search_organisations(*, q: str, cursor: str | None, limit: int, **filters: A
 
 
 def list_own_memberships(user: User, *, role: str | None = None, cursor: str | None, limit: int) -> Page[Membership]:
-    statement = (
-        select(Membership)
-        .join(Membership.organisation)
-        .where(Membership.user_id == user.id)
-        .options(contains_eager(Membership.organisation).load_only(*ORGANISATION_SUMMARY_COLUMNS))
-    )
-    if role:
-        statement = statement.where(Membership.role == role)
-    return paginate(statement, Membership.joined_at, Membership.organisation_id, cursor=cursor, limit=limit)
+    statement = SELECT_MEMBERSHIPS_IN_ROLE if role else SELECT_MEMBERSHIPS
+    sort_columns = (Membership.joined_at, Membership.organisation_id)
+    return paginate(statement, *sort_columns, cursor=cursor, limit=limit, user_id=user.id, role=role)

@@ -1,7 +1,7 @@
 """Requests to join, and the admins' answers. Repeating an action changes nothing."""
 
 from limits import RateLimitItemPerDay
-from sqlalchemy import Select, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import load_only
 
 from ortak.database import db
@@ -11,27 +11,42 @@ from ortak.organisations import notifications
 from ortak.organisations.access import get_administered_organisation, get_role, get_visible_organisation, list_admin_ids
 from ortak.organisations.membership import add_member, check_organisation_limit, emit_organisation_changed
 from ortak.organisations.models import JoinRequest, Organisation
-from ortak.pagination import Page, paginate
+from ortak.pagination import Page, build_capped_count, paginate
 from ortak.rate_limits import consume_rate_limit
 from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
 from ortak.users.services import get_visible_user
 
 JOIN_REQUEST_LIMIT = RateLimitItemPerDay(50)
+MAX_APPLICANT_COUNT = 100
+
+
+SELECT_JOIN_REQUEST = select(JoinRequest).filter_by(
+    organisation_id=bindparam("organisation_id"), user_id=bindparam("user_id")
+)
+SELECT_APPLICANTS = (
+    select(User)
+    .join(JoinRequest)
+    .where(JoinRequest.organisation_id == bindparam("organisation_id"), IS_VISIBLE_USER)
+    .options(load_only(*MEMBER_SUMMARY_COLUMNS))
+)
+SELECT_APPLICANT_COUNT = build_capped_count(SELECT_APPLICANTS.with_only_columns(User.id), MAX_APPLICANT_COUNT)
 
 
 def find_join_request(organisation_id: int, user_id: int) -> JoinRequest | None:
-    return db.session.get(JoinRequest, (organisation_id, user_id))
+    return db.session.scalar(SELECT_JOIN_REQUEST, {"organisation_id": organisation_id, "user_id": user_id})
 
 
-def select_applicants(organisation_id: int) -> Select[User]:
-    return select(User).join(JoinRequest).where(JoinRequest.organisation_id == organisation_id, IS_VISIBLE_USER)
+def count_applicants(organisation_id: int) -> int:
+    """Return the number of join requests, capped at MAX_APPLICANT_COUNT."""
+    return db.session.scalars(SELECT_APPLICANT_COUNT, {"organisation_id": organisation_id}).one()
 
 
 def list_applicants(user: User, organisation_id: int, *, cursor: str | None, limit: int) -> Page[User]:
     get_administered_organisation(user, organisation_id)
-    statement = select_applicants(organisation_id).options(load_only(*MEMBER_SUMMARY_COLUMNS))
     sort_columns = (JoinRequest.created_at, JoinRequest.user_id)
-    return paginate(statement, *sort_columns, cursor=cursor, limit=limit, descending=False)
+    return paginate(
+        SELECT_APPLICANTS, *sort_columns, cursor=cursor, limit=limit, descending=False, organisation_id=organisation_id
+    )
 
 
 def request_membership(user: User, organisation_id: int) -> None:
@@ -63,8 +78,10 @@ def approve_join_request(admin: User, organisation_id: int, applicant_id: int) -
     if get_role(organisation_id, applicant_id):
         return
     get_visible_user(applicant_id)
-    if not _delete_join_request(organisation, applicant_id):
+    join_request = find_join_request(organisation_id, applicant_id)
+    if join_request is None:
         raise ConflictError("join_request_closed", f"Member {applicant_id} has no open request to join.")
+    db.session.delete(join_request)
     add_member(organisation, applicant_id, "member")
     notifications.notify_about_organisation([applicant_id], notifications.JOIN_APPROVED, organisation)
 

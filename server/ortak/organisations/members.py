@@ -1,6 +1,6 @@
 """The member list, roles, removal and leaving. An organisation that has members always has an admin."""
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import contains_eager
 
 from ortak.database import db, get_record
@@ -13,7 +13,7 @@ from ortak.organisations.access import (
     get_role,
     get_visible_organisation,
     list_admin_ids,
-    select_organisation_ids,
+    list_organisation_ids,
 )
 from ortak.organisations.membership import delete_membership, emit_organisation_changed
 from ortak.organisations.models import JoinRequest, Membership, Organisation
@@ -22,23 +22,40 @@ from ortak.pagination import Page, paginate
 from ortak.users.blocks import build_block_condition
 from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
 
-
-def select_shown_memberships(viewer: User, organisation_id: int, *, is_admin: bool) -> Select[Membership]:
-    """Admins see everyone, so that they can manage them. Others see no suspended or blocked member."""
-    statement = (
-        select(Membership)
-        .join(Membership.member)
-        .where(Membership.organisation_id == organisation_id)
-        .options(contains_eager(Membership.member).load_only(*MEMBER_SUMMARY_COLUMNS))
-    )
-    return statement if is_admin else statement.where(IS_VISIBLE_USER, ~build_block_condition(viewer.id, User.id))
+SELECT_ALL_MEMBERSHIPS = (
+    select(Membership)
+    .join(Membership.member)
+    .where(Membership.organisation_id == bindparam("organisation_id"))
+    .options(contains_eager(Membership.member).load_only(*MEMBER_SUMMARY_COLUMNS))
+)
+SELECT_SHOWN_MEMBERSHIPS = SELECT_ALL_MEMBERSHIPS.where(
+    IS_VISIBLE_USER, ~build_block_condition(bindparam("viewer_id"), User.id)
+)
+DELETE_JOIN_REQUESTS = (
+    delete(JoinRequest).filter_by(user_id=bindparam("user_id")).execution_options(synchronize_session=False)
+)
 
 
 def list_members(viewer: User, organisation_id: int, *, cursor: str | None, limit: int) -> Page[Membership]:
     get_visible_organisation(viewer, organisation_id)
     is_admin = get_role(organisation_id, viewer.id) == "admin"
-    statement = select_shown_memberships(viewer, organisation_id, is_admin=is_admin)
-    return paginate(statement, Membership.joined_at, Membership.user_id, cursor=cursor, limit=limit, descending=False)
+    return list_shown_memberships(viewer, organisation_id, is_admin=is_admin, cursor=cursor, limit=limit)
+
+
+def list_shown_memberships(
+    viewer: User, organisation_id: int, *, is_admin: bool, cursor: str | None = None, limit: int
+) -> Page[Membership]:
+    """Admins see everyone, so that they can manage them. Others see no suspended or blocked member."""
+    return paginate(
+        SELECT_ALL_MEMBERSHIPS if is_admin else SELECT_SHOWN_MEMBERSHIPS,
+        Membership.joined_at,
+        Membership.user_id,
+        cursor=cursor,
+        limit=limit,
+        descending=False,
+        organisation_id=organisation_id,
+        viewer_id=viewer.id,
+    )
 
 
 def change_role(admin: User, organisation_id: int, member_id: int, role: str) -> None:
@@ -79,8 +96,8 @@ def remove_deleted_member(user: User) -> None:
 
     The longest-serving member succeeds a sole admin. With no other member, the organisation closes.
     """
-    db.session.execute(delete(JoinRequest).filter_by(user_id=user.id))
-    for organisation_id in sorted(db.session.scalars(select_organisation_ids(user.id))):
+    db.session.execute(DELETE_JOIN_REQUESTS, {"user_id": user.id})
+    for organisation_id in sorted(list_organisation_ids(user.id)):
         organisation = get_record(Organisation, organisation_id, lock=True)
         if membership := find_membership(organisation_id, user.id):
             _end_membership(organisation, membership)
@@ -95,7 +112,7 @@ def _end_membership(organisation: Organisation, membership: Membership) -> None:
 
 
 def _check_admin_remains(membership: Membership) -> None:
-    if list_admin_ids(membership.organisation_id) == [membership.user_id]:
+    if membership.role == "admin" and list_admin_ids(membership.organisation_id) == [membership.user_id]:
         raise ConflictError("last_organisation_admin", "The last admin must appoint another admin first.")
 
 

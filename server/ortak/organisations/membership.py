@@ -1,21 +1,21 @@
 """The writes that keep memberships, `member_count` and the apps in step. Callers hold the organisation's lock."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, func, select
 
 from ortak.database import db
 from ortak.errors import ConflictError
-from ortak.organisations.access import MAX_ORGANISATION_COUNT, list_admin_ids, select_organisation_ids
+from ortak.organisations.access import MAX_ORGANISATION_COUNT, list_admin_ids
 from ortak.organisations.models import JoinRequest, Membership, Organisation
-from ortak.pagination import count_rows
 from ortak.realtime import emit_records_changed
+
+SELECT_ORGANISATION_COUNT = select(
+    select(func.count()).where(Membership.user_id == bindparam("user_id")).scalar_subquery()
+    + select(func.count()).where(JoinRequest.user_id == bindparam("user_id")).scalar_subquery()
+)
 
 
 def check_organisation_limit(user_id: int) -> None:
-    requested_ids = select(JoinRequest.organisation_id).filter_by(user_id=user_id)
-    organisation_count = sum(
-        count_rows(statement, MAX_ORGANISATION_COUNT) for statement in (select_organisation_ids(user_id), requested_ids)
-    )
-    if organisation_count >= MAX_ORGANISATION_COUNT:
+    if db.session.scalars(SELECT_ORGANISATION_COUNT, {"user_id": user_id}).one() >= MAX_ORGANISATION_COUNT:
         message = f"A member belongs or applies to at most {MAX_ORGANISATION_COUNT} organisations."
         raise ConflictError("too_many_organisations", message, details={"limit": MAX_ORGANISATION_COUNT})
 

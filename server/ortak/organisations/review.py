@@ -1,26 +1,29 @@
 """The moderator's side of chambers and associations. Callers check that `moderator` is one, and log the decision."""
 
 from sqlalchemy import select
+from sqlalchemy.orm import load_only
 
 from ortak.errors import ForbiddenError
 from ortak.organisations import notifications
 from ortak.organisations.access import get_role, get_visible_organisation, list_admin_ids
-from ortak.organisations.models import Organisation
+from ortak.organisations.models import ORGANISATION_SUMMARY_COLUMNS, Organisation
 from ortak.organisations.services import publish_organisation_change
-from ortak.pagination import Page, count_rows, paginate
+from ortak.pagination import Page, paginate
 from ortak.users.models import User
 
-PENDING_ORGANISATIONS = select(Organisation).where(Organisation.decided_at.is_(None))
+IS_PENDING_CASE = Organisation.decided_at.is_(None)
+SELECT_PENDING_IDS = select(Organisation.id).where(IS_PENDING_CASE)
+SELECT_QUEUE = (
+    select(Organisation)
+    .where(IS_PENDING_CASE)
+    .options(load_only(*ORGANISATION_SUMMARY_COLUMNS, Organisation.submitted_at))
+)
 
 
 def list_pending_cases(*, cursor: str | None, limit: int) -> Page[Organisation]:
     """Return the queue, oldest first."""
     sort_columns = (Organisation.submitted_at, Organisation.id)
-    return paginate(PENDING_ORGANISATIONS, *sort_columns, cursor=cursor, limit=limit, descending=False)
-
-
-def count_pending_cases(max_count: int) -> int:
-    return count_rows(PENDING_ORGANISATIONS.with_only_columns(Organisation.id), max_count)
+    return paginate(SELECT_QUEUE, *sort_columns, cursor=cursor, limit=limit, descending=False)
 
 
 def approve_case(moderator: User, organisation_id: int, *, version: int) -> Organisation:

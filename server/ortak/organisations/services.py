@@ -3,7 +3,7 @@
 from typing import Any
 
 from limits import RateLimitItemPerDay
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from ortak.clock import get_utc_now
 from ortak.database import assign_attributes, db
@@ -12,7 +12,7 @@ from ortak.organisations.access import get_administered_organisation
 from ortak.organisations.directory import index_organisation
 from ortak.organisations.membership import add_member, check_organisation_limit, emit_organisation_changed
 from ortak.organisations.models import JoinRequest, Organisation
-from ortak.organisations.signals import organisation_changed, organisation_hidden
+from ortak.organisations.signals import organisation_hidden
 from ortak.rate_limits import consume_rate_limit
 from ortak.translation.detection import detect_language
 from ortak.translation.services import delete_translations
@@ -22,10 +22,12 @@ CREATION_LIMIT = RateLimitItemPerDay(5)
 # What a moderator vouches for. A change to one of these needs a new approval.
 IDENTITY_FIELDS = {"name", "kind", "country"}
 
+SELECT_ID_BY_CLIENT_ID = select(Organisation.id).filter_by(client_id=bindparam("client_id"))
+
 
 def create_organisation(user: User, *, client_id: str, **values: Any) -> Organisation:
     """Create an organisation with `user` as its admin. A retry with the same `client_id` returns the first result."""
-    if existing_id := db.session.scalar(select(Organisation.id).filter_by(client_id=client_id)):
+    if existing_id := db.session.scalar(SELECT_ID_BY_CLIENT_ID, {"client_id": client_id}):
         return get_administered_organisation(user, existing_id)
     check_organisation_limit(user.id)
     organisation = Organisation(client_id=client_id, version=0)
@@ -54,7 +56,6 @@ def update_organisation(user: User, organisation_id: int, values: dict[str, Any]
 
 def publish_organisation_change(organisation: Organisation) -> None:
     index_organisation(organisation)
-    organisation_changed.send(organisation)
     emit_organisation_changed(organisation)
 
 

@@ -4,10 +4,12 @@ from collections import Counter
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.orm import joinedload
 
 from ortak.clock import get_utc_now
 from ortak.database import db
+from ortak.media.models import MEDIA_COLUMNS, Media
 from ortak.media.services import release_media, retain_media
 from ortak.reports.models import Snapshot, SnapshotFile
 from ortak.reports.targets import Content
@@ -15,12 +17,37 @@ from ortak.translation.services import delete_translations
 
 RETENTION_PERIOD = timedelta(days=90)
 
+SELECT_SNAPSHOTS = (
+    select(Snapshot)
+    .filter_by(case_id=bindparam("case_id"))
+    .options(
+        joinedload(Snapshot.file_rows)
+        .joinedload(SnapshotFile.media, innerjoin=True)
+        .load_only(*MEDIA_COLUMNS, Media.reference_count)
+    )
+)
+SELECT_ALL_SNAPSHOTS = SELECT_SNAPSHOTS.order_by(Snapshot.id)
+SELECT_FIRST_SNAPSHOTS = SELECT_ALL_SNAPSHOTS.limit(bindparam("row_limit"))
+SELECT_LATEST_SNAPSHOT = SELECT_SNAPSHOTS.order_by(Snapshot.id.desc()).limit(1)
+SCHEDULE_DELETION = (
+    update(Snapshot)
+    .filter_by(case_id=bindparam("decided_case_id"))
+    .values(delete_after=bindparam("deletion_time"))
+    .execution_options(synchronize_session=False)
+)
+
+
+def is_latest_snapshot(case_id: int, content: Content) -> bool:
+    """Return whether the latest snapshot of the case holds `content`."""
+    latest = db.session.scalars(SELECT_LATEST_SNAPSHOT, {"case_id": case_id}).unique().one_or_none()
+    return latest is not None and (latest.title, latest.text, latest.media_ids) == (
+        content.title,
+        content.text,
+        content.media_ids,
+    )
+
 
 def save_snapshot(case_id: int, content: Content) -> None:
-    """Copy `content`, unless the latest snapshot of the locked case already holds it."""
-    latest = db.session.scalar(select(Snapshot).filter_by(case_id=case_id).order_by(Snapshot.id.desc()).limit(1))
-    if latest and (latest.title, latest.text, latest.media_ids) == (content.title, content.text, content.media_ids):
-        return
     retain_media(content.media_ids)
     file_rows = [SnapshotFile(position=index, media_id=media_id) for index, media_id in enumerate(content.media_ids)]
     texts = {"title": content.title, "text": content.text, "source_lang": content.source_lang}
@@ -28,8 +55,8 @@ def save_snapshot(case_id: int, content: Content) -> None:
 
 
 def list_snapshots(case_id: int, *, limit: int | None = None) -> Sequence[Snapshot]:
-    statement = select(Snapshot).filter_by(case_id=case_id).order_by(Snapshot.id).limit(limit)
-    return db.session.scalars(statement).unique().all()
+    statement = SELECT_FIRST_SNAPSHOTS if limit else SELECT_ALL_SNAPSHOTS
+    return db.session.scalars(statement, {"case_id": case_id, "row_limit": limit}).unique().all()
 
 
 def unpublish_files(case_id: int) -> None:
@@ -41,8 +68,8 @@ def unpublish_files(case_id: int) -> None:
 
 
 def schedule_snapshot_deletion(case_id: int) -> None:
-    delete_after = get_utc_now() + RETENTION_PERIOD
-    db.session.execute(update(Snapshot).filter_by(case_id=case_id).values(delete_after=delete_after))
+    parameters = {"decided_case_id": case_id, "deletion_time": get_utc_now() + RETENTION_PERIOD}
+    db.session.execute(SCHEDULE_DELETION, parameters)
 
 
 def delete_expired_snapshots(batch_size: int) -> int:

@@ -93,7 +93,8 @@ def _remove_post(post_id: int) -> None:
 
 def _set_post_report_count(post_id: int, report_count: int) -> None:
     # The author may have deleted the post, or the story may have expired.
-    if post := db.session.get(Post, post_id, with_for_update=True, populate_existing=True):
+    with suppress(NotFoundError):
+        post = get_record(Post, post_id, lock=True)
         was_under_review = post.is_under_review
         post.report_count = report_count
         if post.is_under_review != was_under_review:

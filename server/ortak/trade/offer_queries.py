@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from sqlalchemy import bindparam, exists, or_, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload, lazyload, load_only
 
 from ortak.companies.models import COMPANY_SUMMARY_COLUMNS
@@ -106,18 +106,6 @@ def get_offer_thread(user: User, offer_id: int) -> OfferView:
     (view,) = _create_views(user, [offer])
     view.contact = _find_contact(user, offer)
     return view
-
-
-def has_offer_contact(first: User, second: User) -> bool:
-    """Return whether the two members are admins of companies of which one has made an offer to the other."""
-    if not (first.is_company_admin and second.is_company_admin):
-        return False
-    company_pairs = ((first.company_id, second.company_id), (second.company_id, first.company_id))
-    conditions = [
-        exists().where(Offer.buyer_company_id == buyer_id, Offer.supplier_company_id == supplier_id)
-        for buyer_id, supplier_id in company_pairs
-    ]
-    return bool(db.session.scalar(select(or_(*conditions))))
 
 
 def _create_views(user: User, offers: Sequence[Offer]) -> list[OfferView]:

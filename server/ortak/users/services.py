@@ -16,6 +16,7 @@ ONBOARDING_FIELDS = ("name", "country", "city", "sectors")
 CARD_FIELDS = {*ONBOARDING_FIELDS, "title", "photo_id"}
 
 SELECT_ACCOUNT = select(User).filter_by(id=bindparam("user_id")).options(joinedload(User.sector_rows))
+LOCK_ACCOUNT = SELECT_ACCOUNT.with_for_update().execution_options(populate_existing=True)
 
 
 def get_visible_user(user_id: int) -> User:
@@ -29,6 +30,14 @@ def get_visible_user(user_id: int) -> User:
 def load_account(user_id: int) -> User:
     """Return the member with every column and the sectors, in one statement."""
     return db.session.scalars(SELECT_ACCOUNT, {"user_id": user_id}).unique().one()
+
+
+def lock_account(user_id: int) -> User:
+    """Reload the member as `load_account` does, for a change that sends `member_changed`, and hold the row's lock."""
+    user = db.session.scalars(LOCK_ACCOUNT, {"user_id": user_id}).unique().one_or_none()
+    if user is None:
+        raise NotFoundError("User", user_id)
+    return user
 
 
 def update_account(user: User, changes: dict[str, Any]) -> User:

@@ -1,11 +1,10 @@
-from datetime import datetime
-
 from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ortak.companies.models import Company, CompanyId
-from ortak.database import LongText, Model
+from ortak.database import Model
 from ortak.media.models import Media, MediaId
+from ortak.review import Reviewable
 from ortak.users.models import User, UserId
 
 
@@ -19,20 +18,14 @@ class VerificationDocument(Model):
     media: Mapped[Media] = relationship(lazy="joined", innerjoin=True)
 
 
-class VerificationCase(Model):
+class VerificationCase(Reviewable, Model):
     """A company's latest submission. Its status and tax number are columns of the company."""
 
     __tablename__ = "verification_cases"
     __table_args__ = (Index(None, "decided_at", "submitted_at"),)
 
     company_id: Mapped[CompanyId] = mapped_column(primary_key=True)
-    # Rises whenever what a moderator must check changes: documents, tax number, name or country.
-    version: Mapped[int]
     submitter_id: Mapped[UserId]
-    submitted_at: Mapped[datetime]
-    # Null while the case is in the moderators' queue.
-    decided_at: Mapped[datetime | None]
-    reject_reason: Mapped[LongText | None]
 
     company: Mapped[Company] = relationship()
     submitter: Mapped[User] = relationship()
@@ -51,3 +44,7 @@ class VerificationCase(Model):
     @property
     def documents(self) -> list[Media]:
         return [row.media for row in self.document_rows]
+
+    @property
+    def document_ids(self) -> list[str]:
+        return [row.media_id for row in self.document_rows]

@@ -2,6 +2,7 @@ from ortak.clock import get_utc_now
 from tests.messaging.factories import create_message
 from tests.support.factories import create_block, create_company, create_product, create_user
 from tests.trade.factories import create_buyer, create_offer, create_request, create_supplier
+from tests.trade.helpers import get_company
 
 
 def get_refusal(caller, callee):
@@ -16,6 +17,10 @@ def assert_refused(caller, callee, code):
 
 def test_connected_members_may_call(caller, callee):
     assert get_refusal(caller, callee) is None
+
+
+def test_permission_query_count(caller, callee):
+    assert caller.api.get(f"/users/{callee.user_id}/call-permission").query_count == 2
 
 
 def test_stranger_may_not_call(caller, connect_device):
@@ -60,6 +65,22 @@ def test_submitted_offer_lets_the_supplier_call(connect_device):
     create_offer(create_request(buyer.user), supplier.user)
 
     assert supplier.place_call(buyer)["state"] == "ringing"
+
+
+def test_submitted_offer_lets_the_buyer_call(connect_device):
+    supplier, buyer = connect_device(create_supplier()), connect_device(create_buyer())
+    create_offer(create_request(buyer.user), supplier.user)
+
+    assert get_refusal(buyer, supplier) is None
+
+
+def test_offer_is_no_contact_for_a_colleague_who_is_no_admin(connect_device):
+    supplier, buyer = connect_device(create_supplier()), connect_device(create_buyer())
+    colleague = connect_device(create_user(get_company(buyer.user), "member"))
+    create_offer(create_request(buyer.user), supplier.user)
+
+    assert_refused(supplier, colleague, "call_needs_contact")
+    assert_refused(colleague, supplier, "call_needs_contact")
 
 
 def test_block_refuses_calls_both_ways(caller, callee):

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from ortak.clock import get_utc_now
 from ortak.connections import services
 from ortak.connections.models import Connection, Contact
-from ortak.connections.queries import are_connected
+from ortak.connections.queries import build_connected_condition
 from ortak.connections.services import decline_invitation, invite_member, purge_connections
 from ortak.database import db
 from tests.connections.factories import create_connection
@@ -23,6 +23,10 @@ def inviter():
 @pytest.fixture
 def invitee():
     return create_user(name="Нурлан Асанов")
+
+
+def are_connected(first_id, second_id):
+    return db.session.scalar(select(build_connected_condition(first_id, second_id)))
 
 
 def send_invitation(client, member):

@@ -3,7 +3,12 @@ import pytest
 from ortak.auth.recipients import parse_recipient
 from ortak.auth.services import start_session
 from ortak.clock import get_utc_now
+from ortak.connections.notifications import INVITATION_RECEIVED
 from ortak.connections.services import invite_member
+from ortak.database import db
+from ortak.deletion.services import NOTIFICATION_BATCH_SIZE
+from ortak.notifications.models import Notification
+from ortak.notifications.services import notify_users
 from tests.calls.factories import Device, create_contact
 from tests.companies.factories import list_notification_kinds
 from tests.experts.factories import create_expert
@@ -69,6 +74,16 @@ def test_deletion_removes_notifications_that_name_the_member(sign_in, delete_acc
     delete_account(member)
 
     assert list_notification_kinds(sign_in(invitee)) == []
+
+
+def test_deletion_removes_notifications_beyond_the_first_batch(delete_account):
+    member, recipient = create_user(), create_user()
+    for _ in range(NOTIFICATION_BATCH_SIZE + 1):
+        notify_users([recipient.id], INVITATION_RECEIVED, path="users/1", actor_id=member.id, name=member.name)
+
+    delete_account(member)
+
+    assert db.session.query(Notification).count() == 0
 
 
 def test_deletion_ends_a_live_call(sign_in, delete_account):

@@ -2,6 +2,7 @@ import pytest
 
 from ortak.errors import ConflictError, ForbiddenError
 from ortak.experts import review
+from ortak.moderation.queues import count_cases
 from tests.experts.factories import create_application, create_expert
 from tests.support.factories import create_user
 
@@ -15,7 +16,7 @@ def test_queue_holds_pending_profiles_oldest_first():
     first, _certified, second = create_application(), create_expert(), create_application()
 
     assert review.list_pending_cases(cursor=None, limit=20).items == [first, second]
-    assert review.count_pending_cases(max_count=100) == 2
+    assert count_cases(create_user(is_moderator=True))["certificate"] == 2
 
 
 def test_approval_gives_the_badge_and_notifies(sign_in, moderator):

@@ -1,7 +1,8 @@
 import pytest
 
 from ortak.clock import get_utc_now
-from ortak.organisations import members, membership, review
+from ortak.moderation.queues import count_cases
+from ortak.organisations import members, membership
 from ortak.organisations.access import get_role, list_admin_ids
 from ortak.organisations.joining import request_membership
 from ortak.organisations.members import remove_deleted_member
@@ -200,4 +201,4 @@ def test_pending_organisation_of_a_deleted_member_leaves_the_queue(admin):
 
     remove_deleted_member(admin)
 
-    assert review.count_pending_cases(max_count=100) == 0
+    assert count_cases(create_user(is_moderator=True))["organisation"] == 0

@@ -1,6 +1,7 @@
 import pytest
 
 from ortak.errors import ConflictError, ForbiddenError
+from ortak.moderation.queues import count_cases
 from ortak.organisations import review
 from tests.organisations.factories import create_approved_chamber, create_organisation, create_organisation_member
 from tests.support.factories import create_client_id, create_user
@@ -128,7 +129,7 @@ def test_queue_holds_pending_organisations_oldest_first():
     first, _community, second = (create_organisation(kind=kind) for kind in ("chamber", "community", "association"))
 
     assert review.list_pending_cases(cursor=None, limit=20).items == [first, second]
-    assert review.count_pending_cases(max_count=100) == 2
+    assert count_cases(create_user(is_moderator=True))["organisation"] == 2
 
 
 def test_approval_notifies_the_admins(sign_in, admin):
