@@ -6,9 +6,13 @@
 import gc
 import threading
 import time
+from contextlib import suppress
 
+from gunicorn.http import Request
 from gunicorn.workers.base import Worker
 from gunicorn.workers.ggevent import GeventWorker
+
+DISCARD_CHUNK_BYTES = 1024 * 1024
 
 
 class ApiWorker(GeventWorker):
@@ -38,3 +42,10 @@ def close_sockets_on_shutdown(worker: Worker) -> None:
         time.sleep(0.5)
         if not worker.alive:
             worker.wsgi.extensions["socketio"].server.manager.close_all_connections()
+
+
+def post_request(_worker: Worker, request: Request) -> None:
+    """Discard the body of a refused request. Gunicorn would read it 1 KB at a time, for 4 s of CPU per 100 MB."""
+    with suppress(OSError):
+        while request.body.read(DISCARD_CHUNK_BYTES):
+            pass

@@ -11,17 +11,29 @@ from webargs.flaskparser import FlaskParser
 
 from ortak.claims import verify_token
 from ortak.database import run_in_transaction
+from ortak.errors import ApiError
 from ortak.schemas import convert_to_camel_case
 
 View = TypeVar("View", bound=Callable[..., Any])
 Body = dict[str, Any]
 Query = dict[str, Any]
 
+MAX_JSON_BODY_BYTES = 256 * 1024
 FILE_RESPONSE = {"responses": {"200": {"content": {"*/*": {"schema": {"type": "string", "format": "binary"}}}}}}
+
+
+class PayloadTooLargeError(ApiError):
+    status = 413
+
+    def __init__(self) -> None:
+        limit = MAX_JSON_BODY_BYTES // 1024
+        super().__init__("payload_too_large", f"The body exceeds {limit} KB.", details={"limit": limit})
 
 
 class ArgumentParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> Any:
+        if (req.content_length or len(req.get_data())) > MAX_JSON_BODY_BYTES:
+            raise PayloadTooLargeError
         return req.get_json()
 
     def handle_error(self, error: ValidationError, *args: Any, **kwargs: Any) -> NoReturn:

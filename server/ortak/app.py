@@ -12,6 +12,7 @@ from flask_migrate import Migrate
 from werkzeug.exceptions import HTTPException
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from ortak.api import MAX_JSON_BODY_BYTES
 from ortak.auth.tokens import init_tokens
 from ortak.config import Config
 from ortak.database import db
@@ -28,7 +29,6 @@ from ortak.redis_client import init_redis
 from ortak.tasks import init_celery
 
 PACKAGE_DIRECTORY = Path(__file__).parent
-MAX_JSON_BODY_BYTES = 256 * 1024
 
 
 def create_app(config: Config, gateways: Gateways, *, use_message_queue: bool = True) -> Flask:
@@ -38,7 +38,8 @@ def create_app(config: Config, gateways: Gateways, *, use_message_queue: bool = 
     # Without SECRET_KEY, Flask does not open a cookie session on each request.
     app.config.update(
         SQLALCHEMY_DATABASE_URI=config.database_url,
-        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        # Werkzeug silently cuts a body without Content-Length here. The extra byte shows that it is too long.
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES + 1,
     )
     app.extensions.update(config=config, gateways=gateways)
 

@@ -13,7 +13,7 @@ from ortak.errors import ApiError, ConflictError, FieldIssue, InvalidInputError,
 
 logger = logging.getLogger(__name__)
 
-CODE_BY_HTTP_STATUS = {404: "not_found", 405: "method_not_allowed", 413: "payload_too_large"}
+CODE_BY_HTTP_STATUS = {404: "not_found", 405: "method_not_allowed"}
 
 
 def convert_exception(exception: Exception) -> ApiError:

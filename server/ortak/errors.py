@@ -3,8 +3,6 @@
 from dataclasses import dataclass
 from typing import Any
 
-from marshmallow import ValidationError
-
 
 @dataclass(frozen=True)
 class FieldIssue:
@@ -78,8 +76,3 @@ class TooManyRequestsError(ApiError):
 
 class UnavailableError(ApiError):
     status = 503
-
-
-def build_field_error(code: str, limit: int | str | None = None, *, field_name: str = "_schema") -> ValidationError:
-    """Return the error that a field or a schema validator raises."""
-    return ValidationError([FieldIssue(code, limit)], field_name)

@@ -7,14 +7,19 @@ from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
-from marshmallow import fields, validate
+from marshmallow import ValidationError, fields, validate
 
-from ortak.errors import build_field_error
+from ortak.errors import FieldIssue
 from ortak.reference import MAX_INTEGER_DIGITS, MAX_NAME_LENGTH, MAX_TEXT_LENGTH, PRICE_DECIMALS, QUANTITY_DECIMALS
 
 ID_PATTERN = r"[0-9]{1,18}"
 # Control characters except tab and line feed, lone surrogates, and bidirectional overrides.
 UNPRINTABLE_PATTERN = re.compile("[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff\u200b\u202a-\u202e\u2066-\u2069\ufeff]")
+
+
+def build_field_error(code: str, limit: int | str | None = None, *, field_name: str = "_schema") -> ValidationError:
+    """Return the error that a field or a schema validator raises."""
+    return ValidationError([FieldIssue(code, limit)], field_name)
 
 
 def clean_text(text: str) -> str:
@@ -90,11 +95,12 @@ class UniqueList(fields.List[Any]):
         self.max_count = max_count
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
+        # Counted first, because validating each item of a very long list is slow.
+        if isinstance(value, list) and len(value) > self.max_count:
+            raise build_field_error("too_many", self.max_count)
         items = list(dict.fromkeys(super()._deserialize(value, *args, **kwargs)))
         if len(items) < self.min_count:
             raise build_field_error("too_few", self.min_count)
-        if len(items) > self.max_count:
-            raise build_field_error("too_many", self.max_count)
         return items
 
 

@@ -1,4 +1,4 @@
-"""Runs rare, heavy work in a short-lived child process, whose libraries and memory the worker never holds."""
+"""Runs heavy work in a short-lived child process, whose libraries and memory the worker never holds."""
 
 import pickle
 import pkgutil

@@ -4,8 +4,7 @@ from typing import Any
 from marshmallow import fields
 
 from ortak.auth.codes import CODE_LENGTH
-from ortak.errors import build_field_error
-from ortak.fields import Choice, Line
+from ortak.fields import Choice, Line, build_field_error
 from ortak.reference import COUNTRIES, LANGUAGES
 from ortak.schemas import RequestSchema, ResponseSchema
 from ortak.users.schemas import AccountSchema

@@ -3,8 +3,7 @@ from typing import Any
 from marshmallow import fields, validate, validates_schema
 
 from ortak.calls.models import CALL_STATES
-from ortak.errors import build_field_error
-from ortak.fields import BoundedInteger, Choice, ClientId, Id, Timestamp
+from ortak.fields import BoundedInteger, Choice, ClientId, Id, Timestamp, build_field_error
 from ortak.messaging.models import CALL_KINDS
 from ortak.schemas import RequestSchema, ResponseSchema
 from ortak.users.schemas import MemberSummarySchema

@@ -4,8 +4,7 @@ from typing import Any
 from marshmallow import fields
 
 from ortak.companies.schemas import CompanySummarySchema
-from ortak.errors import build_field_error
-from ortak.fields import Choice, Id
+from ortak.fields import Choice, Id, build_field_error
 from ortak.products.schemas import ProductSummarySchema
 from ortak.reference import COUNTRIES, SECTORS
 from ortak.schemas import ResponseSchema

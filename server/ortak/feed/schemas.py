@@ -2,9 +2,8 @@ from typing import Any
 
 from marshmallow import fields, validates_schema
 
-from ortak.errors import build_field_error
 from ortak.feed.models import POST_KINDS
-from ortak.fields import Choice, ClientId, Id, Text, Timestamp, UniqueList
+from ortak.fields import Choice, ClientId, Id, Text, Timestamp, UniqueList, build_field_error
 from ortak.media.schemas import MediaIdField, MediaSchema, PublicUrl
 from ortak.pagination import PageQuerySchema
 from ortak.reference import LANGUAGES, MAX_ATTACHMENT_COUNT, MAX_SECTOR_COUNT, SECTORS

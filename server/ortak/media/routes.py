@@ -1,11 +1,12 @@
 from flask import Response, request
 from limits import RateLimitItemPerMinute
+from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from ortak.api import FILE_RESPONSE, Blueprint, Query
 from ortak.claims import get_claims
 from ortak.database import commit
-from ortak.errors import InvalidFieldError, NotFoundError
+from ortak.errors import ApiError, InvalidFieldError, NotFoundError
 from ortak.media.models import Media
 from ortak.media.purposes import MEGABYTE, PURPOSES
 from ortak.media.schemas import DownloadQuerySchema, MediaSchema, UploadSchema
@@ -17,6 +18,9 @@ from ortak.rate_limits import consume_rate_limit
 
 UPLOAD_LIMIT = RateLimitItemPerMinute(60)
 MAX_FILE_BYTES = max(purpose.max_bytes for purpose in PURPOSES.values())
+MAX_FORM_BYTES = MAX_FILE_BYTES + MEGABYTE
+# A form needs two parts, and Werkzeug keeps up to 500 KB of each in memory.
+MAX_PART_COUNT = 4
 UPLOAD_BODY = {"requestBody": {"required": True, "content": {"multipart/form-data": {"schema": UploadSchema}}}}
 
 blueprint = Blueprint("media", __name__)
@@ -29,11 +33,7 @@ def upload_media() -> Media:
     consume_rate_limit(UPLOAD_LIMIT, "upload_media", uploader_id)
     # A slow upload must not hold a database connection.
     commit()
-    request.max_content_length = MAX_FILE_BYTES + MEGABYTE
-    try:
-        form = UploadSchema().load({**request.form.to_dict(), **request.files.to_dict()})
-    except RequestEntityTooLarge as error:
-        raise FileTooLargeError(MAX_FILE_BYTES) from error
+    form = UploadSchema().load(_read_form())
     if "file" not in request.files:
         raise InvalidFieldError("file", "invalid")
     return store_upload(uploader_id, form["purpose"], request.files["file"])
@@ -58,6 +58,20 @@ def download_thumbnail(media_id: str, query: Query) -> Response:
     if media.thumbnail_mime_type is None:
         raise NotFoundError("Thumbnail", media_id)
     return _send_media(media, media.thumbnail_stored_name, media.thumbnail_mime_type, None)
+
+
+def _read_form() -> dict[str, str | FileStorage]:
+    request.max_content_length = MAX_FORM_BYTES
+    request.max_form_parts = MAX_PART_COUNT
+    try:
+        return {**request.form.to_dict(), **request.files.to_dict()}
+    except RequestEntityTooLarge as error:
+        if (request.content_length or request.stream.tell()) >= MAX_FORM_BYTES:
+            raise FileTooLargeError(MAX_FILE_BYTES) from error
+        raise ApiError(
+            "bad_request",
+            f"The form has over {MAX_PART_COUNT} parts, or a text part over {request.max_form_memory_size} bytes.",
+        ) from error
 
 
 def _send_media(media: Media, stored_name: str, mime_type: str, download_name: str | None) -> Response:

@@ -2,8 +2,7 @@ from typing import Any
 
 from marshmallow import fields, validate, validates_schema
 
-from ortak.errors import build_field_error
-from ortak.fields import Choice, ClientId, DecimalString, Id, Line, Quantity, Text, Timestamp
+from ortak.fields import Choice, ClientId, DecimalString, Id, Line, Quantity, Text, Timestamp, build_field_error
 from ortak.media.schemas import MediaIdField, MediaSchema
 from ortak.messaging.models import (
     CALL_KINDS,

@@ -4,9 +4,8 @@ from marshmallow import fields, validates_schema
 
 from ortak.companies.models import VERIFICATION_STATUSES
 from ortak.companies.schemas import CompanySummarySchema
-from ortak.errors import build_field_error
 from ortak.experts.schemas import ExpertCaseSchema
-from ortak.fields import Choice, Id, Text, Timestamp
+from ortak.fields import Choice, Id, Text, Timestamp, build_field_error
 from ortak.media.schemas import MediaSchema
 from ortak.moderation.models import CATEGORIES, OUTCOMES
 from ortak.organisations.schemas import OrganisationSchema, OrganisationSummarySchema

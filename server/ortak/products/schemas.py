@@ -4,8 +4,18 @@ from typing import Any
 from marshmallow import fields
 
 from ortak.companies.schemas import CompanyCardSchema
-from ortak.errors import build_field_error
-from ortak.fields import Choice, ClientId, DecimalString, Id, Line, Quantity, Text, Timestamp, UniqueList
+from ortak.fields import (
+    Choice,
+    ClientId,
+    DecimalString,
+    Id,
+    Line,
+    Quantity,
+    Text,
+    Timestamp,
+    UniqueList,
+    build_field_error,
+)
 from ortak.media.schemas import MediaIdField, MediaSchema, PublicUrl
 from ortak.pagination import PageQuerySchema
 from ortak.products.models import PRODUCT_STATUSES

@@ -4,8 +4,7 @@ from typing import Any
 from marshmallow import fields
 
 from ortak.companies.models import VERIFICATION_STATUSES
-from ortak.errors import build_field_error
-from ortak.fields import Choice, Id, Line, Timestamp, UniqueList
+from ortak.fields import Choice, Id, Line, Timestamp, UniqueList, build_field_error
 from ortak.media.schemas import MediaIdField, MediaSchema
 from ortak.reference import MAX_VERIFICATION_DOCUMENT_COUNT
 from ortak.schemas import RequestSchema, ResponseSchema

@@ -1,6 +1,8 @@
 import os
+import pkgutil
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from unittest.mock import patch
 
 import pytest
 from hypothesis import Phase, given, settings
@@ -30,9 +32,13 @@ FILES = {
 REFUSAL_CODES = {"damaged_file", "unsupported_file_type", "image_too_large", "recording_too_long"}
 
 
+def call_function(function_name, *args):
+    return pkgutil.resolve_name(function_name)(*args)
+
+
 def process_content(content, purpose):
-    """Return the stored type, or the code of the refusal."""
-    with TemporaryDirectory() as directory:
+    """Return the stored type, or the code of the refusal. A child process per variant would be slow."""
+    with TemporaryDirectory() as directory, patch("ortak.media.processing.dispatch.run_in_process", call_function):
         path = Path(directory, "upload")
         path.write_bytes(content)
         try:

@@ -19,9 +19,10 @@ def build_image(size=(40, 30), image_format="JPEG", mode="RGB", color="red", **s
     return output.getvalue()
 
 
-def build_pdf(**encryption):
+def build_pdf(page_count=1, **encryption):
     writer = PdfWriter()
-    writer.add_blank_page(595, 842)
+    for _ in range(page_count):
+        writer.add_blank_page(595, 842)
     if encryption:
         writer.encrypt(**encryption)
     output = BytesIO()

@@ -52,26 +52,35 @@ def save_image(image: Image.Image, path: Path, max_side: int) -> ProcessedFile:
 
 
 def _decode_image(source: Image.Image) -> Image.Image:
+    """Return `source` upright and within MAX_SIDE. It is reduced first, because each later step copies it."""
+    size = _fit_size(source, MAX_SIDE)
     # A JPEG is decoded at the smallest scale that still covers the stored size.
-    source.draft(None, _fit_size(source, MAX_SIDE))
-    image = _apply_orientation(source)
+    source.draft(None, size)
+    image = _convert_for_resizing(source).resize(size, reducing_gap=2.0)
+    # `ImageOps.exif_transpose` also rewrites the EXIF block, and fails on any tag whose type is wrong.
+    transposition = TRANSPOSITION_BY_ORIENTATION.get(source.getexif().get(ExifTags.Base.Orientation, 1))
+    upright_image = image if transposition is None else image.transpose(transposition)
+    return _convert_to_srgb(upright_image, source.info.get("icc_profile"))
+
+
+def _convert_for_resizing(image: Image.Image) -> Image.Image:
+    """Return `image` in a mode whose pixels can be averaged, with any transparency as an alpha channel."""
     if image.mode == "I;16":
         image = image.point(lambda value: value / 256)
-    if image.has_transparency_data and image.convert("RGBA").getchannel("A").getextrema() != (255, 255):
-        return image.convert("RGBA")
-    profile = source.info.get("icc_profile")
+    if image.has_transparency_data:
+        return image if image.mode == "RGBA" else image.convert("RGBA")
+    return image if image.mode in ("L", "RGB", "CMYK") else image.convert("RGB")
+
+
+def _convert_to_srgb(image: Image.Image, profile: bytes | None) -> Image.Image:
+    if image.mode == "RGBA" and image.getchannel("A").getextrema() != (255, 255):
+        return image
     if profile and image.mode in ("RGB", "CMYK"):
         # Viewers ignore a damaged profile, so it is no reason to refuse the image.
         with suppress(ImageCms.PyCMSError):
             srgb_profile = ImageCms.createProfile("sRGB")
             return ImageCms.profileToProfile(image, BytesIO(profile), srgb_profile, outputMode="RGB") or image
     return image.convert("RGB")
-
-
-def _apply_orientation(source: Image.Image) -> Image.Image:
-    """`ImageOps.exif_transpose` also rewrites the EXIF block, and fails on any tag whose type is wrong."""
-    transposition = TRANSPOSITION_BY_ORIENTATION.get(source.getexif().get(ExifTags.Base.Orientation, 1))
-    return source.copy() if transposition is None else source.transpose(transposition)
 
 
 def _fit_size(image: Image.Image, max_side: int) -> tuple[int, int]:
