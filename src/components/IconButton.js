@@ -8,6 +8,7 @@ import { getHitSlop, Touchable } from './Touchable';
 const VARIANTS = {
   ...BUTTON_VARIANTS,
   plain: { foreground: 'textMuted', background: 'transparent', border: 'transparent' },
+  hangUp: { foreground: 'white', background: 'destructive', border: 'destructive' },
   overlay: { foreground: 'white', background: 'scrim', border: 'transparent' },
 };
 

@@ -38,6 +38,18 @@ describe('numbers', () => {
   });
 
   test.each([
+    ['en', 1733766, 1912242, '₸1.73–1.91M'],
+    ['ru', 950000, 12400000, '0,95–12,4 млн ₸'],
+    ['en', 133376, 999999, '₸133,376–999,999'],
+  ])('%s formats the compact range from %s to %s as %s', (language, minimum, maximum, expected) => {
+    const { formatPriceRange } = getFormatters(language);
+
+    const text = formatPriceRange(minimum, maximum, 'KZT', { compact: true });
+
+    expect(withPlainSpaces(text)).toBe(expected);
+  });
+
+  test.each([
     ['en', 0.21, '+0.21%'],
     ['en', -0.001, '0.00%'],
     ['tr', -0.08, '−%0,08'],

@@ -6,11 +6,24 @@ import { countDecimals } from './decimals';
 // notations are stated here.
 const NO_BREAK_SPACE = '\u00A0';
 
+const MILLION = 1_000_000;
+
 const NOTATIONS = {
-  en: { group: ',', decimal: '.', isSymbolFirst: true },
-  tr: { group: '.', decimal: ',', isSymbolFirst: true, isPercentSignFirst: true },
-  az: { group: '.', decimal: ',', isSymbolFirst: false },
-  ru: { group: NO_BREAK_SPACE, decimal: ',', isSymbolFirst: false },
+  en: { group: ',', decimal: '.', million: 'M', isSymbolFirst: true },
+  tr: {
+    group: '.',
+    decimal: ',',
+    million: `${NO_BREAK_SPACE}Mn`,
+    isSymbolFirst: true,
+    isPercentSignFirst: true,
+  },
+  az: { group: '.', decimal: ',', million: `${NO_BREAK_SPACE}mln`, isSymbolFirst: false },
+  ru: {
+    group: NO_BREAK_SPACE,
+    decimal: ',',
+    million: `${NO_BREAK_SPACE}млн`,
+    isSymbolFirst: false,
+  },
 };
 
 const CURRENCY_SYMBOLS = { USD: '$', EUR: '€', TRY: '₺', AZN: '₼', KZT: '₸', RUB: '₽' };
@@ -53,12 +66,25 @@ function roundApproximateAmount(amount) {
   return Big(amount).gte(1) ? Big(amount).round(2) : Big(amount).prec(2);
 }
 
-function formatAmounts(amounts, currency, language, { approximate = false, useCode = false } = {}) {
-  const values = amounts.map(approximate ? roundApproximateAmount : amount => Big(amount));
+function formatFullValues(values, language) {
   const areLargeIntegers = values.every(value => value.gte(100) && countDecimals(value) === 0);
-  const digits = values
+  return values
     .map(value => formatNumber(value, language, { minDecimals: areLargeIntegers ? 0 : 2 }))
     .join('–');
+}
+
+function formatMillions(values, language) {
+  const texts = values.map(value => formatNumber(value.div(MILLION).prec(3), language));
+  return texts.join('–') + NOTATIONS[language].million;
+}
+
+function formatAmounts(amounts, currency, language, options = {}) {
+  const { approximate = false, compact = false, useCode = false } = options;
+  const values = amounts.map(approximate ? roundApproximateAmount : amount => Big(amount));
+  const isInMillions = compact && values.at(-1).gte(MILLION);
+  const digits = isInMillions
+    ? formatMillions(values, language)
+    : formatFullValues(values, language);
   const symbol = useCode ? undefined : CURRENCY_SYMBOLS[currency];
   const text =
     symbol && NOTATIONS[language].isSymbolFirst
@@ -70,6 +96,7 @@ function formatAmounts(amounts, currency, language, { approximate = false, useCo
 /**
  * @typedef {object} MoneyOptions
  * @property {boolean} [approximate] Rounds a converted amount and prefixes it with `≈`.
+ * @property {boolean} [compact] From one million, writes three significant digits: `$1.73M`.
  * @property {boolean} [useCode] Writes `KZT` in place of `₸`.
  */
 

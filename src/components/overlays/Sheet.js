@@ -100,7 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   indicator: { width: 40, height: 4, marginTop: spacing.sm, backgroundColor: colors.border },
-  titleRow: { paddingLeft: spacing.screen, paddingRight: spacing.sm, paddingBottom: spacing.xs },
+  titleRow: { paddingLeft: spacing.screen, paddingRight: spacing.sm, paddingBottom: spacing.sm },
   title: { flex: 1 },
   header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   content: { paddingBottom: spacing.lg },

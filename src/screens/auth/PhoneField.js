@@ -13,16 +13,7 @@ import {
   useFormField,
   useReferenceOptions,
 } from '../../components';
-
-const NUMBERING_PLANS = {
-  TR: { callingCode: '+90', example: '532 000 00 00' },
-  AZ: { callingCode: '+994', example: '50 000 00 00' },
-  KZ: { callingCode: '+7', example: '701 000 00 00' },
-  UZ: { callingCode: '+998', example: '90 000 00 00' },
-  KG: { callingCode: '+996', example: '700 000 000' },
-  TM: { callingCode: '+993', example: '65 00 00 00' },
-  'CY-N': { callingCode: '+90', example: '533 800 00 00' },
-};
+import { NUMBERING_PLANS } from './numberingPlans';
 
 const MAX_PHONE_LENGTH = 40;
 

@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks';
 import { getErrorMessage } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { formatPhoneNumber } from './numberingPlans';
 import { useCodeVerification } from './useCodeVerification';
 
 export function VerifyCodeScreen({ route }) {
@@ -32,7 +33,7 @@ export function VerifyCodeScreen({ route }) {
               {t('auth.code.sentTo')}
             </Text>
             <Text variant="heading" align="center">
-              {recipient}
+              {formatPhoneNumber(recipient)}
             </Text>
           </Stack>
         </Stack>

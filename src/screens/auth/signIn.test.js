@@ -38,7 +38,7 @@ describe('requesting a code', () => {
 
     await submitPhone('8 701 000 00 00');
 
-    expect(await screen.findByText('+905320000000')).toBeOnTheScreen();
+    expect(await screen.findByText('+90 532 000 00 00')).toBeOnTheScreen();
     expect(server.getRequests('requestCode')[0].body).toEqual({
       phone: '8 701 000 00 00',
       country: 'KZ',

@@ -36,7 +36,7 @@ export function CallBar({ call, onHangUp }) {
       <IconButton
         icon="phone-hangup"
         label={t('calls.controls.end')}
-        variant="dangerFilled"
+        variant="hangUp"
         round
         onPress={onHangUp}
       />
