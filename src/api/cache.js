@@ -1,4 +1,3 @@
-import { api } from './baseApi';
 import { getItems } from './paging';
 
 // A tag's type is the singular snake_case name that the server uses in `records:changed`.
@@ -45,24 +44,5 @@ export function dispatchOnSuccess(createAction) {
     if (outcome.status === 'fulfilled') {
       dispatch(createAction(outcome.value.data, argument));
     }
-  };
-}
-
-/**
- * A thunk that assigns `changes` to a record in every cached query that provides it, so that a
- * small change costs no request however many pages are loaded. It returns an undo function.
- */
-export function patchRecord(type, id, changes) {
-  return (dispatch, getState) => {
-    const applyChanges = data => {
-      const records = [data, ...getItems(data)].filter(record => record?.id === id);
-      records.forEach(record => Object.assign(record, changes));
-    };
-    const patches = api.util
-      .selectInvalidatedBy(getState(), [{ type, id }])
-      .map(({ endpointName, originalArgs }) =>
-        dispatch(api.util.updateQueryData(endpointName, originalArgs, applyChanges)),
-      );
-    return () => patches.forEach(patch => patch.undo());
   };
 }

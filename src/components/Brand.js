@@ -19,9 +19,8 @@ const PATTERN_TILE_SIZE = 48;
  * @param {object} props
  * @param {keyof typeof LOGO_SIZES} [props.size]
  * @param {boolean} [props.inverted] White, for use on a BrandPattern.
- * @param {boolean} [props.markOnly]
  */
-export function Logo({ size = 'medium', inverted = false, markOnly = false }) {
+export function Logo({ size = 'medium', inverted = false }) {
   const { colors } = useTheme();
   const { side, text } = LOGO_SIZES[size];
   const leftColor = inverted ? colors.white : colors.primary;
@@ -40,16 +39,14 @@ export function Logo({ size = 'medium', inverted = false, markOnly = false }) {
         <Path d="M41 14 59 32 41 50 23 32Z" stroke={rightColor} />
         <Path d="M27 18 37 28" stroke={leftColor} />
       </Svg>
-      {!markOnly && (
-        <Text
-          variant="title"
-          color={inverted ? 'white' : 'text'}
-          allowFontScaling={false}
-          style={text}
-        >
-          Ortak
-        </Text>
-      )}
+      <Text
+        variant="title"
+        color={inverted ? 'white' : 'text'}
+        allowFontScaling={false}
+        style={text}
+      >
+        Ortak
+      </Text>
     </Row>
   );
 }

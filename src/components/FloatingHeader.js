@@ -34,14 +34,14 @@ function StatusBarScrim({ height }) {
 }
 
 /** A back button and `actions` that float over a cover image. Render it after the content. */
-export function FloatingHeader({ actions, onBack }) {
+export function FloatingHeader({ actions }) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <LightStatusBar />
       <StatusBarScrim height={insets.top + spacing.xl} />
       <Row justify="space-between" style={styles.buttons}>
-        <BackButton onPress={onBack} />
+        <BackButton />
         <Row>{actions}</Row>
       </Row>
       <OfflineBanner />

@@ -29,7 +29,6 @@ import { useDiscardConfirmation } from './useDiscardConfirmation';
  *   confirmation, so that the changes still count as unsaved.
  * @param {{label: string, onSubmit: (values: object) => unknown, validate?: boolean}} [props.secondaryAction]
  * @param {import('react').ReactNode} [props.summary] Above the buttons, such as a live total.
- * @param {boolean} [props.confirmDiscard]
  */
 export function FormScreen({
   form,
@@ -37,7 +36,6 @@ export function FormScreen({
   onSubmit,
   secondaryAction,
   summary,
-  confirmDiscard = true,
   children,
   ...headerProps
 }) {
@@ -52,7 +50,7 @@ export function FormScreen({
   const { submit, isSubmitting, isSubmittingRef, errorMessage } = useFormSubmit(form);
   const isUploading = uploadCount > 0;
 
-  useDiscardConfirmation(confirmDiscard && (isDirty || isUploading), () => isSubmittingRef.current);
+  useDiscardConfirmation(isDirty || isUploading, () => isSubmittingRef.current);
 
   const host = useMemo(
     () => ({

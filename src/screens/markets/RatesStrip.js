@@ -15,7 +15,7 @@ const MIN_INLINE_WIDTH = 390;
 const MAX_INLINE_RATE = 999;
 
 /** Three rates against the base currency, leading to Markets. It renders nothing without rates. */
-export function RatesStrip({ style }) {
+export function RatesStrip() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { baseCurrency } = useAccount();
@@ -35,11 +35,7 @@ export function RatesStrip({ style }) {
     currencies.every(currency => getRate(currency) <= MAX_INLINE_RATE);
   const RateLayout = isInline ? Row : Stack;
   return (
-    <Card
-      accessibilityHint={t('markets.title')}
-      onPress={() => navigation.navigate('Markets')}
-      style={style}
-    >
+    <Card accessibilityHint={t('markets.title')} onPress={() => navigation.navigate('Markets')}>
       <Row align="flex-start">
         {currencies.map(currency => (
           <Stack key={currency} gap="none" grow>

@@ -15,13 +15,13 @@ import { ProductPrice } from './ProductPrice';
  * @param {import('../../api/generated/types').ProductSummary & {company?: object}} props.product
  * @param {import('react').ReactNode} [props.action] A button on the photo's top corner.
  */
-export function ProductCard({ product, action, style }) {
+export function ProductCard({ product, action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatQuantity } = useFormatters();
   const { company } = product;
   return (
-    <Card padded={false} style={[styles.fill, style]}>
+    <Card padded={false} style={styles.fill}>
       <Touchable
         style={styles.fill}
         onPress={() => navigation.push('ProductDetail', { productId: product.id })}
