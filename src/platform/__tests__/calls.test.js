@@ -3,7 +3,7 @@ import { nativeNotifee } from './support/notifeeOnAndroid';
 import { AndroidForegroundServiceType } from '@notifee/react-native';
 import InCallManager from 'react-native-incall-manager';
 import { request } from 'react-native-permissions';
-import { mediaDevices } from 'react-native-webrtc';
+import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
 
 import { createFakeStream } from '../../../dev/testing/fakePlatform';
 import { callAudio } from '../callAudio';
@@ -11,7 +11,10 @@ import { rtc } from '../rtc';
 import { runOnAndroid } from './support/os';
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
-jest.mock('react-native-webrtc', () => ({ mediaDevices: { getUserMedia: jest.fn() } }));
+jest.mock('react-native-webrtc', () => ({
+  mediaDevices: { getUserMedia: jest.fn() },
+  RTCPeerConnection: jest.fn(),
+}));
 jest.mock('react-native-incall-manager', () => ({
   __esModule: true,
   default: {
@@ -42,6 +45,12 @@ beforeEach(async () => {
 });
 
 describe('rtc', () => {
+  test('createPeerConnection passes the ICE servers', () => {
+    const configuration = { iceServers: [{ urls: 'turn:turn.example.com' }] };
+    expect(rtc.createPeerConnection(configuration)).toBeInstanceOf(RTCPeerConnection);
+    expect(RTCPeerConnection).toHaveBeenCalledWith(configuration);
+  });
+
   test('a voice call opens the microphone without the camera permission', async () => {
     denyPermission(/CAMERA/);
     await rtc.getUserMedia({ video: false });

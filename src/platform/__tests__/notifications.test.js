@@ -67,6 +67,17 @@ test('rejects when the system refuses a notification', async () => {
   await expect(notifications.display(OFFER)).rejects.toMatchObject({ code: 'failed' });
 });
 
+test('cancelAll removes every notification', async () => {
+  await notifications.cancelAll();
+  expect(nativeNotifee.cancelAllNotifications).toHaveBeenCalledTimes(1);
+});
+
+test('the device token stays the same', async () => {
+  const token = await notifications.getDeviceToken();
+  expect(token).toHaveLength(32);
+  expect(await createNotifications().getDeviceToken()).toBe(token);
+});
+
 test('cancels a notification by its id', async () => {
   await notifications.cancel('offer-1');
   expect(nativeNotifee.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual(['offer-1']);

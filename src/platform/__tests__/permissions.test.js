@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import { check, request, requestNotifications } from 'react-native-permissions';
+import { check, openSettings, request, requestNotifications } from 'react-native-permissions';
 
 import { location } from '../location';
 import { permissions } from '../permissions';
@@ -33,6 +33,11 @@ describe('permissions', () => {
     await expect(permissions.request('notifications')).rejects.toMatchObject({
       permission: 'notifications',
     });
+  });
+
+  test("openSettings opens the app's own page", async () => {
+    await permissions.openSettings();
+    expect(openSettings).toHaveBeenCalledWith('application');
   });
 
   test('isGranted does not prompt', async () => {

@@ -33,6 +33,16 @@ test.each([
   expect(onError.mock.lastCall[0]).toMatchObject({ name: 'PlatformError', code: 'failed' });
 });
 
+test.each([
+  ['Image', 'onLoad'],
+  ['PdfView', 'onLoadComplete'],
+  ['WebView', 'onLoad'],
+])('%s reports %s as loaded', (name, eventName) => {
+  const onLoad = jest.fn();
+  renderView(name, { onLoad })[eventName]();
+  expect(onLoad).toHaveBeenCalledTimes(1);
+});
+
 test('Video reports times in milliseconds', () => {
   const callbacks = { onLoad: jest.fn(), onProgress: jest.fn() };
   const player = renderView('Video', callbacks);
