@@ -1,4 +1,4 @@
-"""The names by which members type a sector or a country: the app's labels in four languages, and common others."""
+"""The names by which members type a sector, a country or a city: the app's labels, and common others."""
 
 SECTOR_NAMES = {
     "textiles": "Tekstil, Текстиль, Textiles",
@@ -33,3 +33,34 @@ COUNTRY_NAMES = {
     "TM": "Türkmenistan, Türkmənistan, Туркменистан, Turkmenistan",
     "CY-N": "Kuzey Kıbrıs, Şimali Kipr, Северный Кипр, Northern Cyprus, KKTC, TRNC, ТРСК",
 }
+# Cities whose names differ by more than their alphabet. Each name is one word.
+CITY_NAMES = (
+    "Bakı, Baku, Баку",
+    "Lənkəran, Lankaran, Ленкорань",
+    "Mingəçevir, Mingachevir, Мингечаур",
+    "Naxçıvan, Nahçıvan, Nakhchivan, Нахичевань",
+    "Gazimağusa, Mağusa, Famagusta, Фамагуста",
+    "Girne, Kyrenia, Кирения",
+    "Lefkoşa, Nicosia, Никосия",
+    "İstanbul, Стамбул",
+    "Aktobe, Aqtöbe, Актобе, Актюбинск",
+    "Karaganda, Қарағанды, Qaraghandy, Караганда",
+    "Petropavl, Petropavlovsk, Петропавловск",
+    "Semey, Semipalatinsk, Семипалатинск",
+    "Shymkent, Çimkent, Чимкент",
+    "Turkistan, Turkestan, Туркестан",
+    "Aşgabat, Aşkabat, Ashgabat, Ашхабад",
+    "Türkmenabat, Туркменабад",
+    "Andijon, Andijan, Андижан",
+    "Buxoro, Buhara, Bukhara, Бухара",
+    "Fargʻona, Fergana, Фергана",
+    "Guliston, Gulistan, Гулистан",
+    "Jizzax, Jizzakh, Джизак",
+    "Margʻilon, Margilan, Маргилан",
+    "Navoiy, Nevai, Навои",
+    "Qoʻqon, Hokand, Kokand, Коканд",
+    "Samarqand, Semerkant, Səmərqənd, Самарканд",
+    "Termiz, Tirmiz, Termez, Термез",
+    "Toshkent, Taşkent, Daşkənd, Tashkent, Ташкент",
+    "Urganch, Ürgenç, Urgench, Ургенч",
+)

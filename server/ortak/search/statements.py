@@ -68,7 +68,9 @@ def select_matches(shape: Shape, scanned_index: int) -> Select[Any, Any]:
     """Select `limit` postings of the scanned criterion, up to `end_term` and `end_id`, that meet all criteria."""
     other_criteria = [_bind_prefixes(shape, index) for index in range(len(shape)) if index != scanned_index]
     # A record that meets the scanned criterion with several terms is listed at the first of them.
-    earlier_terms = func.substring_index(SearchDocument.terms, func.concat(" ", SearchPosting.term, " "), 1)
+    earlier_terms = func.concat(
+        func.substring_index(SearchDocument.terms, func.concat(" ", SearchPosting.term, " "), 1), " "
+    )
     return (
         _select_postings(shape, scanned_index)
         .prefix_with("STRAIGHT_JOIN")
@@ -92,6 +94,7 @@ def _bind_prefixes(shape: Shape, criterion_index: int) -> list[ColumnElement[str
 
 
 def _select_postings(shape: Shape, criterion_index: int) -> Select[Any, Any]:
+    """The collation of `term` ignores trailing spaces, so the range of a prefix that ends in one is a single term."""
     prefixes = _bind_prefixes(shape, criterion_index)
     return (
         select(SearchPosting.term, SearchPosting.negated_id)

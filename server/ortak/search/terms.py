@@ -9,7 +9,7 @@ from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
 from functools import cache
 
-from ortak.search.labels import COUNTRY_NAMES, SECTOR_NAMES
+from ortak.search.labels import CITY_NAMES, COUNTRY_NAMES, SECTOR_NAMES
 from ortak.search.spelling import list_spellings, remove_inflection, split_words
 
 PRIMARY_NAMESPACE = "1"
@@ -23,7 +23,8 @@ HS_CODE_PATTERN = re.compile(r"(?<!\S)(?:[0-9]{4}(?:[. ]?[0-9])*\.?|[0-9]{2,3})(
 
 FilterValue = str | int | bool | None
 DocumentFilters = Mapping[str, FilterValue | Iterable[str]]
-# A record meets a criterion if one of its terms starts with one of these prefixes.
+# A record meets a criterion if one of its terms starts with one of these prefixes. A prefix that ends in a space
+# matches only the whole term.
 Criterion = tuple[str, ...]
 
 
@@ -87,11 +88,25 @@ def _collect_spellings(words: Iterable[str]) -> set[str]:
 
 def _build_word_criterion(word: str, hs_code: str | None, matches_inflections: bool) -> Criterion:
     prefixes = {_build_hs_code_term(hs_code)} if hs_code else set()
-    for spelling in _collect_spellings([word, remove_inflection(word)] if matches_inflections else [word]):
+    spellings = _collect_spellings([word, remove_inflection(word)] if matches_inflections else [word])
+    # Another name of a city must be a whole word, or Baku would find bakır through Bakı.
+    spellings.update(f"{name} " for name in _list_city_spellings(word) - spellings)
+    for spelling in spellings:
         prefixes.update((f"{PRIMARY_NAMESPACE}:{spelling}", f"{SECONDARY_NAMESPACE}:{spelling}"))
     for spelling in list_spellings(word):
         prefixes.update(_get_filter_terms_by_label_prefix().get(spelling, ()))
     return tuple(sorted(prefixes))
+
+
+def _list_city_spellings(word: str) -> set[str]:
+    """Return the spellings of all names of the city that `word` names, if it names one."""
+    return {name for spelling in list_spellings(word) for name in _get_city_spellings_by_spelling().get(spelling, ())}
+
+
+@cache
+def _get_city_spellings_by_spelling() -> dict[str, set[str]]:
+    spelling_sets = (_collect_spellings(split_words(names)) for names in CITY_NAMES)
+    return {spelling: spellings for spellings in spelling_sets for spelling in spellings}
 
 
 @cache

@@ -4,7 +4,7 @@ from ortak.search.terms import Document, build_criteria, build_terms
 
 def is_found(query, text):
     """Apply the index's matching rule without the database."""
-    terms = build_terms(Document([text]))
+    terms = [f"{term} " for term in build_terms(Document([text]))]
     return all(any(term.startswith(criterion) for term in terms) for criterion in build_criteria(query, {}, None))
 
 

@@ -60,6 +60,13 @@ def test_record_with_several_matching_words_is_listed_once():
     assert list_pages(INDEX, "pam", limit=1) == [[1], [2]]
 
 
+@pytest.mark.parametrize("q", ["Баку", "Baku neft"])
+def test_city_is_found_once_by_its_other_names_as_whole_words(q):
+    store_texts("Bakı neft", "Bakır neft", "Baku neft", "Bakı Baku neft")
+
+    assert sorted(list_ids(INDEX, q, limit=1)) == [1, 3, 4]
+
+
 def test_update_replaces_former_words():
     store_texts("Denim kumaş")
     store_texts("Keten kumaş")

@@ -1,11 +1,12 @@
 import unicodedata
+from itertools import permutations
 
 import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
 from ortak.reference import COUNTRIES, SECTORS
-from ortak.search.labels import COUNTRY_NAMES, SECTOR_NAMES
+from ortak.search.labels import CITY_NAMES, COUNTRY_NAMES, SECTOR_NAMES
 from ortak.search.spelling import MAX_AMBIGUITY_COUNT, list_spellings
 from tests.search.support import is_found
 
@@ -103,3 +104,8 @@ def test_word_is_found_at_every_keystroke(word):
 
 def test_every_sector_and_country_has_names():
     assert (tuple(SECTOR_NAMES), tuple(COUNTRY_NAMES)) == (SECTORS, COUNTRIES)
+
+
+@pytest.mark.parametrize("names", CITY_NAMES)
+def test_names_of_one_city_find_each_other(names):
+    assert [pair for pair in permutations(names.split(", "), 2) if not is_found(*pair)] == []
