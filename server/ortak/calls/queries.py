@@ -1,8 +1,8 @@
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, load_only
 
 from ortak.calls.models import CallParticipant
-from ortak.calls.views import CallView, build_call_view
+from ortak.calls.views import CALL_VIEW_COLUMNS, CallView, build_call_view
 from ortak.database import db
 from ortak.errors import NotFoundError
 from ortak.pagination import Page, paginate
@@ -12,8 +12,14 @@ from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
 SELECT_WITH_CALL = select(CallParticipant).options(joinedload(CallParticipant.call, innerjoin=True))
 SELECT_PARTICIPANT = SELECT_WITH_CALL.filter_by(user_id=bindparam("user_id"), call_id=bindparam("call_id"))
 SELECT_LIVE_PARTICIPANT = SELECT_WITH_CALL.filter_by(user_id=bindparam("user_id"), is_live=True)
-SELECT_CALL_LOG = SELECT_WITH_CALL.filter_by(user_id=bindparam("user_id"), is_live=None).options(
-    joinedload(CallParticipant.peer, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS)
+SELECT_CALL_LOG = (
+    select(CallParticipant)
+    .filter_by(user_id=bindparam("user_id"), is_live=None)
+    .options(
+        load_only(CallParticipant.peer_id),
+        joinedload(CallParticipant.call, innerjoin=True).load_only(*CALL_VIEW_COLUMNS),
+        joinedload(CallParticipant.peer, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS),
+    )
 )
 
 

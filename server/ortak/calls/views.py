@@ -8,6 +8,17 @@ from ortak.calls.schemas import CallSchema
 from ortak.realtime import emit_to_users
 from ortak.users.models import User
 
+# What `build_call_view` reads.
+CALL_VIEW_COLUMNS = (
+    Call.caller_id,
+    Call.kind,
+    Call.state,
+    Call.was_busy,
+    Call.started_at,
+    Call.answered_at,
+    Call.ended_at,
+)
+
 call_schema = CallSchema()
 
 

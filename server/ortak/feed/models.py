@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 
 from sqlalchemy import JSON, BigInteger, CheckConstraint, ForeignKey, String, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ortak.database import BINARY_COLLATION, ClientId, Code, CreationTime, LongText, Model, PrimaryKey
 from ortak.media.models import Media, MediaId
@@ -57,14 +57,6 @@ class Post(Model):
     attachments: Mapped[list[PostAttachment]] = relationship(
         cascade="all, delete-orphan", order_by=PostAttachment.position
     )
-
-    # These depend on the reader, and are loaded by the functions of access.py.
-    can_delete: Mapped[bool] = query_expression()
-    is_seen: Mapped[bool] = query_expression()
-
-    @property
-    def media(self) -> list[Media]:
-        return [attachment.media for attachment in self.attachments]
 
     @property
     def is_under_review(self) -> bool:

@@ -1,7 +1,9 @@
 """The pages of Discover and of an organisation."""
 
-from ortak.feed.access import load_readable_posts
-from ortak.feed.models import Post
+from sqlalchemy import CompoundSelect, bindparam, null, select, union_all
+
+from ortak.database import db
+from ortak.feed.access import PostView, load_readable_posts
 from ortak.feed.streams import (
     AUTHOR_STREAM,
     ORGANISATION_PUBLIC_STREAM,
@@ -11,8 +13,15 @@ from ortak.feed.streams import (
     read_streams,
 )
 from ortak.organisations.access import get_role, get_visible_organisation, list_organisation_ids
+from ortak.organisations.models import Membership
 from ortak.pagination import Page
-from ortak.users.models import User
+from ortak.users.models import User, UserSector
+
+# A row holds either a sector that the member follows or an organisation that they belong to.
+SELECT_FOLLOWED: CompoundSelect[str | None, int | None] = union_all(
+    select(UserSector.sector, null()).where(UserSector.user_id == bindparam("user_id")),
+    select(null(), Membership.organisation_id).where(Membership.user_id == bindparam("user_id")),
+)
 
 
 def list_posts(
@@ -24,7 +33,7 @@ def list_posts(
     before_id: int | None,
     cursor: str | None,
     limit: int,
-) -> Page[Post]:
+) -> Page[PostView]:
     """Return a page of posts. Those that `reader` may not read are dropped, so it can be short and have a cursor."""
     if organisation_id is not None:
         streams = [_get_organisation_stream(reader, organisation_id)]
@@ -37,11 +46,9 @@ def list_posts(
 
 
 def _list_followed_streams(reader: User) -> list[str]:
-    organisation_ids = list_organisation_ids(reader.id)
-    return [
-        AUTHOR_STREAM.format(author_id=reader.id),
-        *(SECTOR_STREAM.format(sector=sector) for sector in reader.sectors),
-        *(ORGANISATION_STREAM.format(organisation_id=organisation_id) for organisation_id in organisation_ids),
+    return [AUTHOR_STREAM.format(author_id=reader.id)] + [
+        SECTOR_STREAM.format(sector=sector) if sector else ORGANISATION_STREAM.format(organisation_id=organisation_id)
+        for sector, organisation_id in db.session.execute(SELECT_FOLLOWED, {"user_id": reader.id})
     ]
 
 

@@ -3,12 +3,12 @@
 from datetime import timedelta
 
 from limits import RateLimitItemPerDay
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ortak.clock import get_utc_now
 from ortak.database import db, get_record
-from ortak.errors import ForbiddenError, InvalidInputError
-from ortak.feed.access import get_readable_post
+from ortak.errors import ForbiddenError, InvalidInputError, NotFoundError
+from ortak.feed.access import CAN_DELETE, execute_for_reader, select_readable
 from ortak.feed.models import Post, PostAttachment
 from ortak.feed.removal import emit_post_changed, remove_post
 from ortak.feed.streams import index_post
@@ -20,6 +20,9 @@ from ortak.users.models import User
 
 POST_LIMIT = RateLimitItemPerDay(50)
 STORY_LIFETIME = timedelta(hours=24)
+
+SELECT_ID_BY_CLIENT_ID = select(Post.id).filter_by(author_id=bindparam("author_id"), client_id=bindparam("client_id"))
+SELECT_CAN_DELETE = select_readable(CAN_DELETE).where(Post.id == bindparam("post_id"))
 
 
 def create_post(
@@ -42,7 +45,7 @@ def create_post(
         get_administered_organisation(author, organisation_id, lock=True)
     # Orders simultaneous retries, of which the later one must find the first one's post.
     get_record(User, author.id, lock=True)
-    if existing_id := db.session.scalar(select(Post.id).filter_by(author_id=author.id, client_id=client_id)):
+    if existing_id := db.session.scalar(SELECT_ID_BY_CLIENT_ID, {"author_id": author.id, "client_id": client_id}):
         return existing_id
 
     post = Post(
@@ -65,13 +68,14 @@ def create_post(
     db.session.flush()
     index_post(post)
     emit_post_changed(post)
-    # The response must load the post afresh, with the attributes that depend on the reader.
-    db.session.expunge(post)
     return post.id
 
 
 def delete_post(user: User, post_id: int) -> None:
-    if not get_readable_post(user, post_id).can_delete:
+    can_delete = execute_for_reader(SELECT_CAN_DELETE, user, post_id=post_id).scalar()
+    if can_delete is None:
+        raise NotFoundError("Post", post_id)
+    if not can_delete:
         message = f"Member {user.id} is neither the author of post {post_id} nor an admin of its organisation."
         raise ForbiddenError("post_author_required", message)
     remove_post(post_id)

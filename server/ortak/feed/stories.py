@@ -1,64 +1,96 @@
 """The stories row, and which stories a member has seen."""
 
 from dataclasses import dataclass
+from functools import cache
+from typing import Any
 
+from sqlalchemy import JSON, Row, bindparam, exists, func, select, union
 from sqlalchemy.dialects.mysql import insert
 
 from ortak.database import db
 from ortak.errors import NotFoundError
-from ortak.feed.access import IS_SEEN, execute_for_reader, load_readable_posts, select_readable
-from ortak.feed.models import Post, StoryView
+from ortak.feed.access import (
+    IS_AUTHOR,
+    READER_ID,
+    SELECT_POSTS,
+    PostView,
+    execute_for_reader,
+    load_readable_posts,
+    select_readable,
+)
+from ortak.feed.models import FeedEntry, Post, StoryView
 from ortak.feed.services import POST_LIMIT
-from ortak.feed.streams import AUTHOR_STREAM, SECTOR_STREAM, read_streams
-from ortak.users.models import User
+from ortak.feed.streams import AUTHOR_STREAM, SECTOR_STREAM, build_stream_parameters, select_merged_entries
+from ortak.pagination import AnySelect, restrict_to_page
+from ortak.users.models import User, UserSector
 
 # The row is chosen from this many of the newest stories in the followed sectors.
 MAX_CANDIDATE_COUNT = 150
 MAX_AUTHOR_COUNT = 20
 
-SELECT_CANDIDATES = select_readable(Post.id, Post.author_id, IS_SEEN)
+IS_SEEN = exists().where(StoryView.viewer_id == READER_ID, StoryView.post_id == Post.id)
+SELECT_SECTORS = select(UserSector.sector).filter_by(user_id=bindparam("user_id"))
+# Read apart from the sectors, so that a busy one never displaces the reader's own stories.
+SELECT_OWN_IDS = (
+    select(FeedEntry.post_id)
+    .filter_by(feed="stories", stream=bindparam("own_stream"))
+    .order_by(FeedEntry.post_id.desc())
+    .limit(POST_LIMIT.amount)
+)
+SELECT_STORIES = SELECT_POSTS.add_columns(IS_SEEN.label("is_seen"))
 # The shared lock keeps the story from being deleted before a view refers to it.
-LOCK_STORY = select_readable(Post.id).where(Post.kind == "story").with_for_update(read=True)
+LOCK_STORY = (
+    select_readable(Post.id).where(Post.id == bindparam("story_id"), Post.kind == "story").with_for_update(read=True)
+)
+INSERT_VIEW = insert(StoryView).on_duplicate_key_update(post_id=StoryView.post_id).execution_options(dml_strategy="raw")
 
 
 @dataclass
 class StoryGroup:
-    author: User
-    stories: list[Post]
+    author: Row[Any]
+    stories: list[PostView]
 
 
 def list_story_groups(reader: User) -> list[StoryGroup]:
     """Return the live stories by author, each author's oldest first."""
     story_ids_by_author = _choose_stories(reader)
     all_ids = [story_id for story_ids in story_ids_by_author.values() for story_id in story_ids]
-    stories_by_author: dict[int, list[Post]] = {author_id: [] for author_id in story_ids_by_author}
-    for story in reversed(load_readable_posts(reader, all_ids)):
-        stories_by_author[story.author_id].append(story)
-    return [StoryGroup(stories[0].author, stories) for stories in stories_by_author.values() if stories]
+    stories_by_author: dict[int, list[PostView]] = {author_id: [] for author_id in story_ids_by_author}
+    for story in reversed(load_readable_posts(reader, all_ids, SELECT_STORIES)):
+        stories_by_author[story["author"].id].append(story)
+    return [StoryGroup(stories[0]["author"], stories) for stories in stories_by_author.values() if stories]
 
 
 def mark_story_seen(reader: User, story_id: int) -> None:
-    if execute_for_reader(LOCK_STORY, reader, [story_id]).scalar() is None:
+    if execute_for_reader(LOCK_STORY, reader, story_id=story_id).scalar() is None:
         raise NotFoundError("Story", story_id)
-    view = insert(StoryView).values(viewer_id=reader.id, post_id=story_id)
-    db.session.execute(view.on_duplicate_key_update(post_id=story_id))
+    db.session.execute(INSERT_VIEW, {"viewer_id": reader.id, "post_id": story_id})
 
 
 def _choose_stories(reader: User) -> dict[int, list[int]]:
     """Return story ids by author: the reader, then authors with an unseen story, then the others, newest first."""
-    # Read apart from the sectors, so that a busy one never displaces the reader's own stories.
-    candidate_ids = read_streams("stories", [AUTHOR_STREAM.format(author_id=reader.id)], limit=POST_LIMIT.amount).items
-    if sector_streams := [SECTOR_STREAM.format(sector=sector) for sector in reader.sectors]:
-        candidate_ids += read_streams("stories", sector_streams, limit=MAX_CANDIDATE_COUNT).items
-
-    story_ids_by_author: dict[int, list[int]] = {}
-    unseen_author_ids = set()
-    for story_id, author_id, is_seen in execute_for_reader(SELECT_CANDIDATES, reader, candidate_ids):
-        story_ids_by_author.setdefault(author_id, []).append(story_id)
-        if not is_seen:
-            unseen_author_ids.add(author_id)
-
-    author_ids = sorted(
-        story_ids_by_author, key=lambda author_id: (author_id != reader.id, author_id not in unseen_author_ids)
+    sectors = db.session.scalars(SELECT_SECTORS, {"user_id": reader.id}).all()
+    rows = execute_for_reader(
+        _select_story_ids_by_author(len(sectors)),
+        reader,
+        own_stream=AUTHOR_STREAM.format(author_id=reader.id),
+        row_limit=MAX_CANDIDATE_COUNT,
+        **build_stream_parameters("stories", [SECTOR_STREAM.format(sector=sector) for sector in sectors]),
     )
-    return {author_id: story_ids_by_author[author_id] for author_id in author_ids[:MAX_AUTHOR_COUNT]}
+    return {row.author_id: row.story_ids for row in rows}
+
+
+@cache
+def _select_story_ids_by_author(sector_count: int) -> AnySelect:
+    sources: list[AnySelect] = [SELECT_OWN_IDS]
+    if sector_count:
+        entries = select_merged_entries(sector_count, has_cursor=False)
+        sources.append(restrict_to_page(entries, entries.selected_columns.post_id, has_cursor=False))
+    candidates = union(*sources).subquery()
+    return (
+        select_readable(Post.author_id, func.json_arrayagg(Post.id, type_=JSON).label("story_ids"))
+        .join(candidates, candidates.c.post_id == Post.id)
+        .group_by(Post.author_id)
+        .order_by(IS_AUTHOR.desc(), func.min(IS_SEEN), func.max(Post.id).desc())
+        .limit(MAX_AUTHOR_COUNT)
+    )

@@ -26,6 +26,8 @@ ORGANISATION_STREAM = "organisation/{organisation_id}"
 ORGANISATION_PUBLIC_STREAM = "organisation/{organisation_id}/public"
 ORGANISATION_SECTOR_STREAM = "organisation/{organisation_id}/{sector}"
 
+INSERT_ENTRY = insert(FeedEntry).execution_options(dml_strategy="raw")
+
 
 def build_feed_entries(post: Post) -> list[dict[str, str | int]]:
     streams = [AUTHOR_STREAM.format(author_id=post.author_id)]
@@ -44,21 +46,26 @@ def build_feed_entries(post: Post) -> list[dict[str, str | int]]:
 
 
 def index_post(post: Post) -> None:
-    db.session.execute(insert(FeedEntry), build_feed_entries(post))
+    db.session.execute(INSERT_ENTRY, build_feed_entries(post))
 
 
 def read_streams(
     feed: Feed, streams: Sequence[str], *, limit: int, cursor: str | None = None, before_id: int | None = None
 ) -> Page[int]:
     """Return the ids of the newest posts in any of `streams`, whoever may read them."""
-    statement = _select_merged_entries(len(streams), has_cursor=bool(cursor))
-    parameters: dict[str, Any] = {f"stream_{index}": stream for index, stream in enumerate(streams)}
-    parameters |= {"feed": feed, "before_id": MAX_POST_ID if before_id is None else before_id}
+    statement = select_merged_entries(len(streams), has_cursor=bool(cursor))
+    parameters = build_stream_parameters(feed, streams, before_id=before_id)
     return paginate(statement, statement.selected_columns.post_id, cursor=cursor, limit=limit, **parameters)
 
 
+def build_stream_parameters(feed: Feed, streams: Sequence[str], *, before_id: int | None = None) -> dict[str, Any]:
+    stream_by_name = {f"stream_{index}": stream for index, stream in enumerate(streams)}
+    return {"feed": feed, "before_id": MAX_POST_ID if before_id is None else before_id, **stream_by_name}
+
+
 @lru_cache(STATEMENT_CACHE_SIZE)
-def _select_merged_entries(stream_count: int, *, has_cursor: bool) -> Select[int]:
+def select_merged_entries(stream_count: int, *, has_cursor: bool) -> Select[int]:
+    """Return the query for the newest `row_limit` post ids of each stream. It takes `build_stream_parameters`."""
     entries = select(FeedEntry.post_id).where(
         FeedEntry.feed == bindparam("feed"), FeedEntry.post_id < bindparam("before_id")
     )

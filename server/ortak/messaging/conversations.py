@@ -25,12 +25,6 @@ def lock_conversation(user_id: int, peer_id: int) -> Conversation:
     return db.session.scalar(LOCK_CONVERSATION, _order_pair(user_id, peer_id)) or _create_conversation(user_id, peer_id)
 
 
-def has_product_enquiry(user_id: int, peer_id: int) -> bool:
-    """Return whether one member has sent the other a product of that other member's company."""
-    conversation = db.session.scalar(SELECT_CONVERSATION, _order_pair(user_id, peer_id))
-    return conversation is not None and conversation.has_product_enquiry
-
-
 def mark_conversation_read(reader: User, peer_id: int, sequence: int) -> None:
     """Record that `reader` has read up to `sequence`. The mark never moves back."""
     conversation = db.session.scalar(LOCK_CONVERSATION, _order_pair(reader.id, peer_id))

@@ -15,7 +15,7 @@ from ortak.messaging.views import describe_message
 from ortak.pagination import Page, paginate
 from ortak.search.index import MEMBER_INDEX
 from ortak.users.blocks import build_block_condition, has_blocked
-from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.models import User, build_member_bundle
 
 PREVIEW_LENGTH = 120
 MAX_COUNTED_CONVERSATIONS = 100
@@ -27,9 +27,7 @@ SELECT_CONVERSATIONS: Select[Any] = (
             Participant.conversation_id,
             Participant.unread_count,
             Participant.peer_read_sequence,
-            Bundle(
-                "peer", User.id, *MEMBER_SUMMARY_COLUMNS, User.deletion_requested_at.is_not(None).label("is_deleted")
-            ),
+            build_member_bundle("peer"),
             Bundle(
                 "message",
                 Message.id,

@@ -4,8 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import and_, bindparam, exists, func, or_, select
-from sqlalchemy.orm import aliased, joinedload, load_only
+from sqlalchemy import Row, and_, bindparam, exists, func, or_, select
+from sqlalchemy.orm import aliased, joinedload
 
 from ortak.companies.models import COMPANY_SUMMARY_COLUMNS
 from ortak.database import db, get_record
@@ -16,7 +16,7 @@ from ortak.pagination import Page, paginate
 from ortak.reports.models import Report, ReportCase, Snapshot
 from ortak.reports.services import is_own_content
 from ortak.reports.snapshots import list_snapshots
-from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User, build_member_bundle
 
 MAX_SHOWN_REPORT_COUNT = 50
 MAX_SHOWN_SNAPSHOT_COUNT = 10
@@ -49,14 +49,11 @@ SELECT_CASE = SELECT_CASES.where(ReportCase.id == bindparam("case_id")).add_colu
     HAS_REPORTED, OTHER_UPHELD_CASE_COUNT
 )
 SELECT_SHOWN_REPORTS = (
-    select(Report)
-    .filter_by(case_id=bindparam("case_id"))
+    select(Report.id, Report.reason, Report.comment, Report.created_at, build_member_bundle("reporter"))
+    .outerjoin(Report.reporter)
+    .where(Report.case_id == bindparam("case_id"))
     .order_by(Report.id)
     .limit(MAX_SHOWN_REPORT_COUNT)
-    .options(
-        load_only(Report.reason, Report.comment, Report.created_at),
-        joinedload(Report.reporter).load_only(*MEMBER_SUMMARY_COLUMNS),
-    )
 )
 
 
@@ -66,7 +63,7 @@ class ReportCaseView:
 
     case: ReportCase
     snapshots: Sequence[Snapshot]
-    reports: Sequence[Report]
+    reports: Sequence[Row[*tuple[Any, ...]]]
     decision: Decision | None
     is_own_case: bool
     can_suspend_author: bool
@@ -102,7 +99,7 @@ def get_case_view(moderator: User, case_id: int) -> ReportCaseView:
     return ReportCaseView(
         case,
         snapshots=list_snapshots(case_id, limit=MAX_SHOWN_SNAPSHOT_COUNT),
-        reports=db.session.scalars(SELECT_SHOWN_REPORTS, {"case_id": case_id}).all(),
+        reports=db.session.execute(SELECT_SHOWN_REPORTS, {"case_id": case_id}).all(),
         decision=None if case.status == "open" else find_report_decision(case_id),
         is_own_case=bool(has_reported),
         can_suspend_author=case.author is not None and case.author.is_visible,

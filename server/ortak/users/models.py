@@ -6,6 +6,7 @@ from sqlalchemy import JSON, BigInteger, CheckConstraint, ForeignKey, Index, Num
 from sqlalchemy.ext.associationproxy import AssociationProxy, association_proxy
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from ortak.bundles import RecordBundle
 from ortak.database import BINARY_COLLATION, Code, CreationTime, Model, Name, PrimaryKey
 from ortak.media.models import MediaId
 
@@ -105,6 +106,14 @@ MEMBER_SUMMARY_COLUMNS = (
     User.expert_type,
     User.deletion_requested_at,
 )
+
+
+def build_member_bundle(name: str, member: type[User] = User) -> RecordBundle:
+    """Return what MemberSummarySchema reads, as one row. `member` may be an alias of User."""
+    columns = [
+        getattr(member, column.key) for column in MEMBER_SUMMARY_COLUMNS if column is not User.deletion_requested_at
+    ]
+    return RecordBundle(name, member.id, *columns, member.deletion_requested_at.is_not(None).label("is_deleted"))
 
 
 class Block(Model):

@@ -120,4 +120,4 @@ def test_story_row_query_count_is_constant(sign_in):
 
     response = sign_in(create_user()).get("/stories")
 
-    assert (len(response.json["items"]), response.query_count) == (3, 6)
+    assert (len(response.json["items"]), response.query_count) == (3, 5)

@@ -1,6 +1,6 @@
 import pytest
 
-from ortak.messaging.conversations import has_product_enquiry
+from ortak.messaging.conversations import lock_conversation
 from tests.messaging.factories import build_payload, create_message, list_conversations, list_history
 from tests.support.factories import create_company, create_product, create_user
 from tests.trade.factories import create_buyer, create_offer, create_request, create_revision, create_supplier
@@ -30,20 +30,20 @@ def test_hidden_product_cannot_be_sent(socket, recipient, company):
 def test_product_sent_to_its_seller_is_an_enquiry_for_both_members(sender, recipient, company):
     create_message(sender, recipient, type="product", ref_id=create_product(company).id)
 
-    assert has_product_enquiry(sender.id, recipient.id)
-    assert has_product_enquiry(recipient.id, sender.id)
+    assert lock_conversation(sender.id, recipient.id).has_product_enquiry
+    assert lock_conversation(recipient.id, sender.id).has_product_enquiry
 
 
 def test_product_sent_by_its_seller_is_no_enquiry(sender, recipient, company):
     create_message(recipient, sender, type="product", ref_id=create_product(company).id)
 
-    assert not has_product_enquiry(sender.id, recipient.id)
+    assert not lock_conversation(sender.id, recipient.id).has_product_enquiry
 
 
 def test_product_of_a_third_company_is_no_enquiry(sender, recipient):
     create_message(sender, recipient, type="product", ref_id=create_product(create_company()).id)
 
-    assert not has_product_enquiry(sender.id, recipient.id)
+    assert not lock_conversation(sender.id, recipient.id).has_product_enquiry
 
 
 @pytest.fixture
