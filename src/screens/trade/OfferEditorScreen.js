@@ -9,7 +9,7 @@ import {
   useSubmitOfferMutation,
 } from '../../api/trade';
 import { FormSection, Notice, RecordScreen, showToast, Text, useConfirm } from '../../components';
-import { useClientId, useFormatters } from '../../hooks';
+import { useAccount, useClientId, useFormatters } from '../../hooks';
 import { createClientId } from '../../utils';
 import { getOtherCompany } from './OfferButtons';
 import { OfferForm } from './OfferForm';
@@ -78,13 +78,17 @@ function getCounterTerms(revision) {
 function CounterForm({ offer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const account = useAccount();
   const confirm = useConfirm();
   const { formatUnitPrice } = useFormatters();
-  const [counterOffer] = useCounterOfferMutation();
+  const [counterOffer, attempt] = useCounterOfferMutation();
   const [clientId, setClientId] = useState(createClientId);
   const [firstSeenNumber] = useState(offer.latestRevision.n);
   const { request, latestRevision: latest } = offer;
-  const hasNewTerms = latest.n !== firstSeenNumber;
+  // Once the form has been sent, the member's own revision is that attempt, whose reply was lost.
+  const hasNewTerms = offer.revisions.some(
+    ({ n, author }) => n > firstSeenNumber && (attempt.isUninitialized || author.id !== account.id),
+  );
   const latestFacts = <TermsFacts offer={offer} unit={request.unit} isComplete />;
 
   function confirmNewTerms() {

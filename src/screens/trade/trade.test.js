@@ -45,7 +45,7 @@ function buildOffer(termsList, overrides) {
     request: { status: 'negotiating', unit: 'metre' },
     revisionCount: termsList.length,
     latestRevision: termsList.at(-1),
-    revisions: termsList.map(terms => ({ ...terms, author: { name: 'Elif' }, note: '' })),
+    revisions: termsList.map(terms => ({ ...terms, author: { id: '2', name: 'Kerem' }, note: '' })),
     ...overrides,
   };
 }
@@ -245,6 +245,25 @@ describe('the offer thread', () => {
     expect(await screen.findByText('Half in advance')).toBeOnTheScreen();
     expect(screen.getByText('Yarısı peşin')).toBeOnTheScreen();
     expect(screen.getByText('Translation. Only the original above is binding.')).toBeOnTheScreen();
+  });
+
+  test('a counter whose reply was lost is not shown as new terms, and is sent again', async () => {
+    const replies = { getOffer: buildOffer([TERMS]) };
+    const { account, server } = await renderWithReplies('OfferEditor', { offerId: '7' }, replies);
+    await enterText('Unit price', '2.95');
+    server.fail('counterOffer');
+    await pressButton('Send new terms');
+    await screen.findByText('Check your connection and try again.');
+    const revisions = [TERMS, { ...COUNTER_TERMS, author: { id: account.id } }];
+    server.on('getOffer', buildOffer([TERMS, COUNTER_TERMS], { revisions }));
+    await server.socket.emit('records:changed', { records: [{ type: 'offer', id: '7' }] });
+    await screen.findByText('$2.95 / m');
+
+    await pressButton('Send new terms');
+
+    const [first, second] = await waitForBodies(server, 'counterOffer', 2);
+    expect(second.clientId).toBe(first.clientId);
+    expect(screen.queryByText(/New terms have just arrived/)).not.toBeOnTheScreen();
   });
 
   test('a stale counter keeps the input and shows the new terms before it is sent', async () => {
