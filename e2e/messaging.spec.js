@@ -31,6 +31,14 @@ async function sendText(page, text, translate = t) {
   await getButton(page, translate('messaging.send')).click();
 }
 
+async function scrollUpTo(page, target) {
+  await page.getByTestId('message-list').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -5000);
+    await expect(target).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+}
+
 function createPair() {
   return Promise.all([createMember(), createMember()]);
 }
@@ -201,6 +209,21 @@ test('the translation of the last message stays in view in a full chat', async (
   await expect(getButton(page, t('translation.hide'))).toBeInViewport({ ratio: 1 });
 });
 
+test('a bubble that grows does not pull a reader who scrolled up to the end', async ({
+  openApp,
+}) => {
+  const [sender, reader] = await createPair();
+  await sendMessages(sender, reader, ['Adresinizi yazar mısınız?', ...Array(24).fill('12.500')]);
+  const page = await openApp(reader, linkToChat(sender));
+  await expect(getBubbles(page).last()).toBeInViewport();
+  await scrollUpTo(page, getButton(page, t('translation.show')));
+
+  await getButton(page, t('translation.show')).click();
+
+  await expect(getButton(page, t('translation.hide'))).toBeInViewport();
+  await expect(getButton(page, t('messaging.scrollToLatest'))).toBeVisible();
+});
+
 test('a member found by search can be written to', async ({ openApp }) => {
   const [sender, recipient] = await createPair();
   const page = await openApp(sender);
@@ -229,11 +252,7 @@ test('an older page loads without moving the messages in view', async ({ openApp
   });
   await expect(getBubbles(page).getByText('Line 70.')).toBeInViewport();
   const oldestLoaded = getBubbles(page).getByText('Line 41.');
-  await page.getByTestId('message-list').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -5000);
-    await expect(oldestLoaded).toBeInViewport({ timeout: 1000 });
-  }).toPass();
+  await scrollUpTo(page, oldestLoaded);
   const { y: expectedTop } = await oldestLoaded.boundingBox();
 
   await expect.poll(() => olderPageRoute).toBeDefined();
