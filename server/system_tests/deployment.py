@@ -1,6 +1,7 @@
 """The production entry points, as docs/deployment.md runs them, on a MySQL and a Redis of their own."""
 
 import getpass
+import re
 import shutil
 import subprocess
 import sys
@@ -17,7 +18,7 @@ from dev.fakes import create_fake_gateways
 from dev.fakes.recorder import Recorder
 from ortak.app import create_app
 from ortak.config import load_config
-from system_tests.processes import Service, create_api_service, find_free_port
+from tests.support.processes import Service, create_api_service, find_free_port, wait_until
 
 DATABASE_NAME = "ortak"
 
@@ -62,6 +63,18 @@ def run_deployment(directory: Path, *, api_count: int = 2, **settings: str):
         workers = [start(_create_worker(directory, queue, environment, app)) for queue in ("realtime", "default")]
         start(_create_scheduler(directory, environment))
         yield Deployment(app, mysql_client_options, mysql, redis, api_urls, apis, *workers)
+
+
+@contextmanager
+def expect_task_run(worker, task_name):
+    """After the block, wait until `worker` has completed the task once more than before it."""
+
+    def count_runs():
+        return len(re.findall(rf"\.{task_name}\[\S+\] succeeded", worker.log_path.read_text()))
+
+    run_count = count_runs()
+    yield
+    wait_until(lambda: count_runs() > run_count, f"a run of {task_name}")
 
 
 def _create_migrated_app(environment):

@@ -11,8 +11,8 @@ from werkzeug.http import parse_options_header
 from dev.config import load_dev_config
 from ortak.media.s3_storage import S3Storage
 from system_tests.members import sign_in_by_email
-from system_tests.processes import Service, create_api_service, find_free_port, prepare_database
 from tests.support.files import build_pdf, build_video
+from tests.support.processes import Service, create_api_service, find_free_port, prepare_database
 from tests.support.services import get_database_url, get_redis_url
 
 CREDENTIALS = {"accessKey": "test-access-key", "secretKey": "test-secret-key"}

@@ -1,4 +1,3 @@
-import socket
 from datetime import UTC, datetime
 
 import flask_migrate
@@ -16,12 +15,10 @@ from ortak.auth.sockets import grants
 from ortak.database import Model, db
 from ortak.realtime import socketio
 from tests.support.client import ApiClient
+from tests.support.factories import create_user
+from tests.support.processes import find_free_port
 from tests.support.services import get_database_url, get_redis_url
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+from tests.trade.factories import create_buyer, create_supplier
 
 
 @pytest.fixture(scope="session")
@@ -79,6 +76,26 @@ def sign_in(app):
 @pytest.fixture
 def anonymous(app):
     return ApiClient(app)
+
+
+@pytest.fixture
+def client(sign_in):
+    return sign_in(create_user())
+
+
+@pytest.fixture
+def buyer():
+    return create_buyer()
+
+
+@pytest.fixture
+def supplier():
+    return create_supplier()
+
+
+@pytest.fixture
+def moderator():
+    return create_user(name="Selin Aydın", is_moderator=True)
 
 
 @pytest.fixture

@@ -1,5 +1,6 @@
 """References from records to media. A file is deleted once no record refers to it."""
 
+from collections import Counter
 from collections.abc import Iterable, Sequence
 
 from sqlalchemy import bindparam, select
@@ -42,9 +43,10 @@ def retain_media(media_ids: Iterable[str | None]) -> None:
 
 
 def release_media(media_ids: Iterable[str | None]) -> None:
-    """Drop one reference to each of `media_ids`; None is ignored."""
-    for media in _lock_media(media_ids):
-        media.reference_count -= 1
+    """Drop one reference per item of `media_ids`, which can name a file several times; None is ignored."""
+    count_by_id = Counter(media_ids)
+    for media in _lock_media(count_by_id):
+        media.reference_count -= count_by_id[media.id]
         if media.reference_count == 0:
             media.delete_after = get_utc_now()
 

@@ -29,9 +29,7 @@ def purge_messages(user_id: int, batch_size: int) -> int:
 
 def _clear_content(messages: Sequence[Message]) -> None:
     message_ids = [message.id for message in messages]
-    for message in messages:
-        # One call per message, because two messages can refer to the same file.
-        release_media([message.media_id])
+    release_media(message.media_id for message in messages)
     db.session.execute(
         update(Message)
         .where(Message.id.in_(message_ids))

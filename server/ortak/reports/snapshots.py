@@ -81,9 +81,8 @@ def delete_expired_snapshots(batch_size: int) -> int:
 
 
 def delete_snapshots(snapshots: Sequence[Snapshot]) -> None:
+    release_media(media_id for snapshot in snapshots for media_id in snapshot.media_ids)
     for snapshot in snapshots:
-        # One call per snapshot, because two snapshots can refer to the same file.
-        release_media(snapshot.media_ids)
         db.session.delete(snapshot)
     delete_translations("snapshot", [snapshot.id for snapshot in snapshots])
     db.session.flush()

@@ -8,7 +8,7 @@ from system_tests.deployment import run_deployment
 from system_tests.faults.phone import Phone
 from system_tests.faults.traffic import Partners
 from system_tests.members import sign_in
-from system_tests.processes import wait_until
+from tests.support.processes import wait_until
 from tests.trade.factories import create_buyer, create_supplier
 
 # Two API processes and two workers.

@@ -8,8 +8,8 @@ import requests
 import socketio
 from socketio.exceptions import SocketIOError
 
-from system_tests.processes import TIMEOUT_SECONDS, wait_until
 from tests.support.factories import create_client_id
+from tests.support.processes import TIMEOUT_SECONDS, wait_until
 
 ACK_TIMEOUT_SECONDS = 10
 RECONNECT_DELAY_SECONDS = 0.5

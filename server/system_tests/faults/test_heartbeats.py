@@ -8,7 +8,7 @@ import pytest
 from ortak.database import get_record, transaction
 from ortak.heartbeat import HEARTBEATS_KEY
 from ortak.trade.models import TradeRequest
-from system_tests.processes import TIMEOUT_SECONDS
+from tests.support.processes import TIMEOUT_SECONDS
 
 SERVICES = {
     "api": lambda deployment: deployment.apis[0],
@@ -17,12 +17,12 @@ SERVICES = {
 
 
 @contextmanager
-def refuse_events_and_tasks(redis_client):
-    redis_client.execute_command("ACL SETUSER default -publish -lpush")
+def refuse_events(redis_client):
+    redis_client.execute_command("ACL SETUSER default -publish")
     try:
         yield
     finally:
-        redis_client.execute_command("ACL SETUSER default +publish +lpush")
+        redis_client.execute_command("ACL SETUSER default +publish")
 
 
 def test_accept_of_a_killed_api_process_reaches_the_suppliers_screen(deployment, partners, redis_client):
@@ -33,7 +33,7 @@ def test_accept_of_a_killed_api_process_reaches_the_suppliers_screen(deployment,
     path = f"/offers/{offer_id}"
     partners.supplier.open_screen(path)
 
-    with refuse_events_and_tasks(redis_client):
+    with refuse_events(redis_client):
         partners.buyer.request("POST", f"{path}/accept", json={"revisionNumber": 1})
         deployment.apis[0].kill()
 

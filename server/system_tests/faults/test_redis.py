@@ -9,7 +9,7 @@ from dev.fakes.recorder import Recorder
 from ortak.auth import codes
 from ortak.auth.recipients import parse_recipient
 from ortak.database import transaction
-from system_tests.processes import wait_until
+from tests.support.processes import wait_until
 
 # An accept emits events and pushes. Each failed attempt to reach a frozen Redis takes 2 s.
 MAX_ACCEPT_SECONDS = {"killed": 2, "frozen": 6}

@@ -8,7 +8,7 @@ from sqlalchemy import text
 
 from ortak.database import db, get_record
 from ortak.trade.models import TradeRequest
-from system_tests.processes import TIMEOUT_SECONDS, wait_until
+from tests.support.processes import TIMEOUT_SECONDS, wait_until
 
 GRACEFUL_TIMEOUT_SECONDS = 10
 COUNT_LOCK_WAITS = text("SELECT COUNT(*) FROM performance_schema.data_lock_waits")

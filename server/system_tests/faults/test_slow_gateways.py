@@ -6,7 +6,8 @@ from contextlib import ExitStack, contextmanager, suppress
 import pytest
 
 from ortak.rates.tasks import POLL_KEY, refresh_rates
-from system_tests.processes import TIMEOUT_SECONDS
+from system_tests.deployment import expect_task_run
+from tests.support.processes import TIMEOUT_SECONDS
 
 # More than a process has database connections.
 CALL_COUNT = 25
@@ -76,7 +77,7 @@ def test_slow_rate_feed_delays_nothing_else(deployment, partners, hold_gateway_c
     deployment.app.extensions["redis"].delete(POLL_KEY)
     task_id = refresh_rates.delay().id
 
-    with hold_gateway_calls(1):
+    with hold_gateway_calls(1), expect_task_run(deployment.realtime_worker, "expire_overdue_calls"):
         use_other_features(partners)
 
         assert f"[{task_id}] succeeded" not in deployment.default_worker.log_path.read_text()

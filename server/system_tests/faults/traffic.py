@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass, field
 
 from system_tests.faults.phone import Phone
-from system_tests.processes import wait_until
+from tests.support.processes import wait_until
 from tests.trade.factories import build_request_body, build_terms_body
 
 # The pauses and the counts keep each member within the rate limits.

@@ -4,7 +4,7 @@ import pytest
 import requests
 
 from system_tests.members import sign_in_by_email
-from system_tests.processes import create_api_service, find_free_port, prepare_database
+from tests.support.processes import create_api_service, find_free_port, prepare_database
 from tests.support.services import get_database_url, get_redis_url
 
 

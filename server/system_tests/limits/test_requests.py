@@ -8,7 +8,7 @@ import requests
 import websocket
 
 from system_tests.limits.usage import assert_bounded_usage
-from system_tests.processes import TIMEOUT_SECONDS
+from tests.support.processes import TIMEOUT_SECONDS
 
 MAX_BODY_BYTES = 256 * 1024
 FAR_PAST_BYTES = 100 * 1024 * 1024

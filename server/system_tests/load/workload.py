@@ -13,8 +13,8 @@ from gevent.pool import Pool
 from ortak.trade.listings import MAX_MATCH_COUNT as SUPPLIER_COUNT
 from ortak.users.models import User
 from system_tests.members import sign_in
-from system_tests.processes import TIMEOUT_SECONDS, wait_until
 from tests.support.factories import create_client_id, save
+from tests.support.processes import TIMEOUT_SECONDS, wait_until
 from tests.trade.factories import build_request_body, create_buyer, create_supplier
 
 CONCURRENT_CONNECT_COUNT = 20

@@ -11,11 +11,6 @@ from tests.support.factories import create_user
 
 
 @pytest.fixture
-def client(sign_in):
-    return sign_in(create_user())
-
-
-@pytest.fixture
 def refresh(anonymous):
     return lambda refresh_token: anonymous.post("/auth/refresh", token=refresh_token)
 

@@ -6,9 +6,9 @@ from ortak.catalogue.models import ReindexJob
 from ortak.companies.signals import company_changed
 from ortak.database import db
 from ortak.search.models import SearchDocument, SearchPosting
-from tests.catalogue.support import list_names
 from tests.support.client import run_isolated
 from tests.support.factories import create_company, create_product
+from tests.support.lists import list_names
 
 
 @pytest.fixture

@@ -5,8 +5,8 @@ from hypothesis import strategies as st
 from ortak.clock import get_utc_now
 from ortak.fields import clean_line
 from ortak.users.signals import member_changed
-from tests.catalogue.support import list_names
 from tests.support.factories import create_block, create_company, create_user
+from tests.support.lists import list_names
 
 NAMES = st.text(max_size=120).map(clean_line).filter(lambda name: 0 < len(name) <= 120)
 

@@ -3,8 +3,8 @@ import pytest
 from ortak.clock import get_utc_now
 from ortak.companies.signals import company_changed
 from ortak.products.signals import product_changed
-from tests.catalogue.support import list_names
 from tests.support.factories import create_company, create_product
+from tests.support.lists import list_names
 
 
 @pytest.mark.parametrize(

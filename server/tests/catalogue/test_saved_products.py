@@ -8,9 +8,9 @@ from ortak.catalogue.models import SavedProduct
 from ortak.clock import get_utc_now
 from ortak.database import db
 from ortak.users.signals import member_changed
-from tests.catalogue.support import list_names
 from tests.support.client import run_concurrently
 from tests.support.factories import create_product, create_user
+from tests.support.lists import list_names
 
 
 @pytest.fixture

@@ -5,9 +5,9 @@ from ortak.catalogue.titles import RETRY_DELAY, SOURCE_TYPE
 from ortak.gateways import get_gateways
 from ortak.products.signals import product_changed
 from ortak.translation.services import get_stored_translations
-from tests.catalogue.support import list_names
 from tests.support.client import run_isolated
 from tests.support.factories import create_product
+from tests.support.lists import list_names
 
 TITLE = "Pamuk ipliği"
 PHRASE = {"tr": TITLE, "az": "Pambıq ipliyi", "ru": "Пряжа, хлопок", "en": "Cotton yarn"}

@@ -9,7 +9,3 @@ def create_admin(**company_values):
 
 def create_invitation(inviter, invitee, role="member"):
     return save(TeamInvitation(company_id=inviter.company_id, inviter=inviter, invitee=invitee, role=role))
-
-
-def list_notification_kinds(client):
-    return [notification["kind"] for notification in client.get("/notifications").json["items"]]

@@ -2,9 +2,10 @@ import pytest
 from limits import RateLimitItemPerDay
 
 from ortak.companies import invitations
-from tests.companies.factories import create_admin, create_invitation, list_notification_kinds
+from tests.companies.factories import create_admin, create_invitation
 from tests.support.client import run_concurrently
 from tests.support.factories import create_block, create_company, create_user
+from tests.support.lists import list_notification_kinds
 
 
 def send_invitation(client, company_id, invitee, **values):

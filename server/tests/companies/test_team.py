@@ -3,9 +3,10 @@ from datetime import timedelta
 from ortak.clock import get_utc_now
 from ortak.companies.access import list_admin_ids
 from ortak.companies.team import remove_deleted_member
-from tests.companies.factories import create_admin, create_invitation, list_notification_kinds
+from tests.companies.factories import create_admin, create_invitation
 from tests.support.client import run_concurrently
 from tests.support.factories import create_company, create_user
+from tests.support.lists import list_notification_kinds
 
 
 def get_member_path(member):

@@ -10,24 +10,15 @@ from ortak.reference import COUNTRIES, LANGUAGES, UNITS
 from tests.support.factories import create_user
 from tests.trade.factories import (
     award_offer,
-    create_buyer,
     create_offer,
     create_request,
     create_revision,
     create_supplier,
 )
 
+pytestmark = pytest.mark.usefixtures("clock")
+
 TURKISH_NOTE = "Fiyat listenizi yarın gönderebilir misiniz?"
-
-
-@pytest.fixture
-def buyer(clock):
-    return create_buyer()
-
-
-@pytest.fixture
-def supplier(clock):
-    return create_supplier()
 
 
 @pytest.fixture

@@ -10,12 +10,12 @@ from ortak.deletion.services import NOTIFICATION_BATCH_SIZE
 from ortak.notifications.models import Notification
 from ortak.notifications.services import notify_users
 from tests.calls.factories import Device, create_contact
-from tests.companies.factories import list_notification_kinds
 from tests.experts.factories import create_expert
 from tests.feed.factories import create_post, list_texts
 from tests.organisations.factories import create_organisation, create_organisation_member
 from tests.support.client import run_concurrently, run_isolated
 from tests.support.factories import create_company, create_user
+from tests.support.lists import list_notification_kinds
 from tests.trade.factories import create_buyer, create_offer, create_request, create_supplier
 
 

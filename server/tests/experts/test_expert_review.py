@@ -7,11 +7,6 @@ from tests.experts.factories import create_application, create_expert
 from tests.support.factories import create_user
 
 
-@pytest.fixture
-def moderator():
-    return create_user(is_moderator=True)
-
-
 def test_queue_holds_pending_profiles_oldest_first():
     first, _certified, second = create_application(), create_expert(), create_application()
 

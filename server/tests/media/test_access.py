@@ -1,18 +1,12 @@
 from datetime import timedelta
 from pathlib import Path
 
-import pytest
-
 from ortak.config import get_config
+from ortak.media.services import attach_media, release_media
 from ortak.media.tasks import delete_expired_media
 from tests.support.client import run_isolated
-from tests.support.factories import create_user
+from tests.support.factories import create_media, create_user
 from tests.support.files import build_image, build_pdf, upload_file
-
-
-@pytest.fixture
-def client(sign_in):
-    return sign_in(create_user())
 
 
 def list_stored_files(media_id):
@@ -69,6 +63,16 @@ def test_detached_file_stops_being_served_at_once(client, anonymous):
     client.patch("/users/me", {"photoId": None})
 
     assert anonymous.get(media["url"]).status_code == 404
+
+
+def test_file_that_two_records_release_at_once_has_no_reference_left():
+    uploader = create_user()
+    media = create_media(uploader, "post_photo")
+    attach_media(uploader.id, [media.id, media.id], "post_photo")
+
+    release_media([media.id, media.id])
+
+    assert media.reference_count == 0
 
 
 def test_upload_without_a_file_is_a_field_error(client):

@@ -3,13 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image, ImageCms
 
-from tests.support.factories import create_user
 from tests.support.files import build_image, upload_file
-
-
-@pytest.fixture
-def client(sign_in):
-    return sign_in(create_user())
 
 
 def store_image(client, content, url_name="url"):

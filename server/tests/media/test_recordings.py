@@ -1,13 +1,7 @@
 import pytest
 
 from ortak.media.purposes import MEGABYTE
-from tests.support.factories import create_user
 from tests.support.files import build_image, build_video, build_voice_note, upload_file
-
-
-@pytest.fixture
-def client(sign_in):
-    return sign_in(create_user())
 
 
 def test_video_of_60_seconds_is_accepted(client):

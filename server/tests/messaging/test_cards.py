@@ -3,7 +3,7 @@ import pytest
 from ortak.messaging.conversations import lock_conversation
 from tests.messaging.factories import build_payload, create_message, list_conversations, list_history
 from tests.support.factories import create_company, create_product, create_user
-from tests.trade.factories import create_buyer, create_offer, create_request, create_revision, create_supplier
+from tests.trade.factories import create_offer, create_request, create_revision
 
 
 def test_product_card_shows_the_product(sign_in, sender, recipient, company):
@@ -44,16 +44,6 @@ def test_product_of_a_third_company_is_no_enquiry(sender, recipient):
     create_message(sender, recipient, type="product", ref_id=create_product(create_company()).id)
 
     assert not lock_conversation(sender.id, recipient.id).has_product_enquiry
-
-
-@pytest.fixture
-def buyer():
-    return create_buyer()
-
-
-@pytest.fixture
-def supplier():
-    return create_supplier()
 
 
 @pytest.fixture

@@ -1,12 +1,13 @@
 import pytest
 
-from tests.companies.factories import create_admin, list_notification_kinds
+from tests.companies.factories import create_admin
 from tests.experts.factories import create_application, create_expert
 from tests.moderation.helpers import REASON, list_decisions, send_decision
 from tests.organisations.factories import create_organisation
 from tests.reports.factories import create_report
 from tests.support.client import run_concurrently
 from tests.support.factories import create_company, create_user
+from tests.support.lists import list_notification_kinds
 from tests.verification.factories import create_approved_case, create_case
 
 

@@ -1,13 +1,14 @@
 import pytest
 
 from ortak.products.services import remove_product
-from tests.companies.factories import create_admin, list_notification_kinds
+from tests.companies.factories import create_admin
 from tests.feed.factories import create_post
 from tests.messaging.factories import create_message, list_history
 from tests.moderation.helpers import REASON, decide_report, get_case, list_decisions
 from tests.reports.factories import create_report, send_report
 from tests.support.client import run_concurrently
 from tests.support.factories import create_company, create_media, create_product, create_user
+from tests.support.lists import list_notification_kinds
 
 
 def test_queue_lists_the_oldest_case_first_in_one_query(client):

@@ -6,9 +6,9 @@ from ortak.auth.recipients import Recipient
 from ortak.auth.services import start_session
 from ortak.database import db
 from ortak.errors import ForbiddenError
-from tests.companies.factories import list_notification_kinds
 from tests.moderation.helpers import REASON, list_decisions
 from tests.support.factories import create_user
+from tests.support.lists import list_notification_kinds
 
 
 def suspend_member(client, member):

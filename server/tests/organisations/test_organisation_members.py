@@ -9,6 +9,7 @@ from ortak.organisations.members import remove_deleted_member
 from tests.organisations.factories import create_organisation, create_organisation_member
 from tests.support.client import run_concurrently
 from tests.support.factories import create_block, create_user
+from tests.support.lists import list_notification_kinds
 
 
 @pytest.fixture
@@ -31,10 +32,6 @@ def applicant(organisation):
     user = create_user(name="Applicant")
     request_membership(user, organisation.id)
     return user
-
-
-def list_notification_kinds(client):
-    return [notification["kind"] for notification in client.get("/notifications").json["items"]]
 
 
 def list_member_names(client, path):

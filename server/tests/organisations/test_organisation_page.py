@@ -5,6 +5,7 @@ from ortak.moderation.queues import count_cases
 from ortak.organisations import review
 from tests.organisations.factories import create_approved_chamber, create_organisation, create_organisation_member
 from tests.support.factories import create_client_id, create_user
+from tests.support.lists import list_names
 
 
 @pytest.fixture
@@ -12,18 +13,9 @@ def admin():
     return create_user()
 
 
-@pytest.fixture
-def moderator():
-    return create_user(is_moderator=True)
-
-
 def build_body(**changes):
     body = {"name": "Denim Club", "kind": "community", "country": "TR", "description": "Kumaş üreticileri için."}
     return {"clientId": create_client_id(), **body, **changes}
-
-
-def list_names(client, **query):
-    return [organisation["name"] for organisation in client.get("/organisations", **query).json["items"]]
 
 
 def test_creator_is_the_first_admin(sign_in, admin):
@@ -38,7 +30,7 @@ def test_creator_is_the_first_admin(sign_in, admin):
 def test_only_a_community_is_listed_without_approval(sign_in, admin, kind, expected_names):
     sign_in(admin).post("/organisations", build_body(kind=kind))
 
-    assert list_names(sign_in(create_user())) == expected_names
+    assert list_names(sign_in(create_user()), "/organisations") == expected_names
 
 
 def test_retried_create_takes_effect_once(sign_in, admin):
@@ -65,7 +57,7 @@ def test_directory_is_filtered(sign_in, query):
     create_organisation()
     create_approved_chamber(name="Торговая палата", country="KZ", description="Поддержка экспорта")
 
-    assert list_names(sign_in(create_user()), **query) == ["Торговая палата"]
+    assert list_names(sign_in(create_user()), "/organisations", **query) == ["Торговая палата"]
 
 
 def test_own_list_includes_a_pending_organisation(sign_in, admin):
@@ -105,7 +97,7 @@ def test_community_that_becomes_a_chamber_leaves_the_directory(sign_in, admin):
 
     client.patch(f"/organisations/{create_organisation(admin).id}", {"kind": "chamber"})
 
-    assert list_names(client) == []
+    assert list_names(client, "/organisations") == []
 
 
 def test_ordinary_member_cannot_edit(sign_in):

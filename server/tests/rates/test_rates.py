@@ -8,12 +8,8 @@ from ortak.gateways import get_gateways
 from ortak.rates.services import DAY_SECONDS, HOUR_SECONDS, store_quote
 from ortak.rates.tasks import POLL_KEY, refresh_rates
 from tests.support.client import run_isolated
-from tests.support.factories import create_user
 
-
-@pytest.fixture
-def client(clock, sign_in):
-    return sign_in(create_user())
+pytestmark = pytest.mark.usefixtures("clock")
 
 
 def store_snapshot(hours_ago):

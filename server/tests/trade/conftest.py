@@ -1,16 +1,6 @@
 import pytest
 
-from tests.trade.factories import create_buyer, create_offer, create_request, create_supplier
-
-
-@pytest.fixture
-def buyer():
-    return create_buyer()
-
-
-@pytest.fixture
-def supplier():
-    return create_supplier()
+from tests.trade.factories import create_offer, create_request, create_supplier
 
 
 @pytest.fixture

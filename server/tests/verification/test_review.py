@@ -8,14 +8,10 @@ from ortak.moderation.queues import MAX_QUEUE_COUNT, count_cases
 from ortak.verification import review
 from ortak.verification.models import VerificationCase
 from ortak.verification.services import open_case
-from tests.companies.factories import create_admin, list_notification_kinds
+from tests.companies.factories import create_admin
 from tests.support.factories import create_company, create_user
+from tests.support.lists import list_notification_kinds
 from tests.verification.factories import create_approved_case, create_case
-
-
-@pytest.fixture
-def moderator():
-    return create_user(is_moderator=True)
 
 
 def list_pending_company_ids():

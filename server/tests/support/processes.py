@@ -1,4 +1,4 @@
-"""Child processes of the system tests. They listen on loopback only, and end with the tests."""
+"""Child processes of tests. They listen on loopback only, and end with the tests."""
 
 import os
 import socket
@@ -11,7 +11,7 @@ from pathlib import Path
 import psutil
 import requests
 
-SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
+SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
 TIMEOUT_SECONDS = 120
 
 
