@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from ortak.auth import codes
 from ortak.auth.models import DeviceSession
@@ -13,6 +13,11 @@ from ortak.clock import get_utc_now
 from ortak.database import commit, db, get_record, run_after_commit
 from ortak.errors import ForbiddenError, UnauthorizedError
 from ortak.users.models import User
+
+SELECT_SESSION_IDS = select(DeviceSession.id).filter_by(user_id=bindparam("user_id"))
+DELETE_SESSION = (
+    delete(DeviceSession).filter_by(id=bindparam("session_id")).execution_options(synchronize_session=False)
+)
 
 
 @dataclass(frozen=True)
@@ -56,12 +61,12 @@ def rotate_tokens(session_id: int, token_id: str, parent_token_id: str | None) -
 
 def revoke_session(session_id: int) -> None:
     """Revoke one device's tokens and push token, and close its sockets."""
-    db.session.execute(delete(DeviceSession).where(DeviceSession.id == session_id))
+    db.session.execute(DELETE_SESSION, {"session_id": session_id})
     run_after_commit(close_session_sockets, session_id)
 
 
 def revoke_user_sessions(user_id: int) -> None:
-    for session_id in db.session.scalars(select(DeviceSession.id).where(DeviceSession.user_id == user_id)).all():
+    for session_id in db.session.scalars(SELECT_SESSION_IDS, {"user_id": user_id}).all():
         revoke_session(session_id)
 
 

@@ -20,5 +20,6 @@ def purge_notifications_about(user_id: int, batch_size: int) -> int:
 def delete_notifications(condition: ColumnElement[bool], batch_size: int) -> list[int]:
     """Delete up to `batch_size` notifications that meet `condition`, and return the recipient id of each."""
     rows = db.session.execute(select(Notification.id, Notification.user_id).where(condition).limit(batch_size)).all()
-    db.session.execute(delete(Notification).where(Notification.id.in_([row.id for row in rows])))
+    if rows:
+        db.session.execute(delete(Notification).where(Notification.id.in_([row.id for row in rows])))
     return [row.user_id for row in rows]

@@ -68,6 +68,14 @@ def test_row_omits_other_sectors_and_blocked_authors(sign_in):
     assert list_groups(sign_in(reader)) == []
 
 
+def test_member_without_sectors_sees_only_own_stories(sign_in):
+    reader = create_user(name="Reader", sectors=[])
+    for author in (reader, create_user()):
+        create_story(author)
+
+    assert list_author_names(sign_in(reader)) == ["Reader"]
+
+
 def test_busy_sector_does_not_displace_own_stories(sign_in, monkeypatch):
     monkeypatch.setattr(stories, "MAX_CANDIDATE_COUNT", 1)
     reader = create_user(name="Reader")
