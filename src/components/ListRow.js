@@ -2,7 +2,7 @@ import { isValidElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '../hooks';
+import { useFormatters, useHasLargeText } from '../hooks';
 import { spacing } from '../theme';
 import { joinParts } from '../utils';
 import { Avatar } from './Avatar';
@@ -20,7 +20,7 @@ import { VerifiedName } from './VerifiedMark';
  * @param {object} props Also takes the props of Pressable.
  * @param {import('react').ReactNode} props.title
  * @param {import('react').ReactNode} [props.subtitle]
- * @param {string} [props.icon] Shown on a tile of `tone`.
+ * @param {string} [props.icon] Shown on a tile of `tone`, except with large text.
  * @param {import('../theme/colors').Tone} [props.tone] `error` also colours the title.
  * @param {import('react').ReactNode} [props.leading] In place of `icon`: an Avatar or a Flag.
  * @param {string} [props.value] The current value of a setting.
@@ -41,6 +41,7 @@ export function ListRow({
   padded = true,
   ...containerProps
 }) {
+  const hasLargeText = useHasLargeText();
   const Container = onPress ? Touchable : View;
   return (
     <Row style={padded && styles.paddedRow}>
@@ -49,7 +50,7 @@ export function ListRow({
         style={[styles.main, padded && styles.paddedMain]}
         {...containerProps}
       >
-        {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+        {icon && !hasLargeText ? <IconTile icon={icon} tone={tone} /> : leading}
         <Stack gap="none" grow>
           {isValidElement(title) ? (
             title

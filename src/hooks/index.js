@@ -2,5 +2,6 @@ export { useAccount } from './useAccount';
 export { useClientId } from './useClientId';
 export { useDebouncedValue } from './useDebouncedValue';
 export { getFormatters, useFormatters } from './useFormatters';
+export { useHasLargeText } from './useHasLargeText';
 export { useIsInView } from './useIsInView';
 export { useIsOnline } from './useIsOnline';

@@ -7,6 +7,7 @@ const fixedColors = {
   brandTint: '#FFD9BF',
   destructive: '#DC2626',
   scrim: 'rgba(15, 23, 42, 0.68)',
+  track: 'rgba(148, 163, 184, 0.35)',
   whiteOverlay: 'rgba(255, 255, 255, 0.14)',
   transparent: 'transparent',
 };

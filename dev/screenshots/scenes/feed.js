@@ -1,4 +1,5 @@
 import { createMember, pickFiles } from '../../../e2e/support';
+import { createPost } from '../../../e2e/support/feed';
 
 const BUYER = { member: 'aigerim@example.com' };
 const SUPPLIER = { member: 'elif@example.com' };
@@ -10,6 +11,12 @@ function pressButton(page, name) {
 async function openStory({ page, t }, name) {
   await page.getByRole('button', { name }).first().click();
   await pressButton(page, t('feed.pause'));
+}
+
+async function createMemberWithTextStory() {
+  const member = await createMember({ name: 'Deniz Aksoy', sectors: ['tourism'] });
+  await createPost(member, { isStory: true, text: 'Bu hafta Taşkent fuarındayız. Stand B12.' });
+  return member;
 }
 
 async function openVideoComposer({ page, t }) {
@@ -28,12 +35,14 @@ export default [
   },
   { ...BUYER, name: 'photo-story', prepare: scene => openStory(scene, /Kerem Demir/) },
   {
-    ...BUYER,
     name: 'text-story',
-    async prepare(scene) {
-      await openStory(scene, /Dilnoza Karimova/);
-      await pressButton(scene.page, scene.t('feed.story.next'));
-    },
+    member: createMemberWithTextStory,
+    prepare: scene => openStory(scene, new RegExp(scene.member.name)),
+  },
+  {
+    ...BUYER,
+    name: 'post',
+    link: async ({ api }) => `ortak://posts/${(await api.get('/posts')).items[1].id}`,
   },
   {
     ...BUYER,

@@ -56,6 +56,16 @@ export default [
     height: 1100,
     prepare: ({ page, t }) => pressButton(page, t('translation.show')),
   },
+  {
+    name: 'product-picker',
+    member: BUYER,
+    link: linkToDemoChat('Elif'),
+    async prepare({ page, t }) {
+      await pressButton(page, t('messaging.attach.title'));
+      await page.getByRole('menuitem', { name: 'Bursa Tekstil' }).click();
+      await page.getByText(t('messaging.productPicker.title')).waitFor();
+    },
+  },
   { name: 'chat-offer', member: BUYER, link: linkToDemoChat('Dilnoza') },
   {
     name: 'chat-offline',

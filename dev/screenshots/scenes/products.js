@@ -24,6 +24,12 @@ export default [
       getProductLink(scene.member.language === 'az' ? 'Malatya kayısı' : 'fındıq ləpəsi')(scene),
     prepare: ({ page, t }) => page.getByRole('button', { name: t('translation.show') }).click(),
   },
+  {
+    name: 'photo-viewer',
+    member: BUYER,
+    link: getProductLink('Malatya kayısı numara'),
+    prepare: ({ page }) => page.getByRole('button', { name: / 1 / }).first().click(),
+  },
   { name: 'detail-hidden', member: ADMIN, link: getHiddenProductLink },
   {
     name: 'editor',

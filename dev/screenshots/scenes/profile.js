@@ -27,6 +27,16 @@ async function createMemberWithBlocks() {
 export default [
   { name: 'profile', member: DEMO_MEMBER, height: 1300, prepare: openFromProfile() },
   { name: 'edit', member: DEMO_MEMBER, height: 1180, prepare: openFromProfile('common.edit') },
+  {
+    name: 'discard-changes',
+    member: DEMO_MEMBER,
+    async prepare({ page, t }) {
+      await openFromProfile('common.edit')({ page, t });
+      await page.getByLabel(t('profile.form.name')).fill('Elif');
+      await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+      await page.getByText(t('common.forms.discardMessage')).waitFor();
+    },
+  },
   { name: 'base-currency', member: DEMO_MEMBER, prepare: openFromProfile('profile.baseCurrency') },
   {
     name: 'notification-settings',

@@ -1,9 +1,7 @@
 import { Children, createContext, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { useHasLargeText } from '../../hooks';
 import { Row, Stack } from '../Stack';
-
-const MAX_FONT_SCALE_FOR_COLUMNS = 1.15;
 
 /** Gives the labels of a row one height, so that the inputs align when only one label wraps. */
 export const FieldRowContext = createContext({});
@@ -13,7 +11,7 @@ export const FieldRowContext = createContext({});
  * letters on a small phone, so a country or a sector needs a row of its own.
  */
 export function FieldRow({ children }) {
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const [labelHeight, setLabelHeight] = useState(0);
   const context = useMemo(
     () => ({
@@ -24,7 +22,7 @@ export function FieldRow({ children }) {
     [labelHeight],
   );
 
-  if (fontScale > MAX_FONT_SCALE_FOR_COLUMNS) {
+  if (hasLargeText) {
     return <Stack>{children}</Stack>;
   }
   return (

@@ -93,6 +93,6 @@ export function UploadList({ uploader: { uploads, refusals, retryUpload, removeU
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { paddingVertical: spacing.xs },
   thumbnail: { width: 40, height: 40, borderRadius: radii.control },
-  track: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: colors.border },
+  track: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: colors.track },
   fill: { height: 4, backgroundColor: colors.primary },
 }));

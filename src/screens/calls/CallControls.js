@@ -127,7 +127,7 @@ export function CallControls({ call, session }) {
   const AnsweredControls = hasFailed ? RetryControls : LiveControls;
   const Controls = call.phase === 'incoming' ? IncomingControls : AnsweredControls;
   return (
-    <Row gap="xs" align="flex-start">
+    <Row gap="none" align="flex-start">
       <Controls call={call} session={session} />
     </Row>
   );

@@ -7,10 +7,10 @@ import { useRates } from './useRates';
  * An amount or a price range in the member's base currency. It renders nothing without rates, or
  * for a price that is already in that currency.
  *
- * @param {{minimum: string | null, maximum?: string | null, currency: string}} props Also takes
- *   the props of Text.
+ * @param {{minimum: string | null, maximum?: string | null, currency: string, compact?: boolean}} props
+ *   `compact` abbreviates millions. Also takes the props of Text.
  */
-export function ApproximatePrice({ minimum, maximum = null, currency, ...textProps }) {
+export function ApproximatePrice({ minimum, maximum = null, currency, compact, ...textProps }) {
   const { baseCurrency } = useAccount();
   const { formatPriceRange } = useFormatters();
   const snapshot = useRates();
@@ -23,6 +23,7 @@ export function ApproximatePrice({ minimum, maximum = null, currency, ...textPro
     <Text variant="caption" color="textMuted" tabular {...textProps}>
       {formatPriceRange(convertToBase(minimum), convertToBase(maximum), baseCurrency, {
         approximate: true,
+        compact,
       })}
     </Text>
   );

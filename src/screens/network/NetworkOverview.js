@@ -24,6 +24,7 @@ import {
   Stack,
   Text,
 } from '../../components';
+import { useHasLargeText } from '../../hooks';
 import { spacing } from '../../theme';
 import { ConnectionRow, ReceivedInvitationRow } from '../connections/memberRows';
 
@@ -34,10 +35,10 @@ function formatCount(count) {
   return count < MAX_CONNECTION_COUNT ? String(count) : `${count}+`;
 }
 
-function DirectoryTile({ routeName, title, description, ...iconProps }) {
+function DirectoryTile({ routeName, title, description, style, ...iconProps }) {
   const navigation = useNavigation();
   return (
-    <Card aria-label={title} onPress={() => navigation.navigate(routeName)} style={styles.tile}>
+    <Card aria-label={title} onPress={() => navigation.navigate(routeName)} style={style}>
       <IconTile {...iconProps} />
       <Stack gap="none">
         <Text weight="semiBold">{title}</Text>
@@ -46,6 +47,33 @@ function DirectoryTile({ routeName, title, description, ...iconProps }) {
         </Text>
       </Stack>
     </Card>
+  );
+}
+
+function DirectoryTiles() {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const Layout = hasLargeText ? Stack : Row;
+  const tileStyle = !hasLargeText && styles.column;
+  return (
+    <Layout gap="md" align="stretch">
+      <DirectoryTile
+        routeName="Experts"
+        icon="certificate-outline"
+        tone="secondary"
+        title={t('experts.title')}
+        description={t('experts.description')}
+        style={tileStyle}
+      />
+      <DirectoryTile
+        routeName="Organisations"
+        icon="bank-outline"
+        tone="info"
+        title={t('organisations.title')}
+        description={t('organisations.description')}
+        style={tileStyle}
+      />
+    </Layout>
   );
 }
 
@@ -125,22 +153,7 @@ export const NetworkOverview = memo(function NetworkOverview({ searchFieldRef })
 
   return (
     <ScreenContent onRefresh={refetchQueries} keyboardDismissMode="on-drag">
-      <Row gap="md" align="stretch">
-        <DirectoryTile
-          routeName="Experts"
-          icon="certificate-outline"
-          tone="secondary"
-          title={t('experts.title')}
-          description={t('experts.description')}
-        />
-        <DirectoryTile
-          routeName="Organisations"
-          icon="bank-outline"
-          tone="info"
-          title={t('organisations.title')}
-          description={t('organisations.description')}
-        />
-      </Row>
+      <DirectoryTiles />
       <InvitationsSection inviters={getItems(invitationsQuery.data)} counts={counts} />
       <ListHeader
         title={t('network.connections.title')}
@@ -168,6 +181,6 @@ export const NetworkOverview = memo(function NetworkOverview({ searchFieldRef })
 });
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
+  column: { flex: 1 },
   emptyState: { paddingHorizontal: 0, paddingVertical: spacing.lg },
 });

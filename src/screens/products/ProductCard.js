@@ -38,6 +38,7 @@ export function ProductCard({ product, action }) {
             minimum={product.priceMin}
             maximum={product.priceMax}
             currency={product.currency}
+            compact
           />
           <Text variant="caption" color="textMuted">
             {t('products.minimumOrder', { quantity: formatQuantity(product.moq, product.unit) })}

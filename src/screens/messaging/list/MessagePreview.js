@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Icon, Row, Text } from '../../../components';
-import { useFormatters } from '../../../hooks';
+import { useFormatters, useHasLargeText } from '../../../hooks';
 import { selectUserId } from '../../../store/authSlice';
 import { selectDraft } from '../../../store/draftsSlice';
 import { joinParts } from '../../../utils';
@@ -50,6 +50,7 @@ function summariseMessage(message, { t, formatters, userId }) {
 export function MessagePreview({ peerId, message, peerReadSequence, isUnread }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const lineCount = useHasLargeText() ? 2 : 1;
   const userId = useSelector(selectUserId);
   // The list stays mounted under a chat, where it must not follow every keystroke.
   const isFocused = useIsFocused();
@@ -57,7 +58,7 @@ export function MessagePreview({ peerId, message, peerReadSequence, isUnread }) 
 
   if (draft && !isUnread && !message.error) {
     return (
-      <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.fill}>
+      <Text variant="secondary" color="textMuted" numberOfLines={lineCount} style={styles.fill}>
         <Text color="primary">{t('messaging.draft')}</Text> {draft}
       </Text>
     );
@@ -82,7 +83,7 @@ export function MessagePreview({ peerId, message, peerReadSequence, isUnread }) 
         variant="secondary"
         color={color}
         weight={isUnread ? 'semiBold' : undefined}
-        numberOfLines={1}
+        numberOfLines={lineCount}
         style={styles.fill}
       >
         {text}
