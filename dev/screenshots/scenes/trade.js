@@ -1,18 +1,14 @@
-import { createMember } from '../../../e2e/support';
+import { createMember, pressControl } from '../../../e2e/support';
 
 const BUYER = 'aigerim@example.com';
 const SUPPLIER = 'elif@example.com';
 
-function press(page, role, name) {
-  return page.getByRole(role, { name }).filter({ visible: true }).first().click();
-}
-
 function openSegment(segment, stage) {
   return async ({ page, t }) => {
-    await press(page, 'tab', t('navigation.tabs.Trade'));
-    await press(page, 'tab', t(`trade.segments.${segment}`));
+    await pressControl(page, 'tab', t('navigation.tabs.Trade'));
+    await pressControl(page, 'tab', t(`trade.segments.${segment}`));
     if (stage) {
-      await press(page, 'button', t(`trade.stages.${stage}`));
+      await pressControl(page, 'button', t(`trade.stages.${stage}`));
     }
   };
 }
@@ -20,7 +16,7 @@ function openSegment(segment, stage) {
 function pressButtons(...keys) {
   return async ({ page, t }) => {
     for (const key of keys) {
-      await press(page, 'button', t(key));
+      await pressControl(page, 'button', t(key));
     }
   };
 }
@@ -56,7 +52,7 @@ export default [
     height: 1500,
     async prepare(context) {
       await openSegment('requests', 'draft')(context);
-      await press(context.page, 'button', '500');
+      await pressControl(context.page, 'button', '500');
     },
   },
   {
