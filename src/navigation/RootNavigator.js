@@ -10,6 +10,7 @@ import { useTheme } from '../theme';
 import { AccountGate } from './AccountGate';
 import { MEMBER_ROUTES, ONBOARDING_ROUTES, SIGN_IN_ROUTES } from './routes';
 import { SESSION_COMPONENTS } from './sessionComponents';
+import { createRouterOverrides } from './stackRouter';
 
 const Stack = createNativeStackNavigator();
 
@@ -30,6 +31,7 @@ function StackNavigation({ routes, initialRouteName, children, ...containerProps
         initialRouteName={initialRouteName}
         screenOptions={{ headerShown: false }}
         screenLayout={renderScreenLayout}
+        UNSTABLE_router={createRouterOverrides}
       >
         {routes.map(({ name, getComponent, options }) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />

@@ -39,39 +39,49 @@ function showFieldErrors(form, error) {
  * @param {import('react-hook-form').UseFormReturn} form
  * @returns {{
  *   submit: (handler: (values: object) => unknown, options?: {validate?: boolean}) => Promise<void>,
- *   isSubmitting: boolean, isSubmittingRef: {current: boolean}, errorMessage: string | null}}
+ *   isSubmitting: boolean, errorMessage: string | null,
+ *   getRunningSubmission: () => Promise<boolean> | null}} A submission resolves whether its handler
+ *   ran, and neither rejected nor returned false.
  */
 export function useFormSubmit(form) {
-  const isSubmittingRef = useRef(false);
+  const submissionRef = useRef(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [submitError, setSubmitError] = useState(null);
 
-  async function submitForm(handler, { validate = true } = {}) {
-    if (isSubmittingRef.current) {
-      return;
+  async function runSubmission(handler, validate) {
+    let isSaved = false;
+    async function runHandler(values) {
+      isSaved = (await handler(values)) !== false;
     }
-    isSubmittingRef.current = true;
-    setIsSubmitting(true);
-    setSubmitError(null);
-    form.clearErrors();
     try {
-      await (validate ? form.handleSubmit(values => handler(values))() : handler(form.getValues()));
+      await (validate ? form.handleSubmit(runHandler)() : runHandler(form.getValues()));
     } catch (error) {
       // An error without a code is a fault of the app, not a refusal.
       if (!error.code) {
         console.error(error);
       }
       setSubmitError(showFieldErrors(form, error) ? null : error);
-    } finally {
-      isSubmittingRef.current = false;
-      setIsSubmitting(false);
     }
+    return isSaved;
+  }
+
+  async function submitForm(handler, { validate = true } = {}) {
+    if (submissionRef.current) {
+      return;
+    }
+    setIsSubmitting(true);
+    setSubmitError(null);
+    form.clearErrors();
+    submissionRef.current = runSubmission(handler, validate);
+    await submissionRef.current;
+    submissionRef.current = null;
+    setIsSubmitting(false);
   }
 
   return {
     submit: submitForm,
     isSubmitting,
-    isSubmittingRef,
+    getRunningSubmission: () => submissionRef.current,
     errorMessage: submitError ? getErrorMessage(submitError) : null,
   };
 }

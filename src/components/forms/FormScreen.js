@@ -47,10 +47,10 @@ export function FormScreen({
   const [uploadCount, setUploadCount] = useState(0);
   const [lastAction, setLastAction] = useState(null);
   const { isDirty } = useFormState({ control: form.control });
-  const { submit, isSubmitting, isSubmittingRef, errorMessage } = useFormSubmit(form);
+  const { submit, isSubmitting, getRunningSubmission, errorMessage } = useFormSubmit(form);
   const isUploading = uploadCount > 0;
 
-  useDiscardConfirmation(isDirty || isUploading, () => isSubmittingRef.current);
+  useDiscardConfirmation(isDirty || isUploading, getRunningSubmission);
 
   const host = useMemo(
     () => ({
@@ -66,9 +66,11 @@ export function FormScreen({
 
   function getButtonProps(action, handler, validate) {
     async function saveValues(values) {
-      if ((await handler(values)) !== false) {
+      const isSaved = (await handler(values)) !== false;
+      if (isSaved) {
         form.reset(form.getValues(), { keepValues: true });
       }
+      return isSaved;
     }
     return {
       loading: isSubmitting && lastAction === action,

@@ -7,17 +7,17 @@ import { useConfirm } from '../overlays/useConfirm';
  * Asks before the screen is left while `hasChanges`: by the back button, a swipe or Android back.
  *
  * @param {boolean} hasChanges
- * @param {() => boolean} [canLeave] Checked on leaving, for a save that navigates before a render.
+ * @param {() => Promise<boolean> | null} getRunningSave Leaving during a save does not ask: it waits,
+ *   and stays if the save fails.
  */
-export function useDiscardConfirmation(hasChanges, canLeave) {
+export function useDiscardConfirmation(hasChanges, getRunningSave) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const isAllowed =
-      canLeave?.() ||
-      (await confirm({
+    const isAllowed = await (getRunningSave() ??
+      confirm({
         title: t('common.forms.discardTitle'),
         message: t('common.forms.discardMessage'),
         confirmLabel: t('common.forms.discard'),
