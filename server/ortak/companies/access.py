@@ -14,8 +14,13 @@ from ortak.errors import ForbiddenError, NotFoundError
 from ortak.users.models import User
 
 PROFILE_OPTIONS = (joinedload(Company.sector_rows), joinedload(Company.export_country_rows))
-SELECT_PROFILE = select(Company).filter_by(id=bindparam("company_id"), hidden_at=None).options(*PROFILE_OPTIONS)
-LOCK_PROFILE = SELECT_PROFILE.with_for_update().execution_options(populate_existing=True)
+LOCK_PROFILE = (
+    select(Company)
+    .filter_by(id=bindparam("company_id"), hidden_at=None)
+    .options(*PROFILE_OPTIONS)
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 LOCK_TEAM = (
     select(User)
     .filter_by(company_id=bindparam("company_id"))
@@ -48,14 +53,13 @@ def get_visible_company(company_id: int, *, lock: bool = False) -> Company:
     return company
 
 
-def find_company_profile(company_id: int, *, lock: bool = False) -> Company | None:
-    """Return a visible company with its sectors and export countries, for its showcase or `company_changed`."""
-    statement = LOCK_PROFILE if lock else SELECT_PROFILE
-    return db.session.scalars(statement, {"company_id": company_id}).unique().one_or_none()
+def lock_profile_if_visible(company_id: int) -> Company | None:
+    """Lock a company for a change that sends `company_changed`, whose receivers read its sectors and countries."""
+    return db.session.scalars(LOCK_PROFILE, {"company_id": company_id}).unique().one_or_none()
 
 
-def get_company_profile(company_id: int, *, lock: bool = False) -> Company:
-    company = find_company_profile(company_id, lock=lock)
+def lock_company_profile(company_id: int) -> Company:
+    company = lock_profile_if_visible(company_id)
     if company is None:
         raise NotFoundError("Company", company_id)
     return company

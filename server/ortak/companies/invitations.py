@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from ortak.companies import notifications
-from ortak.companies.access import check_company_admin, get_company_profile, list_admin_ids, lock_administered_company
+from ortak.companies.access import check_company_admin, get_visible_company, list_admin_ids, lock_administered_company
 from ortak.companies.invitation_removal import delete_invitation
 from ortak.companies.membership import add_to_team
 from ortak.companies.models import COMPANY_CARD_COLUMNS, Company, TeamInvitation
@@ -74,7 +74,7 @@ def list_received_invitations(user: User, *, cursor: str | None, limit: int) -> 
 
 
 def accept_invitation(user: User, invitation_id: int) -> Company:
-    company = get_company_profile(_get_received_invitation(user, invitation_id).company_id, lock=True)
+    company = get_visible_company(_get_received_invitation(user, invitation_id).company_id, lock=True)
     # The member is locked before the invitation, which their acceptance of another one would delete.
     user = lock_account(user.id)
     invitation = get_record(TeamInvitation, invitation_id, lock=True)

@@ -27,7 +27,7 @@ blueprint = Blueprint("companies", __name__)
 def create_company(body: Body) -> Showcase:
     """Create a company with the caller as its admin."""
     user = get_current_user()
-    return showcase.build_showcase(user, services.create_company(user, body))
+    return showcase.get_showcase(user, services.create_company(user, body).id)
 
 
 @blueprint.operation("GET", COMPANY_PATH, response=ShowcaseSchema)
@@ -40,7 +40,7 @@ def get_company(company_id: int) -> Showcase:
 def update_company(company_id: int, body: Body) -> Showcase:
     """Edit the showcase. A new name or country returns a verified company to pending."""
     user = get_current_user()
-    return showcase.build_showcase(user, services.update_company(user, company_id, body))
+    return showcase.get_showcase(user, services.update_company(user, company_id, body).id)
 
 
 @blueprint.operation(
@@ -87,7 +87,7 @@ def list_received_team_invitations(query: Query) -> Page[TeamInvitation]:
 def accept_team_invitation(invitation_id: int) -> Showcase:
     """Join the company. The caller's other invitations are deleted."""
     user = get_current_user()
-    return showcase.build_showcase(user, invitations.accept_invitation(user, invitation_id))
+    return showcase.get_showcase(user, invitations.accept_invitation(user, invitation_id).id)
 
 
 @blueprint.operation("POST", f"{INVITATION_PATH}/decline")

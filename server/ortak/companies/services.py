@@ -3,7 +3,7 @@
 from typing import Any
 
 from ortak.clock import get_utc_now
-from ortak.companies.access import find_company_profile, get_company_profile, lock_administered_team, lock_team
+from ortak.companies.access import lock_administered_team, lock_company_profile, lock_profile_if_visible, lock_team
 from ortak.companies.membership import add_to_team, check_has_no_company, remove_from_team, sync_member
 from ortak.companies.models import Company
 from ortak.companies.signals import company_changed, company_hidden, company_identity_changed
@@ -35,7 +35,7 @@ def create_company(user: User, values: dict[str, Any]) -> Company:
 
 
 def update_company(user: User, company_id: int, changes: dict[str, Any]) -> Company:
-    company = get_company_profile(company_id, lock=True)
+    company = lock_company_profile(company_id)
     team = lock_administered_team(user, company)
     previous_identity, previous_description = (company.name, company.country), company.description
     _apply_changes(user, company, changes)
@@ -58,7 +58,7 @@ def publish_company_change(company: Company, team: list[User]) -> None:
 
 def hide_company(company_id: int) -> None:
     """Close a company unless it is closed already. The caller has checked access."""
-    if company := find_company_profile(company_id, lock=True):
+    if company := lock_profile_if_visible(company_id):
         hide_locked_company(company, lock_team(company))
 
 

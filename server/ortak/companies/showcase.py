@@ -3,14 +3,15 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import load_only
+from sqlalchemy import Row, bindparam, select
+from sqlalchemy.orm import aliased, load_only
 
-from ortak.companies.access import get_company_profile
-from ortak.companies.models import Company
+from ortak.bundles import select_codes, split_codes
+from ortak.companies.models import Company, CompanyExportCountry, CompanySector
 from ortak.database import db
+from ortak.errors import NotFoundError
 from ortak.users.blocks import build_block_condition
-from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User, build_member_bundle
 
 SELECT_CONTACT = (
     select(User)
@@ -20,14 +21,31 @@ SELECT_CONTACT = (
     .options(load_only(*MEMBER_SUMMARY_COLUMNS))
     .limit(1)
 )
+Contact = aliased(User)
+SELECT_SHOWCASE = (
+    select(
+        Company,
+        select_codes(CompanySector.sector, CompanySector.company_id == Company.id, order_by=CompanySector.position),
+        select_codes(
+            CompanyExportCountry.country,
+            CompanyExportCountry.company_id == Company.id,
+            order_by=CompanyExportCountry.country,
+        ),
+        build_member_bundle("contact", Contact),
+    )
+    .outerjoin_from(Company, Contact, Contact.id == SELECT_CONTACT.with_only_columns(User.id).scalar_subquery())
+    .where(Company.id == bindparam("company_id"), Company.hidden_at.is_(None))
+)
 
 
 @dataclass(frozen=True)
 class Showcase:
-    """The attributes that depend on the viewer. All others are read from `company`."""
+    """Has the other attributes of `company` too."""
 
     company: Company
-    contact: User | None
+    sectors: list[str]
+    export_countries: list[str]
+    contact: Row[Any] | None
     viewer_role: str | None
 
     def __getattr__(self, name: str) -> Any:
@@ -40,11 +58,12 @@ class Showcase:
 
 
 def get_showcase(viewer: User, company_id: int) -> Showcase:
-    return build_showcase(viewer, get_company_profile(company_id))
-
-
-def build_showcase(viewer: User, company: Company) -> Showcase:
-    return Showcase(company, find_contact(viewer, company.id), get_viewer_role(viewer, company.id))
+    row = db.session.execute(SELECT_SHOWCASE, {"company_id": company_id, "viewer_id": viewer.id}).one_or_none()
+    if row is None:
+        raise NotFoundError("Company", company_id)
+    company, sector_codes, country_codes, contact = row
+    viewer_role = get_viewer_role(viewer, company_id)
+    return Showcase(company, split_codes(sector_codes), split_codes(country_codes), contact, viewer_role)
 
 
 def get_viewer_role(viewer: User, company_id: int) -> str | None:

@@ -5,10 +5,10 @@ from sqlalchemy.orm import load_only
 
 from ortak.companies import notifications
 from ortak.companies.access import (
-    find_company_profile,
     get_admin_ids,
     get_visible_company,
     lock_administered_team,
+    lock_profile_if_visible,
     lock_team,
 )
 from ortak.companies.invitation_removal import delete_member_invitations
@@ -66,7 +66,7 @@ def remove_deleted_member(user: User) -> None:
 
     The longest-serving colleague succeeds a sole admin. With no colleague, the company closes.
     """
-    company = find_company_profile(user.company_id, lock=True) if user.company_id else None
+    company = lock_profile_if_visible(user.company_id) if user.company_id else None
     team = lock_team(company) if company else []
     # The lock's previous holder may have removed the member or closed the company.
     if company is None or user not in team:

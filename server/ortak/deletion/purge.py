@@ -13,7 +13,7 @@ from ortak.deletion.models import PendingPurge
 from ortak.feed.removal import purge_posts, purge_story_views
 from ortak.media.services import purge_uploads
 from ortak.messaging.removal import purge_messages
-from ortak.moderation.removal import erase_company_reasons, purge_moderation_records
+from ortak.moderation.removal import erase_reasons, purge_moderation_records
 from ortak.notifications.removal import purge_notifications_about, purge_notifications_for
 from ortak.tasks import process_in_batches
 from ortak.trade.models import Offer, TradeRequest
@@ -65,7 +65,7 @@ def _list_closed_company_ids(pending_purge: PendingPurge) -> list[int]:
 def _purge_closed_company(company_id: int) -> None:
     """Closing erased the showcase, products and documents. The rest stays only for a negotiation record."""
     process_in_batches(partial(delete_unanswered_requests, company_id))
-    erase_company_reasons(company_id)
+    erase_reasons(company_id=company_id)
     is_on_record = or_(
         exists().where(Offer.buyer_company_id == company_id), exists().where(Offer.supplier_company_id == company_id)
     )

@@ -1,8 +1,9 @@
 from typing import Annotated
 
-from sqlalchemy import BigInteger, ForeignKey, Index, ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
+from ortak.bundles import select_codes, split_codes
 from ortak.database import Code, Model
 from ortak.media.models import Media, MediaId
 from ortak.review import Reviewable
@@ -41,13 +42,6 @@ class ExpertCertificate(Model):
     media: Mapped[Media] = relationship(lazy="joined", innerjoin=True)
 
 
-def _select_codes(
-    model: type[ExpertLanguage | ExpertCountry], code: SQLColumnExpression[str], user_id: SQLColumnExpression[int]
-) -> ScalarSelect[str]:
-    codes = func.aggregate_strings(code, ",").aggregate_order_by(model.position)
-    return select(codes).where(model.user_id == user_id).correlate_except(model).scalar_subquery()
-
-
 class ExpertProfile(Reviewable, Model):
     __tablename__ = "expert_profiles"
     __table_args__ = (Index(None, "decided_at", "submitted_at"),)
@@ -55,8 +49,12 @@ class ExpertProfile(Reviewable, Model):
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     type: Mapped[Code]
     # Comma-separated codes, so that reading a profile loads no language or country rows.
-    language_codes: Mapped[str] = column_property(_select_codes(ExpertLanguage, ExpertLanguage.language, user_id))
-    country_codes: Mapped[str] = column_property(_select_codes(ExpertCountry, ExpertCountry.country, user_id))
+    language_codes: Mapped[str] = column_property(
+        select_codes(ExpertLanguage.language, ExpertLanguage.user_id == user_id, order_by=ExpertLanguage.position)
+    )
+    country_codes: Mapped[str] = column_property(
+        select_codes(ExpertCountry.country, ExpertCountry.user_id == user_id, order_by=ExpertCountry.position)
+    )
 
     member: Mapped[User] = relationship()
     language_rows: Mapped[list[ExpertLanguage]] = relationship(cascade="all, delete-orphan")
@@ -67,11 +65,11 @@ class ExpertProfile(Reviewable, Model):
 
     @property
     def languages(self) -> list[str]:
-        return self.language_codes.split(",")
+        return split_codes(self.language_codes)
 
     @property
     def countries(self) -> list[str]:
-        return self.country_codes.split(",")
+        return split_codes(self.country_codes)
 
     @property
     def cert_status(self) -> str:

@@ -1,4 +1,4 @@
-"""The decision log. Only the purge of an account changes an entry."""
+"""The decision log. Only the functions of removal.py change an entry."""
 
 from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import joinedload

@@ -1,6 +1,9 @@
 from ortak.database import get_record
 from ortak.errors import NotFoundError
+from ortak.moderation.removal import erase_reasons
 from ortak.moderation.report_queue import get_visible_case
+from ortak.organisations.models import Organisation
+from ortak.organisations.signals import organisation_hidden
 from ortak.reports.models import Snapshot
 from ortak.translation.sources import Source, register_source
 from ortak.users.models import User
@@ -13,3 +16,8 @@ def load_snapshot_source(reader: User, snapshot_id: int) -> Source:
     snapshot = get_record(Snapshot, snapshot_id)
     get_visible_case(reader, snapshot.case_id)
     return Source(snapshot.source_lang, {"title": snapshot.title, "text": snapshot.text})
+
+
+@organisation_hidden.connect
+def erase_organisation_reasons(organisation: Organisation) -> None:
+    erase_reasons(organisation_id=organisation.id)

@@ -17,6 +17,6 @@ def purge_moderation_records(user_id: int, batch_size: int) -> int:
     return max(anonymise_reports(user_id, batch_size), purge_cases(user_id, batch_size))
 
 
-def erase_company_reasons(company_id: int) -> None:
-    """Erase the reasons of the decisions about a purged member's closed company, which could name that member."""
-    db.session.execute(update(Decision).filter_by(company_id=company_id).values(reason=""))
+def erase_reasons(**subject: int) -> None:
+    """Erase the reasons of the decisions about a closed `company_id` or `organisation_id`. They can name members."""
+    db.session.execute(update(Decision).filter_by(**subject).values(reason=""))

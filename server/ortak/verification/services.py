@@ -6,9 +6,9 @@ from sqlalchemy.orm import joinedload
 from ortak.companies.access import (
     check_company_admin,
     get_admin_ids,
-    get_company_profile,
     get_visible_company,
     lock_administered_team,
+    lock_company_profile,
 )
 from ortak.companies.models import COMPANY_SUMMARY_COLUMNS, Company
 from ortak.companies.services import publish_company_change
@@ -48,7 +48,7 @@ def get_verification(user: User, company_id: int) -> VerificationCase:
 
 def submit_verification(user: User, company_id: int, *, tax_number: str, document_ids: list[str]) -> VerificationCase:
     """Put the company up for review. Repeating a pending or approved submission changes nothing."""
-    company = get_company_profile(company_id, lock=True)
+    company = lock_company_profile(company_id)
     team = lock_administered_team(user, company)
     case = find_case(company_id) or _build_empty_case(company)
     is_repeated = (tax_number, document_ids) == (company.tax_number, case.document_ids)

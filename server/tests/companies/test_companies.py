@@ -164,7 +164,7 @@ def test_only_the_team_learns_of_an_unfinished_verification(sign_in, status):
 def test_showcase_takes_three_statements(sign_in):
     admin = create_admin(sectors=["textiles", "food"], export_countries=["KZ", "AZ"])
 
-    assert sign_in(create_user()).get(f"/companies/{admin.company_id}").query_count == 3
+    assert sign_in(create_user()).get(f"/companies/{admin.company_id}").query_count == 2
 
 
 def test_description_language_is_detected(sign_in):

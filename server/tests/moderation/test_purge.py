@@ -5,7 +5,8 @@ from ortak.moderation.removal import purge_moderation_records
 from ortak.tasks import process_in_batches
 from tests.companies.factories import create_admin
 from tests.messaging.factories import create_message
-from tests.moderation.helpers import REASON, decide_report, get_case, list_decisions
+from tests.moderation.helpers import REASON, decide_report, get_case, list_decisions, send_decision
+from tests.organisations.factories import create_organisation
 from tests.reports.factories import create_report
 from tests.support.factories import create_media, create_user
 
@@ -74,3 +75,13 @@ def test_log_keeps_a_decision_without_its_moderator(client, moderator, sign_in):
 
     (decision,) = list_decisions(sign_in(create_user(is_moderator=True)))
     assert (decision["moderator"], decision["outcome"], decision["reason"]) == (None, "dismissed", REASON)
+
+
+def test_log_keeps_a_decision_about_a_closed_organisation_without_its_reason(client, sign_in):
+    admin = create_user()
+    send_decision(client, f"/moderation/organisations/{create_organisation(admin, kind='chamber').id}", "rejected")
+
+    sign_in(admin).delete("/users/me")
+
+    (decision,) = list_decisions(client)
+    assert (decision["outcome"], decision["reason"]) == ("rejected", "")
