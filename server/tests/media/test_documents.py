@@ -68,6 +68,10 @@ def test_pdf_that_needs_a_password_is_refused(client):
     assert upload_document(client, build_pdf(user_password="secret"))["code"] == "password_protected_file"
 
 
+def test_pdf_without_pages_is_refused(client):
+    assert upload_document(client, build_pdf(page_count=0))["code"] == "damaged_file"
+
+
 def test_truncated_pdf_is_refused(client):
     assert upload_document(client, build_pdf()[:100])["code"] == "damaged_file"
 

@@ -36,6 +36,15 @@ def test_thumbnail_is_480_px_long(client):
     assert store_image(client, build_image((1600, 800)), "thumbnailUrl").size == (480, 240)
 
 
+def test_rotated_photo_has_its_left_edge_at_the_top(client):
+    photo = Image.new("RGB", (4000, 3000), "blue")
+    photo.paste("red", (0, 0, 1000, 3000))
+    output = BytesIO()
+    photo.save(output, "JPEG", exif=build_exif(ExifTags.Base.Orientation, 6))
+
+    assert store_image(client, output.getvalue()).getpixel((1100, 100)) == pytest.approx((255, 0, 0), abs=8)
+
+
 def test_geotag_is_removed(client):
     content = build_image(exif=build_exif(ExifTags.IFD.GPSInfo, {ExifTags.GPS.GPSLatitudeRef: "N"}))
 

@@ -8,6 +8,12 @@ def test_video_of_60_seconds_is_accepted(client):
     assert upload_file(client, "post_video", build_video(60)).json["durationSeconds"] == 60
 
 
+def test_mov_video_is_stored_as_mp4(client):
+    media = upload_file(client, "post_video", build_video(container_format="mov"), "loom.MOV").json
+
+    assert (media["mimeType"], media["fileName"]) == ("video/mp4", "loom.mp4")
+
+
 def test_video_of_61_seconds_is_refused(client):
     error = upload_file(client, "post_video", build_video(61)).json
 

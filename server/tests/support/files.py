@@ -30,9 +30,9 @@ def build_pdf(page_count=1, **encryption):
     return output.getvalue()
 
 
-def build_video(seconds=2, metadata=None, rotation=0):
+def build_video(seconds=2, metadata=None, rotation=0, container_format="mp4"):
     output = BytesIO()
-    with av.open(output, "w", format="mp4") as container:
+    with av.open(output, "w", format=container_format) as container:
         container.metadata.update(metadata or {})
         stream = container.add_stream("mpeg4", rate=1, width=64, height=48)
         if rotation:
