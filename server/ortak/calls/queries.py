@@ -36,8 +36,6 @@ def find_live_participant(user_id: int) -> CallParticipant | None:
 
 
 def list_calls(user: User, *, q: str, cursor: str | None, limit: int) -> Page[CallView]:
-    statement = SELECT_CALL_LOG
-    if q:
-        statement = statement.where(MEMBER_INDEX.build_match_condition(CallParticipant.peer_id, q))
-    page = paginate(statement, CallParticipant.call_id, cursor=cursor, limit=limit, user_id=user.id)
+    statement, parameters = MEMBER_INDEX.restrict_to_matches(SELECT_CALL_LOG, CallParticipant.peer_id, q)
+    page = paginate(statement, CallParticipant.call_id, cursor=cursor, limit=limit, user_id=user.id, **parameters)
     return Page([build_call_view(participant) for participant in page.items], page.next_cursor)

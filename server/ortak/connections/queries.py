@@ -56,10 +56,9 @@ def get_connection_state(viewer_id: int, connection: Connection | None) -> str:
 
 
 def list_connections(user: User, *, q: str, cursor: str | None, limit: int) -> Page[User]:
-    statement = MEMBERS_BY_LIST["connected"]
-    if q:
-        statement = statement.where(MEMBER_INDEX.build_match_condition(Contact.contact_id, q))
-    return paginate(statement, Contact.connected_at, Contact.contact_id, cursor=cursor, limit=limit, user_id=user.id)
+    statement, parameters = MEMBER_INDEX.restrict_to_matches(MEMBERS_BY_LIST["connected"], Contact.contact_id, q)
+    sort_columns = (Contact.connected_at, Contact.contact_id)
+    return paginate(statement, *sort_columns, cursor=cursor, limit=limit, user_id=user.id, **parameters)
 
 
 def list_invitations(user: User, *, direction: Direction, cursor: str | None, limit: int) -> Page[User]:

@@ -74,10 +74,9 @@ class Chat:
 
 
 def list_conversations(user: User, *, q: str, is_unread: bool, cursor: str | None, limit: int) -> Page[dict[str, Any]]:
-    statement = SELECT_UNREAD_CONVERSATIONS if is_unread else SELECT_CONVERSATIONS
-    if q:
-        statement = statement.where(MEMBER_INDEX.build_match_condition(Participant.peer_id, q))
-    page = paginate(statement, Participant.last_message_id, cursor=cursor, limit=limit, user_id=user.id)
+    conversations = SELECT_UNREAD_CONVERSATIONS if is_unread else SELECT_CONVERSATIONS
+    statement, parameters = MEMBER_INDEX.restrict_to_matches(conversations, Participant.peer_id, q)
+    page = paginate(statement, Participant.last_message_id, cursor=cursor, limit=limit, user_id=user.id, **parameters)
     offer_by_id = load_offer_cards(list_ref_ids([row.message for row in page.items], "offer"), user)
     return Page([_describe_conversation(row, offer_by_id) for row in page.items], page.next_cursor)
 

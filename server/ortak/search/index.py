@@ -5,13 +5,12 @@ from dataclasses import dataclass
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, select
+from sqlalchemy import SQLColumnExpression, bindparam
 
 from ortak.database import db
 from ortak.pagination import STATEMENT_CACHE_SIZE, AnySelect, Page
-from ortak.search.models import SearchDocument
 from ortak.search.scanning import scan_index
-from ortak.search.statements import build_criterion_condition
+from ortak.search.statements import build_parameters, get_shape, select_matching_rows
 from ortak.search.terms import Document, FilterValue, build_criteria
 from ortak.search.writing import write_documents
 
@@ -56,21 +55,17 @@ class SearchIndex:
         records = [record_by_id[record_id] for record_id in page.items if record_id in record_by_id]
         return Page(records, page.next_cursor)
 
-    def build_match_condition(self, id_column: SQLColumnExpression[int], q: str) -> ColumnElement[bool]:
-        """Return the condition that the record in `id_column` matches `q`, for a list with an order of its own.
+    def restrict_to_matches(
+        self, statement: AnySelect, id_column: SQLColumnExpression[int], q: str
+    ) -> tuple[AnySelect, dict[str, Any]]:
+        """Return `statement` for the rows whose record in `id_column` matches `q`, and the parameters that this adds.
 
         It costs one key lookup per row tested, so it suits bounded lists such as one member's conversations.
         """
+        if not q:
+            return statement, {}
         criteria = build_criteria(q, {}, None, matches_inflections=self.matches_inflections)
-        conditions = [build_criterion_condition(SearchDocument.terms, criterion) for criterion in criteria]
-        # Unlike EXISTS, a scalar subquery cannot become a join that starts from the whole index.
-        matching_id = (
-            select(SearchDocument.record_id)
-            .where(SearchDocument.index_name == self.name, SearchDocument.record_id == id_column, *conditions)
-            .correlate_except(SearchDocument)
-            .scalar_subquery()
-        )
-        return matching_id.is_not(None)
+        return select_matching_rows(statement, id_column, get_shape(criteria)), build_parameters(self.name, criteria)
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)

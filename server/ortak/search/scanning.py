@@ -11,7 +11,7 @@ from typing import Any
 from ortak.database import db
 from ortak.errors import InvalidFieldError
 from ortak.pagination import Page
-from ortak.search.statements import PostingKey, Shape, build_parameters, select_matches, select_scan_ends
+from ortak.search.statements import PostingKey, Shape, build_parameters, get_shape, select_matches, select_scan_ends
 from ortak.search.terms import Criterion
 
 SCAN_LIMIT = 400
@@ -23,9 +23,9 @@ LAST_KEY = PostingKey("~", 0)
 
 
 def scan_index(index_name: str, criteria: list[Criterion], *, cursor: str | None, limit: int) -> Page[int]:
-    shape = tuple(map(len, criteria))
+    shape = get_shape(criteria)
     candidate_indexes, start = _decode_cursor(cursor, len(criteria))
-    parameters = build_parameters(index_name, criteria, start)
+    parameters = build_parameters(index_name, criteria) | {"start_term": start.term, "start_id": start.negated_id}
     scanned_index, end = _plan_scan(shape, candidate_indexes, parameters)
 
     parameters |= {"end_term": end.term, "end_id": end.negated_id, "limit": limit + 1}

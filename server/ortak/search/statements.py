@@ -3,7 +3,6 @@
 A shape is the number of prefixes of each criterion. The values are bound by `build_parameters`.
 """
 
-from collections.abc import Iterable
 from functools import lru_cache
 from typing import Any, NamedTuple
 
@@ -21,7 +20,7 @@ from sqlalchemy import (
     union_all,
 )
 
-from ortak.pagination import STATEMENT_CACHE_SIZE
+from ortak.pagination import STATEMENT_CACHE_SIZE, AnySelect
 from ortak.search.models import SearchDocument, SearchPosting
 from ortak.search.terms import Criterion
 
@@ -43,13 +42,17 @@ class PostingKey(NamedTuple):
     negated_id: int
 
 
-def build_parameters(index_name: str, criteria: list[Criterion], start: PostingKey) -> dict[str, Any]:
+def get_shape(criteria: list[Criterion]) -> Shape:
+    return tuple(map(len, criteria))
+
+
+def build_parameters(index_name: str, criteria: list[Criterion]) -> dict[str, Any]:
     prefixes = {
         f"prefix_{criterion_index}_{position}": prefix
         for criterion_index, criterion in enumerate(criteria)
         for position, prefix in enumerate(criterion)
     }
-    return {"index_name": index_name, "start_term": start.term, "start_id": start.negated_id, **prefixes}
+    return {"index_name": index_name, **prefixes}
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
@@ -76,14 +79,29 @@ def select_matches(shape: Shape, scanned_index: int) -> Select[Any, Any]:
         .prefix_with("STRAIGHT_JOIN")
         .join(SearchDocument, SearchDocument.record_id == -SearchPosting.negated_id)
         .where(SearchDocument.index_name == bindparam("index_name"), IS_UP_TO_END)
-        .where(*(build_criterion_condition(SearchDocument.terms, prefixes) for prefixes in other_criteria))
-        .where(~build_criterion_condition(earlier_terms, _bind_prefixes(shape, scanned_index)))
+        .where(*(_build_criterion_condition(SearchDocument.terms, prefixes) for prefixes in other_criteria))
+        .where(~_build_criterion_condition(earlier_terms, _bind_prefixes(shape, scanned_index)))
         .limit(bindparam("limit"))
     )
 
 
-def build_criterion_condition(
-    terms: SQLColumnExpression[str], prefixes: Iterable[str | ColumnElement[str]]
+@lru_cache(STATEMENT_CACHE_SIZE)
+def select_matching_rows(statement: AnySelect, id_column: SQLColumnExpression[int], shape: Shape) -> AnySelect:
+    """Select the rows of `statement` whose record in `id_column` meets all criteria."""
+    criteria = [_bind_prefixes(shape, index) for index in range(len(shape))]
+    # Unlike EXISTS, a scalar subquery cannot become a join that starts from the whole index.
+    matching_id = (
+        select(SearchDocument.record_id)
+        .where(SearchDocument.index_name == bindparam("index_name"), SearchDocument.record_id == id_column)
+        .where(*(_build_criterion_condition(SearchDocument.terms, prefixes) for prefixes in criteria))
+        .correlate_except(SearchDocument)
+        .scalar_subquery()
+    )
+    return statement.where(matching_id.is_not(None))
+
+
+def _build_criterion_condition(
+    terms: SQLColumnExpression[str], prefixes: list[ColumnElement[str]]
 ) -> ColumnElement[bool]:
     """Return the condition that one of the space-separated `terms` starts with one of `prefixes`."""
     return or_(*(func.instr(terms, func.concat(" ", prefix)) > 0 for prefix in prefixes))
