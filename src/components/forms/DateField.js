@@ -6,6 +6,7 @@ import { Calendar, registerTranslation } from 'react-native-paper-dates';
 import { LANGUAGES } from '../../api/generated/reference';
 import { useFormatters } from '../../hooks';
 import { i18n } from '../../i18n';
+import { spacing } from '../../theme';
 import { toDate, toIsoDate } from '../../utils';
 import { Button } from '../Button';
 import { Sheet } from '../overlays/Sheet';
@@ -104,5 +105,5 @@ export function DateField({ minDate, maxDate, ...fieldProps }) {
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: 424 },
+  calendar: { height: 424, marginHorizontal: spacing.sm },
 });

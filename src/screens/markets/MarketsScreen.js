@@ -20,6 +20,7 @@ import {
 import { useFormatters, useIsOnline } from '../../hooks';
 import { useAccountSetting } from '../../hooks/useAccountSetting';
 import { getSnapshotDate, isSnapshotStale } from '../../utils';
+import { MarketsSkeleton } from './MarketsSkeleton';
 import { RateRow } from './RateRow';
 import { SelectedRateCard } from './SelectedRateCard';
 
@@ -48,7 +49,10 @@ export function MarketsScreen() {
           action={{ label: t('common.retry'), onPress: refetchQueries }}
         />
       ) : (
-        <QueryView query={{ ...ratesQuery, refetch: refetchQueries }}>
+        <QueryView
+          query={{ ...ratesQuery, refetch: refetchQueries }}
+          skeleton={<MarketsSkeleton />}
+        >
           {snapshot => (
             <Rates
               snapshot={snapshot}

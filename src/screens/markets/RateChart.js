@@ -5,7 +5,7 @@ import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import { findNearestIndex, formatSvgPoints, getChartPoints } from './chartGeometry';
 
-const CHART_HEIGHT = 128;
+export const CHART_HEIGHT = 128;
 const CHART_INSET = 6;
 const SPARKLINE_BOX = { width: 64, height: 20, inset: 2 };
 

@@ -15,7 +15,7 @@ export function DecisionCard({ decision, onPress }) {
       <Row gap="md">
         <IconTile {...CATEGORY_TILES[category]} />
         <Stack gap="xs" grow>
-          <Text variant="subheading">
+          <Text variant="subheading" numberOfLines={2}>
             {(company ?? organisation)?.name || formatMemberName(member)}
           </Text>
           <Row wrap>
@@ -34,7 +34,7 @@ export function DecisionCard({ decision, onPress }) {
       </Row>
       {Boolean(reason) && <Text>{reason}</Text>}
       <MetaText icon="shield-account-outline" numberOfLines={2}>
-        {joinParts([formatMemberName(decision.moderator), formatDateTime(decision.createdAt)])}
+        {joinParts([formatDateTime(decision.createdAt), formatMemberName(decision.moderator)])}
       </MetaText>
     </Card>
   );

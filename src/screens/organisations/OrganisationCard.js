@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, ListRow, MetaText } from '../../components';
+import { Avatar, Card, ListRow, MetaText, Text } from '../../components';
 import { useFormatters } from '../../hooks';
 import { joinParts } from '../../utils';
 import { OrganisationBadges } from './OrganisationBadges';
@@ -20,7 +20,11 @@ export function OrganisationCard({ organisation, role }) {
     <Card onPress={() => navigation.navigate('Organisation', { organisationId: id })}>
       <ListRow
         leading={<Avatar name={name} uri={organisation.logoUrl} shape="square" size="large" />}
-        title={name}
+        title={
+          <Text weight="semiBold" numberOfLines={2}>
+            {name}
+          </Text>
+        }
         subtitle={
           <MetaText country={country}>
             {joinParts([

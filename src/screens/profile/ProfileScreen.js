@@ -4,6 +4,7 @@ import { useGetAccountQuery } from '../../api/account';
 import {
   ListCard,
   ListRow,
+  MetaText,
   Screen,
   ScreenContent,
   ScreenHeader,
@@ -38,7 +39,7 @@ export function ProfileScreen({ navigation }) {
               icon="storefront-outline"
               tone="primary"
               title={t('profile.myCompany')}
-              subtitle={companyName}
+              subtitle={<MetaText variant="secondary">{companyName}</MetaText>}
               onPress={() => navigation.navigate('Showcase', { companyId })}
             />
           ) : (

@@ -33,7 +33,7 @@ function ReportEntry({ report: { reason, comment, reporter, createdAt } }) {
       <Text weight="semiBold">{t(`moderation.reasons.${reason}`)}</Text>
       {Boolean(comment) && <Text>{comment}</Text>}
       <MetaText numberOfLines={2}>
-        {joinParts([formatMemberName(reporter), formatDateTime(createdAt)])}
+        {joinParts([formatDateTime(createdAt), formatMemberName(reporter)])}
       </MetaText>
     </Stack>
   );
