@@ -50,6 +50,7 @@ export {
 export { SelectField } from './forms/SelectField';
 export { SwitchField, SwitchRow } from './forms/SwitchField';
 export { TextField } from './forms/TextField';
+export { useChangedFields } from './forms/useChangedFields';
 export { CameraErrorState } from './media/CameraErrorState';
 export { FileIcon, FileRow } from './media/FileRow';
 export { Gallery } from './media/Gallery';

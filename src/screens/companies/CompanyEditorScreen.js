@@ -58,7 +58,8 @@ function ExistingCompanyEditor({ companyId, onSaved }) {
     });
 
   async function saveCompany(company, body) {
-    const changesIdentity = body.name.trim() !== company.name || body.country !== company.country;
+    const { name, country } = { ...company, ...body };
+    const changesIdentity = name.trim() !== company.name || country !== company.country;
     if (company.verified && changesIdentity && !(await confirmReview())) {
       return false;
     }
@@ -75,7 +76,7 @@ function ExistingCompanyEditor({ companyId, onSaved }) {
           title={title}
           submitLabel={t('common.save')}
           company={company}
-          onSave={body => saveCompany(company, body)}
+          onSave={(_body, changes) => saveCompany(company, changes)}
         />
       )}
     </RecordScreen>

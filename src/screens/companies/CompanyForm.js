@@ -8,6 +8,7 @@ import {
   ImageField,
   SectorsField,
   TextField,
+  useChangedFields,
 } from '../../components';
 
 function getFormValues(company) {
@@ -30,13 +31,21 @@ function getRequestBody({ logo, cover, ...values }) {
  * @param {object} props Also takes the props of FormScreen.
  * @param {Partial<import('../../api/generated/types').Showcase>} props.company The initial values.
  * @param {import('react').ReactNode} [props.notice] Above the fields.
- * @param {(body: object) => Promise<unknown>} props.onSave
+ * @param {(body: object, changes: object) => Promise<unknown>} props.onSave
  */
 export function CompanyForm({ company, notice, onSave, ...screenProps }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: getFormValues(company) });
+  const defaultValues = getFormValues(company);
+  const form = useForm({ defaultValues });
+  const pickChanges = useChangedFields(getRequestBody(defaultValues));
+
+  function saveValues(values) {
+    const body = getRequestBody(values);
+    return onSave(body, pickChanges(body));
+  }
+
   return (
-    <FormScreen form={form} onSubmit={values => onSave(getRequestBody(values))} {...screenProps}>
+    <FormScreen form={form} onSubmit={saveValues} {...screenProps}>
       {notice}
       <FormSection title={t('companies.sections.company')}>
         <TextField

@@ -115,6 +115,16 @@ describe('the editor', () => {
     await waitFor(() => expect(server.list('Showcase')[0].name).toBe('Uludağ Dokuma'));
   });
 
+  test("only the changed fields are sent, which keeps another admin's edits", async () => {
+    const { server } = await renderCompanyScreen('CompanyEditor');
+    await userEvent.paste(await screen.findByLabelText('City'), 'İnegöl');
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(server.getRequests('updateCompany')).toHaveLength(1));
+    expect(server.getRequests('updateCompany')[0].body).toEqual({ city: 'İnegöl' });
+  });
+
   test('a new city of a verified company needs no warning', async () => {
     const { server } = await renderCompanyScreen('CompanyEditor', { company: VERIFIED });
     await userEvent.paste(await screen.findByLabelText('City'), 'İnegöl');

@@ -15,18 +15,24 @@ import {
   SelectField,
   showToast,
   TextField,
+  useChangedFields,
   useConfirm,
 } from '../../components';
 import { useAccount, useClientId } from '../../hooks';
 import { LogoField } from '../companies/CompanyForm';
 import { useKindOptions } from './useKindOptions';
 
-/** Returns whether saving `body` takes a listed organisation out of the directory for review. */
-function returnsToReview(organisation, body) {
+/** Returns whether saving `changes` takes a listed organisation out of the directory for review. */
+function returnsToReview(organisation, changes) {
+  const body = { ...organisation, ...changes };
   const changesIdentity = ['name', 'kind', 'country'].some(
     field => body[field].trim() !== organisation[field],
   );
   return organisation.status === 'listed' && body.kind !== 'community' && changesIdentity;
+}
+
+function getRequestBody({ logo, ...values }) {
+  return { ...values, logoId: logo?.id ?? null };
 }
 
 function KindField() {
@@ -49,10 +55,15 @@ function OrganisationForm({ organisation, onSave, ...screenProps }) {
   const { t } = useTranslation();
   const { name = '', kind = null, description = '', country, city, logoId } = organisation;
   const initialLogo = logoId ? { id: logoId, url: organisation.logoUrl } : null;
-  const form = useForm({
-    defaultValues: { name, kind, description, country, city, logo: initialLogo },
-  });
-  const saveValues = ({ logo, ...values }) => onSave({ ...values, logoId: logo?.id ?? null });
+  const defaultValues = { name, kind, description, country, city, logo: initialLogo };
+  const form = useForm({ defaultValues });
+  const pickChanges = useChangedFields(getRequestBody(defaultValues));
+
+  function saveValues(values) {
+    const body = getRequestBody(values);
+    return onSave(body, pickChanges(body));
+  }
+
   return (
     <FormScreen form={form} onSubmit={saveValues} {...screenProps}>
       {organisation.rejectReason && (
@@ -143,7 +154,7 @@ function ExistingOrganisationEditor({ organisationId, navigation }) {
             organisation.status === 'rejected' ? t('organisations.submit') : t('common.save')
           }
           organisation={organisation}
-          onSave={body => saveOrganisation(organisation, body)}
+          onSave={(_body, changes) => saveOrganisation(organisation, changes)}
         />
       )}
     </RecordScreen>

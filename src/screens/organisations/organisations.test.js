@@ -65,6 +65,18 @@ test('renaming a listed chamber warns of the review', async () => {
   expect(server.getRequests('updateOrganisation')).toEqual([]);
 });
 
+test("an edit sends only the changed fields, which keeps another admin's edits", async () => {
+  const { server } = await renderOrganisation('OrganisationEditor', { viewerRole: 'admin' });
+  fireEvent.changeText(await screen.findByLabelText('Description'), 'We meet every month.');
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(server.getRequests('updateOrganisation')).toHaveLength(1));
+  expect(server.getRequests('updateOrganisation')[0].body).toEqual({
+    description: 'We meet every month.',
+  });
+});
+
 test('a create that is retried after a lost reply keeps its client id', async () => {
   const { server } = await renderScreen('OrganisationEditor');
   server.fail('createOrganisation');

@@ -57,8 +57,8 @@ function ExistingProductEditor({ productId, onSaved }) {
   const [updateProduct] = useUpdateProductMutation();
   const title = t('products.editor.editTitle');
 
-  async function saveProduct(body) {
-    await updateProduct({ productId, body }).unwrap();
+  async function saveProduct(_body, changes) {
+    await updateProduct({ productId, body: changes }).unwrap();
     showToast(t('products.editor.saved'));
     onSaved();
   }

@@ -14,6 +14,7 @@ import {
   SwitchField,
   TextField,
   UnitField,
+  useChangedFields,
 } from '../../components';
 import { compareDecimals, formatHsCode, parseHsCode } from '../../utils';
 
@@ -46,11 +47,18 @@ function getRequestBody({ photos, hsCode, isVisible, ...values }) {
 /**
  * @param {object} props
  * @param {Partial<import('../../api/generated/types').Product>} props.product The initial values.
- * @param {(body: object) => Promise<void>} props.onSave
+ * @param {(body: object, changes: object) => Promise<void>} props.onSave
  */
 export function ProductForm({ title, product, onSave }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: getFormValues(product) });
+  const defaultValues = getFormValues(product);
+  const form = useForm({ defaultValues });
+  const pickChanges = useChangedFields(getRequestBody(defaultValues));
+
+  function saveValues(values) {
+    const body = getRequestBody(values);
+    return onSave(body, pickChanges(body));
+  }
 
   const validateHsCode = text =>
     parseHsCode(text) ? undefined : t('products.errors.invalid_hs_code');
@@ -60,12 +68,7 @@ export function ProductForm({ title, product, onSave }) {
       : undefined;
 
   return (
-    <FormScreen
-      form={form}
-      title={title}
-      submitLabel={t('common.save')}
-      onSubmit={values => onSave(getRequestBody(values))}
-    >
+    <FormScreen form={form} title={title} submitLabel={t('common.save')} onSubmit={saveValues}>
       <FormSection>
         <PhotosField
           name="photos"

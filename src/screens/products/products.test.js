@@ -107,6 +107,32 @@ describe('the editor', () => {
     expect(server.getRequests('updateProduct')).toEqual([]);
   });
 
+  test("only the changed fields are sent, which keeps another admin's edits", async () => {
+    const { server } = await renderProductScreen('ProductEditor');
+    await fillField('Title', 'Dried apricots, size 2');
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(server.getRequests('updateProduct')).toHaveLength(1));
+    expect(server.getRequests('updateProduct')[0].body).toEqual({
+      title: 'Dried apricots, size 2',
+    });
+  });
+
+  test('a change that is undone after a lost reply is sent too', async () => {
+    const { server } = await renderProductScreen('ProductEditor', { title: 'Apricots' });
+    server.fail('updateProduct');
+    await fillField('Title', 'Figs');
+    await pressButton('Save');
+    await screen.findByText('Check your connection and try again.');
+    await fillField('Title', 'Apricots');
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(server.getRequests('updateProduct')).toHaveLength(2));
+    expect(server.getRequests('updateProduct')[1].body).toEqual({ title: 'Apricots' });
+  });
+
   test('a failed save keeps what was typed', async () => {
     const { server } = await renderProductScreen('ProductEditor');
     server.fail('updateProduct');
