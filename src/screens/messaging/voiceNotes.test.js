@@ -143,6 +143,33 @@ describe('recording', () => {
     await waitFor(() => expect(platform.voiceRecorder.cancel).toHaveBeenCalled());
   });
 
+  describe('after Send', () => {
+    afterEach(() => jest.restoreAllMocks());
+
+    async function pressRecordAfter(delayMs) {
+      const { platform } = await renderChat();
+      const sentAt = Date.now();
+      const getTime = jest.spyOn(Date, 'now').mockReturnValue(sentAt);
+      fireEvent.changeText(await screen.findByLabelText('Message'), 'Salam');
+      await pressButton('Send');
+      getTime.mockReturnValue(sentAt + delayMs);
+      await pressButton('Record a voice note');
+      return platform.voiceRecorder;
+    }
+
+    test('the second tap of a double tap does not start it', async () => {
+      const voiceRecorder = await pressRecordAfter(200);
+
+      expect(voiceRecorder.start).not.toHaveBeenCalled();
+    });
+
+    test('a later tap starts it', async () => {
+      const voiceRecorder = await pressRecordAfter(1000);
+
+      expect(voiceRecorder.start).toHaveBeenCalled();
+    });
+  });
+
   test('it goes on at 4:58', async () => {
     const { platform } = await recordFor(298_000);
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -16,6 +16,7 @@ import { useAttachments } from './useAttachments';
 import { useVoiceRecording } from './useVoiceRecording';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
+const DOUBLE_TAP_MS = 500;
 
 /** Returns one message per attachment, with `text` as the caption of the last. */
 function buildContents(attachedContents, text) {
@@ -35,6 +36,7 @@ export function Composer({ peer }) {
     dispatch(queueMessages(peer, [{ type: 'audio', file }])),
   );
   const [isCopyingFiles, setIsCopyingFiles] = useState(false);
+  const sentAtRef = useRef(0);
 
   const text = draft.trim();
   const isTooLong = [...text].length > LIMITS.textLength;
@@ -47,7 +49,20 @@ export function Composer({ peer }) {
     }
   }
 
+  function sendRecording() {
+    sentAtRef.current = Date.now();
+    recording.send();
+  }
+
+  /** The microphone replaces Send, so the second tap of a double tap lands on it. */
+  function startRecording() {
+    if (Date.now() - sentAtRef.current > DOUBLE_TAP_MS) {
+      recording.start();
+    }
+  }
+
   async function sendDraft() {
+    sentAtRef.current = Date.now();
     setIsCopyingFiles(attachments.contents.some(content => content.file));
     try {
       await dispatch(queueMessages(peer, buildContents(attachments.contents, text)));
@@ -61,7 +76,7 @@ export function Composer({ peer }) {
   }
 
   if (recording.isActive) {
-    return <RecordingBar recording={recording} />;
+    return <RecordingBar recording={{ ...recording, send: sendRecording }} />;
   }
 
   return (
@@ -106,7 +121,7 @@ export function Composer({ peer }) {
           round
           loading={isCopyingFiles}
           disabled={isTooLong || (hasContent && attachments.isLoadingCard)}
-          onPress={hasContent ? sendDraft : recording.start}
+          onPress={hasContent ? sendDraft : startRecording}
           style={styles.button}
         />
       </Row>
