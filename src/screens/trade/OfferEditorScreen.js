@@ -75,6 +75,16 @@ function getCounterTerms(revision) {
   };
 }
 
+/** Returns `getClientId(terms)`: the same terms again are a retry, and other terms a new revision. */
+function useClientIdByTerms() {
+  const [clientIds] = useState(() => new Map());
+  return function getClientId(terms) {
+    const key = JSON.stringify(terms);
+    clientIds.set(key, clientIds.get(key) ?? createClientId());
+    return clientIds.get(key);
+  };
+}
+
 function CounterForm({ offer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -82,7 +92,7 @@ function CounterForm({ offer }) {
   const confirm = useConfirm();
   const { formatUnitPrice } = useFormatters();
   const [counterOffer, attempt] = useCounterOfferMutation();
-  const [clientId, setClientId] = useState(createClientId);
+  const getClientId = useClientIdByTerms();
   const [firstSeenNumber] = useState(offer.latestRevision.n);
   const { request, latestRevision: latest } = offer;
   // Once the form has been sent, the member's own revision is that attempt, whose reply was lost.
@@ -111,15 +121,8 @@ function CounterForm({ offer }) {
     if (hasNewTerms && !(await confirmNewTerms())) {
       return false;
     }
-    const body = { ...terms, clientId, revisionNumber: latest.n };
-    const { error } = await counterOffer({ offerId: offer.id, body });
-    if (error) {
-      // After a conflict the id may belong to a stored revision whose reply was lost.
-      if (error.status === 409) {
-        setClientId(createClientId());
-      }
-      throw error;
-    }
+    const body = { ...terms, clientId: getClientId(terms), revisionNumber: latest.n };
+    await counterOffer({ offerId: offer.id, body }).unwrap();
     showToast(t('trade.done.counter'));
     navigation.goBack();
     return true;

@@ -266,6 +266,21 @@ describe('the offer thread', () => {
     expect(screen.queryByText(/New terms have just arrived/)).not.toBeOnTheScreen();
   });
 
+  test('a counter that is changed after a lost reply gets a new client id', async () => {
+    const replies = { getOffer: buildOffer([TERMS]) };
+    const { server } = await renderWithReplies('OfferEditor', { offerId: '7' }, replies);
+    server.fail('counterOffer');
+    await enterText('Unit price', '2.95');
+    await pressButton('Send new terms');
+    await screen.findByText('Check your connection and try again.');
+
+    await enterText('Unit price', '2.90');
+    await pressButton('Send new terms');
+
+    const [first, second] = await waitForBodies(server, 'counterOffer', 2);
+    expect(second.clientId).not.toBe(first.clientId);
+  });
+
   test('a stale counter keeps the input and shows the new terms before it is sent', async () => {
     const replies = { getOffer: buildOffer([TERMS]) };
     const { server } = await renderWithReplies('OfferEditor', { offerId: '7' }, replies);
