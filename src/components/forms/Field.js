@@ -1,5 +1,5 @@
-import { useContext, useEffect, useRef } from 'react';
-import { useController } from 'react-hook-form';
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -60,6 +60,14 @@ export function useFormField(props, { checkValue, emptyMessage, inputRef } = {})
       focus: () => (inputRef ? inputRef.current.focus() : scrollToField(frameRef.current)),
     });
   });
+
+  // An error holds its translated text, so a new language needs a new validation.
+  const { language } = useTranslation().i18n;
+  const { trigger } = useFormContext();
+  const revalidateError = useEffectEvent(() => fieldState.error && trigger(name));
+  useEffect(() => {
+    revalidateError();
+  }, [language]);
 
   const errorMessage = fieldState.error?.message;
   const isOptional = !required && markOptional;

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { DecimalField, FormScreen, SectorsField, TextField, UnitField } from '..';
 import { renderComponent } from '../../../dev/testing';
+import { i18n } from '../../i18n';
 
 const VALID_VALUES = { title: 'Denim', quantity: '12', unit: 'metre', sectors: ['textiles'] };
 
@@ -41,6 +42,15 @@ test('a blank required field blocks the submit', async () => {
 
   expect(screen.getByText('Fill in this field')).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
+});
+
+test("a field's error follows a change of language", async () => {
+  await renderForm({ values: { title: '' } });
+  await pressButton('Publish');
+
+  await act(() => i18n.changeLanguage('tr'));
+
+  expect(screen.getByText(i18n.t('errors.fields.required'))).toBeOnTheScreen();
 });
 
 test('an action without validation submits an incomplete form', async () => {
