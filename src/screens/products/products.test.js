@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer, pressButton, renderScreen } from '../../../dev/testing';
+import { createFakeServer, pressButton, pressControl, renderScreen } from '../../../dev/testing';
 
 const PRODUCT = {
   id: '7',
@@ -131,6 +131,27 @@ describe('the editor', () => {
 
     await waitFor(() => expect(server.getRequests('updateProduct')).toHaveLength(2));
     expect(server.getRequests('updateProduct')[1].body).toEqual({ title: 'Apricots' });
+  });
+
+  test('a new product that is corrected after a lost reply keeps the correction', async () => {
+    const server = createFakeServer();
+    server.on('getCompany', { sectors: ['food'] });
+    server.fail('createProduct');
+    await renderScreen('ProductEditor', { account: { companyId: '5' }, server });
+    await fillField('Title', 'Figs');
+    await fillField(/^Min/, '10');
+    await pressButton(/^Unit/);
+    await pressControl('radio', 'tonne');
+    await pressButton('Save');
+    await screen.findByText('Check your connection and try again.');
+    const storedProduct = server.add('Product', { title: 'Figs' });
+    server.on('createProduct', storedProduct);
+    await fillField('Title', 'Dried figs');
+
+    await pressButton('Save');
+
+    await screen.findByText(/Product added/);
+    expect(server.list('Product')).toMatchObject([{ title: 'Dried figs' }]);
   });
 
   test('a failed save keeps what was typed', async () => {
