@@ -148,7 +148,7 @@ test('a recorded voice note plays for the reader', async ({ openApp }) => {
   const readerPage = await openApp(reader, linkToChat(sender));
 
   await getButton(senderPage, t('messaging.voice.record')).click();
-  await expect(senderPage.getByText(/^0:0[3-9]$/)).toBeVisible();
+  await expect(getVisibleText(senderPage, /^0:0[3-9]$/)).toBeVisible();
   await getButton(senderPage, t('messaging.send')).click();
 
   await getButton(readerPage, t('messaging.voice.play')).click();
