@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import joinedload, lazyload, load_only
+from sqlalchemy.orm import joinedload, lazyload, load_only, undefer
 
 from ortak.companies.models import COMPANY_SUMMARY_COLUMNS
 from ortak.database import db
@@ -35,6 +35,8 @@ OFFER_SUMMARY_COLUMNS = (
     Offer.status,
     Offer.revision_count,
     Offer.updated_at,
+    Offer.payment_terms_revision_id,
+    Offer.payment_terms_lang,
 )
 # What TermsSchema reads.
 TERMS_COLUMNS = (
@@ -71,7 +73,8 @@ SELECT_REQUEST_OFFERS = (
     .options(load_only(*OFFER_SUMMARY_COLUMNS), LOAD_SUPPLIER, LOAD_LATEST_TERMS)
 )
 SELECT_OFFER_THREAD = SELECT_OFFER_ENTRIES.where(Offer.id == bindparam("offer_id"), IS_READABLE_OFFER).options(
-    lazyload(Offer.revisions).joinedload(Revision.author, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS)
+    undefer("*"),
+    lazyload(Offer.revisions).joinedload(Revision.author, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS),
 )
 SELECT_CONTACT = (
     select(User)

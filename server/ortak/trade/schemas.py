@@ -182,6 +182,9 @@ class RequestHeadingSchema(ResponseSchema):
 class OfferSummarySchema(OfferStateSchema, ReaderStateSchema):
     supplier = fields.Nested(CompanySummarySchema)
     latest_revision = fields.Nested(TermsSchema)
+    # The revision that wrote the latest payment terms, from which they are translated, and its language.
+    payment_terms_revision_id = Id()
+    payment_terms_lang = Choice(LANGUAGES)
     allowed_actions = fields.List(Choice(OFFER_ACTIONS))
     updated_at = Timestamp()
 

@@ -237,3 +237,16 @@ def test_payment_terms_copied_from_the_other_side_do_not_decide_the_language(sig
     revisions = sign_in(buyer).get(f"/offers/{offer.id}").json["revisions"]
 
     assert [(item["sourceLang"], item["hasOwnPaymentTerms"]) for item in revisions] == [("ru", True), ("en", False)]
+
+
+def test_offer_names_the_revision_that_wrote_its_payment_terms(sign_in, buyer, supplier, trade_request):
+    payment_terms = "Предоплата 30%, остаток после отгрузки со склада"
+    offer = create_offer(trade_request, supplier, paymentTerms="Cash against documents")
+    create_revision(offer, supplier, paymentTerms=payment_terms)
+    create_revision(offer, buyer, paymentTerms=payment_terms, note="Please send a sample")
+    client = sign_in(buyer)
+
+    (summary,) = client.get(f"/requests/{trade_request.id}").json["offers"]
+
+    second_revision = client.get(f"/offers/{offer.id}").json["revisions"][1]
+    assert (summary["paymentTermsRevisionId"], summary["paymentTermsLang"]) == (second_revision["id"], "ru")

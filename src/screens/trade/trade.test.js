@@ -237,7 +237,7 @@ describe('the offer thread', () => {
   test('the accept sheet translates the payment terms and keeps the binding original', async () => {
     const terms = { ...TERMS, paymentTerms: 'Yarısı peşin', sourceLang: 'tr' };
     const getTranslation = { texts: { paymentTerms: 'Half in advance' } };
-    await renderThread(buildOffer([terms]), { getTranslation });
+    await renderThread({ ...buildOffer([terms]), paymentTermsLang: 'tr' }, { getTranslation });
     await pressButton('Accept');
 
     await pressButton('Show translation');

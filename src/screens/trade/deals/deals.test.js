@@ -68,37 +68,22 @@ test('without rates the comparison says so and marks no price as the lowest', as
   expect(screen.queryByText('Lowest price')).not.toBeOnTheScreen();
 });
 
-describe('payment terms in the comparison', () => {
-  const FIRST_TERMS = { id: '11', n: 1, paymentTerms: 'Yarısı peşin', sourceLang: 'tr' };
+test('the comparison translates payment terms from the revision that wrote them', async () => {
+  const server = createFakeServer();
+  const terms = { id: '12', currency: 'USD', paymentTerms: 'Yarısı peşin', sourceLang: 'en' };
+  const offer = {
+    ...buildOffer('1', 'Supplier USD', terms),
+    paymentTermsRevisionId: '11',
+    paymentTermsLang: 'tr',
+  };
+  server.on('getRequest', { id: '1', currency: 'USD', unit: 'metre', offers: [offer] });
+  server.on('getTranslation', { texts: { paymentTerms: 'Half in advance' } });
+  await renderScreen('OfferComparison', { params: { requestId: '1' }, server });
 
-  async function showTranslation(revisions) {
-    const server = createFakeServer();
-    const { hasOwnPaymentTerms: _isOwn, ...latestTerms } = revisions.at(-1);
-    const offers = [buildOffer('1', 'Supplier USD', { ...latestTerms, currency: 'USD' })];
-    server.on('getRequest', { id: '1', currency: 'USD', unit: 'metre', offers });
-    server.on('getOffer', { revisions });
-    server.on('getTranslation', { texts: { paymentTerms: 'Half in advance' } });
-    await renderScreen('OfferComparison', { params: { requestId: '1' }, server });
-    await pressButton('Show translation');
-    await screen.findByText('Half in advance');
-    return server;
-  }
+  await pressButton('Show translation');
 
-  test("a first offer's are translated without loading its thread", async () => {
-    const server = await showTranslation([FIRST_TERMS]);
-
-    expect(screen.getByText('Yarısı peşin')).toBeOnTheScreen();
-    expect(server.getRequests('getOffer')).toEqual([]);
-  });
-
-  test('those that a counter carried over are translated from the revision that wrote them', async () => {
-    const server = await showTranslation([
-      { ...FIRST_TERMS, hasOwnPaymentTerms: true },
-      { ...FIRST_TERMS, id: '12', n: 2, sourceLang: 'en', hasOwnPaymentTerms: false },
-    ]);
-
-    expect(server.getRequests('getTranslation')[0].query.sourceId).toBe('11');
-  });
+  expect(await screen.findByText('Half in advance')).toBeOnTheScreen();
+  expect(server.getRequests('getTranslation')[0].query.sourceId).toBe('11');
 });
 
 test('the record is downloaded with the access token and shared', async () => {
