@@ -1,5 +1,5 @@
 export { useAccount } from './useAccount';
-export { useClientId } from './useClientId';
+export { useClientId, useClientIdByContent } from './useClientId';
 export { useDebouncedValue } from './useDebouncedValue';
 export { getFormatters, useFormatters } from './useFormatters';
 export { useHasLargeText } from './useHasLargeText';

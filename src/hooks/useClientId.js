@@ -7,3 +7,16 @@ export function useClientId() {
   const [clientId] = useState(createClientId);
   return clientId;
 }
+
+/**
+ * Returns `getClientId(content)` for a record that cannot be edited: the same content again is a
+ * retry, and other content is a new record.
+ */
+export function useClientIdByContent() {
+  const [clientIds] = useState(() => new Map());
+  return function getClientId(content) {
+    const key = JSON.stringify(content);
+    clientIds.set(key, clientIds.get(key) ?? createClientId());
+    return clientIds.get(key);
+  };
+}

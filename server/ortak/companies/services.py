@@ -17,12 +17,12 @@ from ortak.users.services import lock_account
 
 
 def create_company(user: User, values: dict[str, Any]) -> Company:
-    """Create a company with `user` as its admin. A retry with the same `client_id` returns the first result."""
+    """Create a company with `user` as its admin. A repeated `client_id` updates the company that it created."""
     user = lock_account(user.id)
     if user.company_id is not None and "client_id" in values:
         existing_company = get_record(Company, user.company_id)
         if existing_company.client_id == values["client_id"]:
-            return existing_company
+            return update_company(user, existing_company.id, values)
     check_has_no_company(user)
 
     company = Company(description="", source_lang=user.language, export_country_rows=[])

@@ -26,9 +26,9 @@ SELECT_ID_BY_CLIENT_ID = select(Organisation.id).filter_by(client_id=bindparam("
 
 
 def create_organisation(user: User, *, client_id: str, **values: Any) -> Organisation:
-    """Create an organisation with `user` as its admin. A retry with the same `client_id` returns the first result."""
+    """Create an organisation with `user` as its admin. A repeated `client_id` updates the one that it created."""
     if existing_id := db.session.scalar(SELECT_ID_BY_CLIENT_ID, {"client_id": client_id}):
-        return get_administered_organisation(user, existing_id)
+        return update_organisation(user, existing_id, values)
     check_organisation_limit(user.id)
     organisation = Organisation(client_id=client_id, version=0)
     _apply_changes(user, organisation, values)

@@ -22,13 +22,13 @@ SELECT_CREATED_PRODUCT = select(Product).filter_by(company_id=bindparam("company
 
 
 def create_product(user: User, values: dict[str, Any]) -> Product:
-    """Add a product to the company of `user`. A retry with the same `client_id` returns the first result."""
+    """Add a product to the company of `user`. A repeated `client_id` updates the product that it created."""
     company = lock_administered_company(user, get_administered_company_id(user))
     existing_product = db.session.scalar(
         SELECT_CREATED_PRODUCT, {"company_id": company.id, "client_id": values["client_id"]}
     )
     if existing_product:
-        return existing_product
+        return update_product(user, existing_product.id, values)
 
     product = Product(company=company, description="", sector=company.sectors[0], export_country_rows=[])
     _apply_changes(user, product, values)

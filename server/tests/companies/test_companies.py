@@ -40,6 +40,15 @@ def test_retried_create_returns_the_first_company(sign_in):
     assert client.post("/companies", body).json["id"] == client.post("/companies", body).json["id"]
 
 
+def test_retried_create_keeps_a_correction(sign_in):
+    client, body = sign_in(create_user()), build_body(clientId=create_client_id())
+    company_id = client.post("/companies", body).json["id"]
+
+    client.post("/companies", {**body, "city": "Denizli"})
+
+    assert client.get(f"/companies/{company_id}").json["city"] == "Denizli"
+
+
 def test_member_of_a_company_cannot_create_another(sign_in):
     response = sign_in(create_admin()).post("/companies", build_body(clientId=create_client_id()))
 

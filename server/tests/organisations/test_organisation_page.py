@@ -39,6 +39,15 @@ def test_retried_create_takes_effect_once(sign_in, admin):
     assert client.post("/organisations", body).json["id"] == client.post("/organisations", body).json["id"]
 
 
+def test_retried_create_keeps_a_correction(sign_in, admin):
+    client, body = sign_in(admin), build_body()
+    organisation_id = client.post("/organisations", body).json["id"]
+
+    client.post("/organisations", {**body, "city": "Denizli"})
+
+    assert client.get(f"/organisations/{organisation_id}").json["city"] == "Denizli"
+
+
 def test_sixth_organisation_in_a_day_is_refused(sign_in, admin):
     for _ in range(5):
         create_organisation(admin)

@@ -35,6 +35,15 @@ def test_retried_create_takes_effect_once(sign_in):
     assert responses[0].json == responses[1].json
 
 
+def test_retried_create_keeps_a_correction(sign_in):
+    client, body = sign_in(create_admin()), build_body(title="Figs")
+    product_id = client.post("/products", body).json["id"]
+
+    client.post("/products", {**body, "title": "Dried figs"})
+
+    assert client.get(f"/products/{product_id}").json["title"] == "Dried figs"
+
+
 def test_sector_defaults_to_the_first_of_the_company(sign_in):
     admin = create_admin(sectors=["textiles", "apparel"])
 

@@ -188,6 +188,21 @@ describe('the composer', () => {
     });
   });
 
+  test('a post that is changed after a lost reply gets a new client id', async () => {
+    const { server } = await renderComposer();
+    server.fail('createPost');
+    const textField = await screen.findByLabelText(i18n.t('feed.composer.text'));
+    fireEvent.changeText(textField, 'Denim is in stock');
+    await pressControl('button', 'Publish');
+    await screen.findByText('Check your connection and try again.');
+
+    fireEvent.changeText(textField, 'Denim is in stock from Monday');
+    await pressControl('button', 'Publish');
+
+    const [first, second] = server.getRequests('createPost');
+    expect(second.body.clientId).not.toBe(first.body.clientId);
+  });
+
   describe('with a cancelled video upload', () => {
     async function cancelUpload() {
       const app = await renderComposer();

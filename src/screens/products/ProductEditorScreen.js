@@ -25,17 +25,11 @@ function NewProductEditor({ onSaved }) {
   const { companyId, baseCurrency } = useAccount();
   const clientId = useClientId();
   const companyQuery = useGetCompanyQuery({ companyId });
-  const [createProduct, creation] = useCreateProductMutation();
-  const [updateProduct] = useUpdateProductMutation();
+  const [createProduct] = useCreateProductMutation();
   const title = t('products.editor.newTitle');
 
   async function saveProduct(body) {
-    const isRetry = !creation.isUninitialized;
-    const product = await createProduct({ body: { ...body, clientId } }).unwrap();
-    // A retry returns the product of an attempt whose reply was lost, without the edits since.
-    if (isRetry) {
-      await updateProduct({ productId: product.id, body }).unwrap();
-    }
+    await createProduct({ body: { ...body, clientId } }).unwrap();
     showToast(t('products.editor.added'));
     onSaved();
   }

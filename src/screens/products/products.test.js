@@ -133,7 +133,7 @@ describe('the editor', () => {
     expect(server.getRequests('updateProduct')[1].body).toEqual({ title: 'Apricots' });
   });
 
-  test('a new product that is corrected after a lost reply keeps the correction', async () => {
+  test('a new product that is corrected after a lost reply is sent under the same client id', async () => {
     const server = createFakeServer();
     server.on('getCompany', { sectors: ['food'] });
     server.fail('createProduct');
@@ -144,14 +144,14 @@ describe('the editor', () => {
     await pressControl('radio', 'tonne');
     await pressButton('Save');
     await screen.findByText('Check your connection and try again.');
-    const storedProduct = server.add('Product', { title: 'Figs' });
-    server.on('createProduct', storedProduct);
+    server.restore('createProduct');
     await fillField('Title', 'Dried figs');
 
     await pressButton('Save');
 
     await screen.findByText(/Product added/);
-    expect(server.list('Product')).toMatchObject([{ title: 'Dried figs' }]);
+    const [first, second] = server.getRequests('createProduct');
+    expect(second.body).toMatchObject({ clientId: first.body.clientId, title: 'Dried figs' });
   });
 
   test('a failed save keeps what was typed', async () => {

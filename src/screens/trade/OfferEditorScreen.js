@@ -9,8 +9,7 @@ import {
   useSubmitOfferMutation,
 } from '../../api/trade';
 import { FormSection, Notice, RecordScreen, showToast, Text, useConfirm } from '../../components';
-import { useAccount, useClientId, useFormatters } from '../../hooks';
-import { createClientId } from '../../utils';
+import { useAccount, useClientId, useClientIdByContent, useFormatters } from '../../hooks';
 import { getOtherCompany } from './OfferButtons';
 import { OfferForm } from './OfferForm';
 import { RequestFacts } from './RequestParts';
@@ -75,16 +74,6 @@ function getCounterTerms(revision) {
   };
 }
 
-/** Returns `getClientId(terms)`: the same terms again are a retry, and other terms a new revision. */
-function useClientIdByTerms() {
-  const [clientIds] = useState(() => new Map());
-  return function getClientId(terms) {
-    const key = JSON.stringify(terms);
-    clientIds.set(key, clientIds.get(key) ?? createClientId());
-    return clientIds.get(key);
-  };
-}
-
 function CounterForm({ offer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -92,7 +81,7 @@ function CounterForm({ offer }) {
   const confirm = useConfirm();
   const { formatUnitPrice } = useFormatters();
   const [counterOffer, attempt] = useCounterOfferMutation();
-  const getClientId = useClientIdByTerms();
+  const getClientId = useClientIdByContent();
   const [firstSeenNumber] = useState(offer.latestRevision.n);
   const { request, latestRevision: latest } = offer;
   // Once the form has been sent, the member's own revision is that attempt, whose reply was lost.

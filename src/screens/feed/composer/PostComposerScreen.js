@@ -10,7 +10,7 @@ import {
   showToast,
   TextField,
 } from '../../../components';
-import { useAccount, useClientId } from '../../../hooks';
+import { useAccount, useClientIdByContent } from '../../../hooks';
 import { AudienceFields } from './AudienceFields';
 import { MediaFields } from './MediaFields';
 
@@ -31,7 +31,7 @@ export function PostComposerScreen({ navigation, route }) {
   const { isStory = false, sector, organisationId = null } = route.params ?? {};
   const { t } = useTranslation();
   const account = useAccount();
-  const clientId = useClientId();
+  const getClientId = useClientIdByContent();
   const [createPost] = useCreatePostMutation();
   const form = useForm({
     defaultValues: {
@@ -51,7 +51,8 @@ export function PostComposerScreen({ navigation, route }) {
   const hasMedia = photos.length > 0 || video !== null;
 
   async function publishPost(values) {
-    await createPost({ body: { clientId, ...createPostBody(values) } }).unwrap();
+    const content = createPostBody(values);
+    await createPost({ body: { ...content, clientId: getClientId(content) } }).unwrap();
     showToast(t(`feed.${recordType}.published`));
     navigation.goBack();
   }
