@@ -62,7 +62,12 @@ export function CompanyPromptScreen({ navigation }) {
         </ListCard>
       </ScreenContent>
       <ActionBar>
-        <Button variant="outline" label={t('common.skip')} onPress={() => finishOnboarding()} />
+        <Button
+          grow
+          variant="outline"
+          label={t('common.skip')}
+          onPress={() => finishOnboarding()}
+        />
         <Button
           grow
           label={t('onboarding.company.create')}
