@@ -8,8 +8,9 @@ from functools import cache
 from typing import Any
 
 from sqlalchemy import Select, bindparam, select
-from sqlalchemy.orm import Bundle, load_only
+from sqlalchemy.orm import load_only
 
+from ortak.bundles import RecordBundle
 from ortak.companies.models import COMPANY_CARD_COLUMNS, COMPANY_SUMMARY_COLUMNS, Company
 from ortak.pagination import Page
 from ortak.products.models import PRODUCT_SUMMARY_COLUMNS, Product
@@ -20,11 +21,11 @@ from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
 IS_VERIFIED_COMPANY = Company.verification == "verified"
 
 # What CatalogueProductSchema reads. Rows cost a fraction of the two ORM objects per product.
-CATALOGUE_PRODUCT: Bundle[Any] = Bundle(
+CATALOGUE_PRODUCT = RecordBundle(
     "product",
     Product.id,
     *PRODUCT_SUMMARY_COLUMNS,
-    Bundle("company", Company.id, *COMPANY_SUMMARY_COLUMNS, IS_VERIFIED_COMPANY.label("verified")),
+    RecordBundle("company", Company.id, *COMPANY_SUMMARY_COLUMNS, IS_VERIFIED_COMPANY.label("verified")),
 )
 SELECT_MEMBERS = (
     select(User)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import aliased, load_only
 
 from ortak.bundles import select_codes, split_codes
@@ -45,7 +45,7 @@ class Showcase:
     company: Company
     sectors: list[str]
     export_countries: list[str]
-    contact: Row[Any] | None
+    contact: Any
     viewer_role: str | None
 
     def __getattr__(self, name: str) -> Any:

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Any
 
-from sqlalchemy import JSON, Row, bindparam, exists, func, select, union
+from sqlalchemy import JSON, bindparam, exists, func, select, union
 from sqlalchemy.dialects.mysql import insert
 
 from ortak.database import db
@@ -47,7 +47,7 @@ INSERT_VIEW = insert(StoryView).on_duplicate_key_update(post_id=StoryView.post_i
 
 @dataclass
 class StoryGroup:
-    author: Row[Any]
+    author: Any
     stories: list[PostView]
 
 

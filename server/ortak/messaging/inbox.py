@@ -3,9 +3,9 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Row, Select, and_, bindparam, func, select
-from sqlalchemy.orm import Bundle
+from sqlalchemy import Select, and_, bindparam, func, select
 
+from ortak.bundles import RecordBundle
 from ortak.database import db
 from ortak.errors import NotFoundError
 from ortak.media.models import Media
@@ -22,13 +22,13 @@ MAX_COUNTED_CONVERSATIONS = 100
 
 SELECT_CONVERSATIONS: Select[Any] = (
     select(
-        Bundle(
+        RecordBundle(
             "conversation",
             Participant.conversation_id,
             Participant.unread_count,
             Participant.peer_read_sequence,
             build_member_bundle("peer"),
-            Bundle(
+            RecordBundle(
                 "message",
                 Message.id,
                 Message.sequence,
@@ -42,7 +42,7 @@ SELECT_CONVERSATIONS: Select[Any] = (
                 Message.is_removed,
                 Message.sent_at,
             ),
-            Bundle("attachment", Media.file_name, Media.duration_seconds),
+            RecordBundle("attachment", Media.file_name, Media.duration_seconds),
         )
     )
     .join_from(Participant, User, User.id == Participant.peer_id)
@@ -107,7 +107,7 @@ def _get_restriction(user: User, peer: User, *, is_blocked: bool) -> str | None:
     return None
 
 
-def _describe_conversation(row: Row[Any], offer_by_id: dict[int | None, Any]) -> dict[str, Any]:
+def _describe_conversation(row: Any, offer_by_id: dict[int | None, Any]) -> dict[str, Any]:
     message = row.message
     return {
         "id": row.conversation_id,
@@ -116,7 +116,7 @@ def _describe_conversation(row: Row[Any], offer_by_id: dict[int | None, Any]) ->
         "peer_read_sequence": row.peer_read_sequence,
         "last_message": {
             **describe_message(message),
-            "attachment": row.attachment if row.attachment.file_name else None,
+            "attachment": row.attachment,
             "offer": offer_by_id.get(message.ref_id) if message.type == "offer" else None,
         },
     }

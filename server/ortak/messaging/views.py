@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import Row, bindparam, select
-from sqlalchemy.orm import Bundle, load_only
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import load_only
 
+from ortak.bundles import RecordBundle
 from ortak.database import db, get_record
 from ortak.media.models import MEDIA_COLUMNS, Media
 from ortak.messaging.cards import list_ref_ids, load_offer_cards, load_product_cards
@@ -16,10 +17,11 @@ from ortak.users.models import User
 
 # What MessageSchema dumps.
 MessageView = dict[str, Any]
-MessageRecord = Message | Row[Any]
+# A Message, or a MESSAGE_ROW.
+MessageRecord = Any
 
 # A page is read as plain rows, which cost less than mapped objects.
-MESSAGE_ROW: Bundle[Any] = Bundle("message", *Message.__table__.columns)
+MESSAGE_ROW = RecordBundle("message", *Message.__table__.columns)
 SELECT_ATTACHMENTS = select(Media).where(Media.id.in_(bindparam("ids"))).options(load_only(*MEDIA_COLUMNS))
 
 message_schema = MessageSchema()
