@@ -50,13 +50,16 @@ SELECT_MAY_REPORT_TYPING = select(
     )
 )
 IS_UNREAD_BY_PARTICIPANT = Participant.peer_id == bindparam("unread_sender_id")
-UPDATE_PARTICIPANTS = (
-    update(Participant)
-    .where(Participant.conversation_id == bindparam("target_conversation_id"))
+RECORD_LAST_MESSAGE = (
+    update(Conversation)
+    .where(Conversation.id == bindparam("target_conversation_id"), Participant.conversation_id == Conversation.id)
     .values(
-        last_message_id=bindparam("message_id"),
-        unread_count=Participant.unread_count + case((IS_UNREAD_BY_PARTICIPANT, 1), else_=0),
-        has_unread=or_(Participant.has_unread, IS_UNREAD_BY_PARTICIPANT),
+        {
+            Conversation.last_sequence: bindparam("sequence"),
+            Participant.last_message_id: bindparam("message_id"),
+            Participant.unread_count: Participant.unread_count + case((IS_UNREAD_BY_PARTICIPANT, 1), else_=0),
+            Participant.has_unread: or_(Participant.has_unread, IS_UNREAD_BY_PARTICIPANT),
+        }
     )
 )
 # No member has this id.
@@ -148,15 +151,15 @@ def _check_card(sender: User, recipient: User, conversation: Conversation, card_
 
 
 def _append_message(conversation: Conversation, message: Message) -> None:
-    conversation.last_sequence += 1
     message.conversation_id = conversation.id
-    message.sequence = conversation.last_sequence
+    message.sequence = conversation.last_sequence + 1
     db.session.add(message)
     db.session.flush()
     parameters = {
         "target_conversation_id": conversation.id,
+        "sequence": message.sequence,
         "message_id": message.id,
         "unread_sender_id": message.sender_id if message.counts_as_unread else NO_MEMBER_ID,
     }
-    db.session.connection().execute(UPDATE_PARTICIPANTS, parameters)
+    db.session.connection().execute(RECORD_LAST_MESSAGE, parameters)
     emit_message("message:new", message, conversation)
