@@ -67,7 +67,7 @@ def lock_company_profile(company_id: int) -> Company:
 
 def lock_administered_company(user: User, company_id: int) -> Company:
     """Lock the company that `user` is an admin of. The lock's previous holder may have demoted or removed `user`."""
-    company = get_visible_company(company_id, lock=True)
+    company = lock_company_profile(company_id)
     if user.id not in list_admin_ids([company_id]):
         raise _build_admin_required_error(user, company_id)
     return company

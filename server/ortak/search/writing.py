@@ -17,6 +17,9 @@ LOCK_DOCUMENTS = (
 INSERT_DOCUMENT = insert(SearchDocument)
 UPSERT_DOCUMENT = INSERT_DOCUMENT.on_duplicate_key_update(terms=INSERT_DOCUMENT.inserted.terms)
 INSERT_POSTING = insert(SearchPosting).prefix_with("IGNORE")
+DELETE_DOCUMENTS = delete(SearchDocument).where(
+    SearchDocument.index_name == bindparam("index_name"), SearchDocument.record_id.in_(bindparam("record_ids"))
+)
 
 
 def write_documents(index_name: str, documents: Mapping[int, Document | None]) -> set[str]:
@@ -56,8 +59,7 @@ def _store_terms(index_name: str, terms_by_id: dict[int, set[str]]) -> None:
     if rows:
         db.session.connection().execute(UPSERT_DOCUMENT, rows)
     if removed_ids := [record_id for record_id, terms in terms_by_id.items() if not terms]:
-        conditions = (SearchDocument.index_name == index_name, SearchDocument.record_id.in_(removed_ids))
-        db.session.connection().execute(delete(SearchDocument).where(*conditions))
+        db.session.connection().execute(DELETE_DOCUMENTS, {"index_name": index_name, "record_ids": removed_ids})
 
 
 def _delete_postings(index_name: str, postings: list[tuple[str, int]]) -> None:

@@ -1,10 +1,10 @@
 import logging
 import re
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 
 from limits import RateLimitItemPerMinute
-from sqlalchemy import Select, delete, select
+from sqlalchemy import bindparam, delete, select
 
 from ortak.database import commit, db
 from ortak.errors import UnavailableError
@@ -23,6 +23,12 @@ logger = logging.getLogger(__name__)
 TRANSLATION_LIMIT = RateLimitItemPerMinute(120)
 LOCK_LIFETIME_SECONDS = 6 * TIMEOUT_SECONDS
 DIGIT_SEPARATOR_PATTERN = re.compile(r"(?<=\d)(?:[.,]|\s(?=\d{3}\b))(?=\d)")
+
+DELETE_TRANSLATIONS = (
+    delete(Translation)
+    .where(Translation.source_type == bindparam("source_type"), Translation.source_id.in_(bindparam("source_ids")))
+    .execution_options(synchronize_session=False)
+)
 
 
 @dataclass(frozen=True)
@@ -82,11 +88,9 @@ def get_stored_translations(source_type: str, source_ids: Iterable[int], languag
     return {row.source_id: row.texts for row in db.session.execute(statement)}
 
 
-def delete_translations(source_type: str, source_ids: Iterable[int] | Select[int]) -> None:
+def delete_translations(source_type: str, source_ids: Sequence[int]) -> None:
     """Drop the translations of records that were edited, removed or purged."""
-    db.session.execute(
-        delete(Translation).where(Translation.source_type == source_type, Translation.source_id.in_(source_ids))
-    )
+    db.session.execute(DELETE_TRANSLATIONS, {"source_type": source_type, "source_ids": source_ids})
 
 
 def _get_stored_texts(source_type: str, source_id: int, language: str) -> dict[str, str] | None:
