@@ -14,7 +14,8 @@ export function startRefetchTriggers({ store, platform, socket }) {
         dispatch(isOnline ? onOnline() : onOffline());
       }
     });
-    const unsubscribeFromSocket = socket.subscribeToReconnects(() => dispatch(onOnline()));
+    // The first connection counts too: a record can change between its fetch and that moment.
+    const unsubscribeFromSocket = socket.subscribe('connect', () => dispatch(onOnline()));
     const appStateSubscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         dispatch(onFocus());

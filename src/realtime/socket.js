@@ -12,9 +12,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
  * renews its token ahead of expiry. Subscriptions outlive reconnects.
  */
 export function createSocket({ url, tokenManager, createConnection = io }) {
-  const reconnectListeners = new Set();
   let isOpen = false;
-  let hasGap = false;
   let refusalCount = 0;
   let presentedToken = null;
   let timer = null;
@@ -78,14 +76,9 @@ export function createSocket({ url, tokenManager, createConnection = io }) {
   function handleConnect() {
     refusalCount = 0;
     scheduleRenewal();
-    if (hasGap) {
-      hasGap = false;
-      reconnectListeners.forEach(listener => listener());
-    }
   }
 
   function handleConnectionLoss() {
-    hasGap = true;
     clearTimeout(timer);
     // Socket.IO retries after a network failure, but not after the server has refused or closed it.
     if (!connection.active) {
@@ -128,12 +121,6 @@ export function createSocket({ url, tokenManager, createConnection = io }) {
     subscribe(event, listener) {
       connection.on(event, listener);
       return () => connection.off(event, listener);
-    },
-
-    /** Calls `listener` on each connection before which events may have been missed. */
-    subscribeToReconnects(listener) {
-      reconnectListeners.add(listener);
-      return () => reconnectListeners.delete(listener);
     },
   };
 }

@@ -88,7 +88,7 @@ test('reconnects with a new token after the server closes the socket', async () 
 test('reports a reconnect after a lost transport, and keeps the token', async () => {
   const serverSocket = await openSocket();
   const listener = jest.fn();
-  socket.subscribeToReconnects(listener);
+  socket.subscribe('connect', listener);
 
   serverSocket.conn.close();
   await waitForConnection();
