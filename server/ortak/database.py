@@ -1,7 +1,7 @@
 """The model base class, column types, and the transaction of one action."""
 
 import logging
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from datetime import date, datetime
 from decimal import Decimal
@@ -13,7 +13,20 @@ from kombu.exceptions import OperationalError as BrokerError
 from pymysql.constants import ER, FIELD_TYPE
 from pymysql.converters import conversions
 from redis import RedisError
-from sqlalchemy import BigInteger, MetaData, Numeric, Select, String, Table, Text, bindparam, event, select
+from sqlalchemy import (
+    BigInteger,
+    CursorResult,
+    Executable,
+    MetaData,
+    Numeric,
+    Select,
+    String,
+    Table,
+    Text,
+    bindparam,
+    event,
+    select,
+)
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -125,6 +138,18 @@ def commit() -> None:
 
 def run_after_commit(function: Callable[Parameters, Any], *args: Parameters.args, **kwargs: Parameters.kwargs) -> None:
     db.session.info.setdefault("callbacks", []).append(partial(function, *args, **kwargs))
+
+
+def run_statement(
+    statement: Executable, parameters: Mapping[str, Any] | Sequence[Mapping[str, Any]]
+) -> CursorResult[*tuple[Any, ...]]:
+    """Flush, and run a statement that loads no mapped object, without the cost of the ORM.
+
+    A write does not update the objects that the session already holds.
+    """
+    session = db.session()
+    session.flush()
+    return session.connection().execute(statement, parameters)
 
 
 def get_record(model: type[ModelType], record_id: int | str, *, lock: bool = False) -> ModelType:

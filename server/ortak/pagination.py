@@ -8,7 +8,7 @@ from typing import Any, Generic, TypeVar
 from marshmallow import fields, validate
 from sqlalchemy import BindParameter, ColumnElement, Select, SQLColumnExpression, and_, bindparam, func, or_, select
 
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.errors import InvalidFieldError
 from ortak.fields import BoundedInteger
 from ortak.schemas import RequestSchema, ResponseSchema
@@ -49,13 +49,13 @@ def paginate(
     descending: bool = True,
     **parameters: Any,
 ) -> Page[Any]:
-    """Return one page of the first entity or column of `statement`, whose `bindparam`s take `parameters`.
+    """Return one page of the first column of `statement`, whose `bindparam`s take `parameters`.
 
     `sort_columns` are non-null integer or datetime columns that are unique together and end an index.
     """
     start_key = _decode_cursor(cursor, len(sort_columns))
     parameters |= {"row_limit": limit + 1, **{f"start_{index}": value for index, value in enumerate(start_key)}}
-    rows = db.session.execute(_select_page(statement, sort_columns, bool(cursor), descending), parameters).all()
+    rows = run_statement(_select_page(statement, sort_columns, bool(cursor), descending), parameters).all()
     next_cursor = _encode_cursor(rows[limit - 1][-len(sort_columns) :]) if len(rows) > limit else None
     return Page([row[0] for row in rows[:limit]], next_cursor)
 
@@ -76,10 +76,6 @@ def restrict_to_page(
 def build_capped_count(statement: AnySelect, max_count: int) -> Select[int]:
     """Return the query that counts the rows of `statement` up to `max_count`, so that its cost is bounded."""
     return select(func.count()).select_from(statement.limit(max_count).subquery())
-
-
-def count_rows(statement: AnySelect, max_count: int) -> int:
-    return db.session.execute(build_capped_count(statement, max_count)).scalar_one()
 
 
 def _encode_cursor(values: tuple[int | datetime, ...]) -> str:

@@ -1,25 +1,23 @@
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import joinedload, load_only
+from sqlalchemy.orm import joinedload
 
-from ortak.calls.models import CallParticipant
+from ortak.calls.models import Call, CallParticipant
 from ortak.calls.views import CALL_VIEW_COLUMNS, CallView, build_call_view
 from ortak.database import db
 from ortak.errors import NotFoundError
 from ortak.pagination import Page, paginate
+from ortak.rows import pack_row
 from ortak.search.index import MEMBER_INDEX
-from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.models import User, pack_member
 
 SELECT_WITH_CALL = select(CallParticipant).options(joinedload(CallParticipant.call, innerjoin=True))
 SELECT_PARTICIPANT = SELECT_WITH_CALL.filter_by(user_id=bindparam("user_id"), call_id=bindparam("call_id"))
 SELECT_LIVE_PARTICIPANT = SELECT_WITH_CALL.filter_by(user_id=bindparam("user_id"), is_live=True)
 SELECT_CALL_LOG = (
-    select(CallParticipant)
-    .filter_by(user_id=bindparam("user_id"), is_live=None)
-    .options(
-        load_only(CallParticipant.peer_id),
-        joinedload(CallParticipant.call, innerjoin=True).load_only(*CALL_VIEW_COLUMNS),
-        joinedload(CallParticipant.peer, innerjoin=True).load_only(*MEMBER_SUMMARY_COLUMNS),
-    )
+    select(pack_row(CallParticipant.user_id, call=pack_row(Call.id, *CALL_VIEW_COLUMNS), peer=pack_member()))
+    .join_from(CallParticipant, Call)
+    .join(CallParticipant.peer)
+    .where(CallParticipant.user_id == bindparam("user_id"), CallParticipant.is_live.is_(None))
 )
 
 

@@ -6,6 +6,7 @@ from datetime import datetime
 from ortak.calls.models import Call, CallParticipant
 from ortak.calls.schemas import CallSchema
 from ortak.realtime import emit_to_users
+from ortak.rows import Row
 from ortak.users.models import User
 
 # What `build_call_view` reads.
@@ -29,13 +30,13 @@ class CallView:
     state: str
     is_outgoing: bool
     was_busy: bool
-    peer: User
+    peer: User | Row
     started_at: datetime
     ended_at: datetime | None
     duration_seconds: int
 
 
-def build_call_view(participant: CallParticipant) -> CallView:
+def build_call_view(participant: CallParticipant | Row) -> CallView:
     call = participant.call
     return CallView(
         id=call.id,

@@ -1,44 +1,37 @@
 """A member's saved products. One that is hidden leaves the list, and returns when it is shown again."""
 
-from typing import Any
-
-from sqlalchemy import Select, bindparam, delete
+from sqlalchemy import bindparam, delete
 
 from ortak.catalogue.models import SavedProduct
-from ortak.catalogue.services import CATALOGUE_PRODUCT, select_listed_products
-from ortak.database import db, get_record
+from ortak.catalogue.services import SELECT_LISTED_PRODUCTS
+from ortak.database import db, get_record, run_statement
 from ortak.errors import ConflictError, NotFoundError
 from ortak.pagination import Page, paginate
 from ortak.products.models import Product
 from ortak.realtime import emit_records_changed
+from ortak.rows import Row
 from ortak.users.models import User
 
 MAX_SAVED_PRODUCT_COUNT = 300
 
-
-def _select_saved_products(column: Any) -> Select[Any]:
-    return (
-        select_listed_products(column)
-        .join(SavedProduct, SavedProduct.product_id == Product.id)
-        .where(SavedProduct.user_id == bindparam("user_id"))
-    )
+SELECT_SAVED_PRODUCTS = SELECT_LISTED_PRODUCTS.join(SavedProduct, SavedProduct.product_id == Product.id).where(
+    SavedProduct.user_id == bindparam("user_id")
+)
+SELECT_SAVED_PRODUCT_IDS = SELECT_SAVED_PRODUCTS.with_only_columns(Product.id)
+SELECT_LISTED_ID = SELECT_LISTED_PRODUCTS.with_only_columns(Product.id).where(Product.id == bindparam("product_id"))
 
 
-SELECT_SAVED_PRODUCTS = _select_saved_products(CATALOGUE_PRODUCT)
-SELECT_SAVED_PRODUCT_IDS = _select_saved_products(Product.id)
-
-
-def list_saved_products(user: User, *, cursor: str | None, limit: int) -> Page[Any]:
+def list_saved_products(user: User, *, cursor: str | None, limit: int) -> Page[Row]:
     sort_columns = (SavedProduct.created_at, SavedProduct.product_id)
     return paginate(SELECT_SAVED_PRODUCTS, *sort_columns, cursor=cursor, limit=limit, user_id=user.id)
 
 
 def list_saved_product_ids(user: User) -> list[int]:
-    return list(db.session.scalars(SELECT_SAVED_PRODUCT_IDS, {"user_id": user.id}))
+    return list(run_statement(SELECT_SAVED_PRODUCT_IDS, {"user_id": user.id}).scalars())
 
 
 def save_product(user: User, product_id: int) -> None:
-    if db.session.scalar(select_listed_products(Product.id).where(Product.id == product_id)) is None:
+    if run_statement(SELECT_LISTED_ID, {"product_id": product_id}).scalar() is None:
         raise NotFoundError("Product", product_id)
     get_record(User, user.id, lock=True)
     saved_ids = list_saved_product_ids(user)

@@ -8,51 +8,41 @@ from functools import cache
 from typing import Any
 
 from sqlalchemy import Select, bindparam, select
-from sqlalchemy.orm import load_only
 
-from ortak.bundles import RecordBundle
-from ortak.companies.models import COMPANY_CARD_COLUMNS, COMPANY_SUMMARY_COLUMNS, Company
+from ortak.companies.models import COMPANY_CARD, COMPANY_SUMMARY, Company
 from ortak.pagination import Page
 from ortak.products.models import PRODUCT_SUMMARY_COLUMNS, Product
+from ortak.rows import Row, pack_row
 from ortak.search.index import COMPANY_INDEX, MEMBER_INDEX, PRODUCT_INDEX
 from ortak.users.blocks import build_block_condition
-from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 
 IS_VERIFIED_COMPANY = Company.verification == "verified"
 
-# What CatalogueProductSchema reads. Rows cost a fraction of the two ORM objects per product.
-CATALOGUE_PRODUCT = RecordBundle(
-    "product",
-    Product.id,
-    *PRODUCT_SUMMARY_COLUMNS,
-    RecordBundle("company", Company.id, *COMPANY_SUMMARY_COLUMNS, IS_VERIFIED_COMPANY.label("verified")),
+# What CatalogueProductSchema reads.
+CATALOGUE_PRODUCT = pack_row(Product.id, *PRODUCT_SUMMARY_COLUMNS, company=COMPANY_SUMMARY)
+# The products that every member may see.
+SELECT_LISTED_PRODUCTS = (
+    select(CATALOGUE_PRODUCT).join_from(Product, Company).where(Product.status == "active", Company.hidden_at.is_(None))
 )
-SELECT_MEMBERS = (
-    select(User)
-    .where(IS_VISIBLE_USER, ~build_block_condition(bindparam("viewer_id"), User.id))
-    .options(load_only(*MEMBER_SUMMARY_COLUMNS))
-)
-SELECT_COMPANY_CARDS = select(Company).where(Company.hidden_at.is_(None)).options(load_only(*COMPANY_CARD_COLUMNS))
+SELECT_MEMBERS = select(pack_member()).where(IS_VISIBLE_USER, ~build_block_condition(bindparam("viewer_id"), User.id))
+SELECT_COMPANY_CARDS = select(COMPANY_CARD).where(Company.hidden_at.is_(None))
 
 
-@cache
-def select_listed_products(column: Any) -> Select[Any]:
-    """Select `column` of the products that every member may see."""
-    return select(column).join_from(Product, Company).where(Product.status == "active", Company.hidden_at.is_(None))
-
-
-def search_members(user: User, **query: Any) -> Page[User]:
+def search_members(user: User, **query: Any) -> Page[Row]:
     return MEMBER_INDEX.search(SELECT_MEMBERS, User.id, parameters={"viewer_id": user.id}, **query)
 
 
-def search_companies(**query: Any) -> Page[Company]:
+def search_companies(**query: Any) -> Page[Row]:
     return COMPANY_INDEX.search(SELECT_COMPANY_CARDS, Company.id, **query)
 
 
-def search_products(**query: Any) -> Page[Any]:
-    statement = select_listed_products(CATALOGUE_PRODUCT)
-    if query.get("verified"):
-        statement = statement.where(IS_VERIFIED_COMPANY)
-    if query.get("country"):
-        statement = statement.where(Company.country == query["country"])
+def search_products(**query: Any) -> Page[Row]:
+    statement = _select_filtered_products(query.get("country"), only_verified=query.get("verified", False))
     return PRODUCT_INDEX.search(statement, Product.id, **query)
+
+
+@cache
+def _select_filtered_products(country: str | None, *, only_verified: bool) -> Select[Row]:
+    statement = SELECT_LISTED_PRODUCTS.where(IS_VERIFIED_COMPANY) if only_verified else SELECT_LISTED_PRODUCTS
+    return statement.where(Company.country == country) if country else statement

@@ -2,21 +2,22 @@
 
 from limits import RateLimitItemPerDay
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import aliased, joinedload
 
 from ortak.companies import notifications
 from ortak.companies.access import check_company_admin, get_visible_company, list_admin_ids, lock_administered_company
 from ortak.companies.invitation_removal import delete_invitation
 from ortak.companies.membership import add_to_team
-from ortak.companies.models import COMPANY_CARD_COLUMNS, Company, TeamInvitation
+from ortak.companies.models import COMPANY_CARD, Company, TeamInvitation
 from ortak.database import db, get_record
 from ortak.errors import ConflictError, NotFoundError
 from ortak.notifications.services import notify_users
 from ortak.pagination import Page, paginate
 from ortak.rate_limits import consume_rate_limit
 from ortak.realtime import emit_records_changed
+from ortak.rows import Row, pack_row
 from ortak.users.blocks import check_not_blocked
-from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.models import User, pack_member
 from ortak.users.services import get_visible_user, lock_account
 
 INVITATION_LIMIT = RateLimitItemPerDay(100)
@@ -29,13 +30,24 @@ SELECT_INVITATION = (
 SELECT_PAIR_INVITATION = select(TeamInvitation).filter_by(
     company_id=bindparam("company_id"), invitee_id=bindparam("invitee_id")
 )
-SELECT_LISTED = select(TeamInvitation).options(
-    joinedload(TeamInvitation.company).load_only(*COMPANY_CARD_COLUMNS),
-    joinedload(TeamInvitation.invitee).load_only(*MEMBER_SUMMARY_COLUMNS),
-    joinedload(TeamInvitation.inviter).load_only(*MEMBER_SUMMARY_COLUMNS),
+Invitee, Inviter = aliased(User), aliased(User)
+SELECT_LISTED = (
+    select(
+        pack_row(
+            TeamInvitation.id,
+            TeamInvitation.role,
+            TeamInvitation.created_at,
+            company=COMPANY_CARD,
+            invitee=pack_member(Invitee),
+            inviter=pack_member(Inviter),
+        )
+    )
+    .join_from(TeamInvitation, Company)
+    .join(Invitee, TeamInvitation.invitee)
+    .join(Inviter, TeamInvitation.inviter)
 )
-SELECT_SENT = SELECT_LISTED.filter_by(company_id=bindparam("company_id"))
-SELECT_RECEIVED = SELECT_LISTED.filter_by(invitee_id=bindparam("user_id"))
+SELECT_SENT = SELECT_LISTED.where(TeamInvitation.company_id == bindparam("company_id"))
+SELECT_RECEIVED = SELECT_LISTED.where(TeamInvitation.invitee_id == bindparam("user_id"))
 
 
 def invite_team_member(user: User, company_id: int, *, invitee_id: int, role: str) -> TeamInvitation:
@@ -64,12 +76,12 @@ def invite_team_member(user: User, company_id: int, *, invitee_id: int, role: st
     return invitation
 
 
-def list_sent_invitations(user: User, company_id: int, *, cursor: str | None, limit: int) -> Page[TeamInvitation]:
+def list_sent_invitations(user: User, company_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
     check_company_admin(user, company_id)
     return paginate(SELECT_SENT, TeamInvitation.id, cursor=cursor, limit=limit, company_id=company_id)
 
 
-def list_received_invitations(user: User, *, cursor: str | None, limit: int) -> Page[TeamInvitation]:
+def list_received_invitations(user: User, *, cursor: str | None, limit: int) -> Page[Row]:
     return paginate(SELECT_RECEIVED, TeamInvitation.id, cursor=cursor, limit=limit, user_id=user.id)
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ortak.database import BINARY_COLLATION, ClientId, Code, CreationTime, LongText, Model, Name, PrimaryKey
 from ortak.media.models import MediaId
+from ortak.rows import pack_row
 from ortak.users.models import User, UserId
 
 VERIFICATION_STATUSES = ("none", "pending", "verified", "rejected")
@@ -76,10 +77,12 @@ class Company(Model):
         return self.verification == "verified"
 
 
-# What CompanySummarySchema reads: `joinedload(Product.company).load_only(*COMPANY_SUMMARY_COLUMNS)`.
+# What CompanySummarySchema reads.
 COMPANY_SUMMARY_COLUMNS = (Company.name, Company.logo_id, Company.country, Company.city, Company.verification)
+COMPANY_SUMMARY = pack_row(Company.id, *COMPANY_SUMMARY_COLUMNS)
 # What CompanyCardSchema reads.
 COMPANY_CARD_COLUMNS = (*COMPANY_SUMMARY_COLUMNS, Company.active_product_count)
+COMPANY_CARD = pack_row(Company.id, *COMPANY_CARD_COLUMNS)
 
 
 class TeamInvitation(Model):

@@ -13,6 +13,7 @@ from ortak.companies.schemas import (
 )
 from ortak.companies.showcase import Showcase
 from ortak.pagination import Page, PageQuerySchema, create_page_schema
+from ortak.rows import Row
 from ortak.users.current import get_current_user
 from ortak.users.models import User
 
@@ -46,7 +47,7 @@ def update_company(company_id: int, body: Body) -> Showcase:
 @blueprint.operation(
     "GET", f"{COMPANY_PATH}/members", query=PageQuerySchema, response=create_page_schema(TeamMemberSchema)
 )
-def list_team_members(company_id: int, query: Query) -> Page[User]:
+def list_team_members(company_id: int, query: Query) -> Page[Row]:
     """The company's team, the longest-serving first."""
     return team.list_team_members(get_current_user(), company_id, **query)
 
@@ -72,13 +73,13 @@ def invite_team_member(company_id: int, body: Body) -> TeamInvitation:
 
 
 @blueprint.operation("GET", f"{COMPANY_PATH}/invitations", query=PageQuerySchema, response=InvitationPageSchema)
-def list_sent_team_invitations(company_id: int, query: Query) -> Page[TeamInvitation]:
+def list_sent_team_invitations(company_id: int, query: Query) -> Page[Row]:
     """The company's unanswered invitations, newest first."""
     return invitations.list_sent_invitations(get_current_user(), company_id, **query)
 
 
 @blueprint.operation("GET", "/team-invitations", query=PageQuerySchema, response=InvitationPageSchema)
-def list_received_team_invitations(query: Query) -> Page[TeamInvitation]:
+def list_received_team_invitations(query: Query) -> Page[Row]:
     """The invitations that await the caller's answer, newest first."""
     return invitations.list_received_invitations(get_current_user(), **query)
 

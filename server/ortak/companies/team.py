@@ -1,7 +1,6 @@
 """Roles, removal and leaving. A company that has members always has an admin."""
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import load_only
 
 from ortak.companies import notifications
 from ortak.companies.access import (
@@ -19,17 +18,16 @@ from ortak.errors import ConflictError, NotFoundError
 from ortak.notifications.kinds import NotificationKind
 from ortak.notifications.services import notify_users
 from ortak.pagination import Page, paginate
+from ortak.rows import Row, pack_row
 from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
 
-SELECT_TEAM = (
-    select(User)
-    .filter_by(company_id=bindparam("company_id"))
-    .options(load_only(*MEMBER_SUMMARY_COLUMNS, User.company_role))
+SELECT_TEAM = select(pack_row(User.id, *MEMBER_SUMMARY_COLUMNS, User.company_role)).where(
+    User.company_id == bindparam("company_id")
 )
 SELECT_VISIBLE_TEAM = SELECT_TEAM.where(IS_VISIBLE_USER)
 
 
-def list_team_members(viewer: User, company_id: int, *, cursor: str | None, limit: int) -> Page[User]:
+def list_team_members(viewer: User, company_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
     """Return the team, the longest-serving first. Only colleagues see a suspended member."""
     get_visible_company(company_id)
     statement = SELECT_TEAM if viewer.company_id == company_id else SELECT_VISIBLE_TEAM

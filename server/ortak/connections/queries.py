@@ -3,20 +3,20 @@
 from typing import Literal
 
 from sqlalchemy import ColumnElement, and_, bindparam, exists, func, select
-from sqlalchemy.orm import load_only
 
 from ortak.connections.models import Connection, Contact
 from ortak.database import db
 from ortak.pagination import Page, build_capped_count, paginate
+from ortak.rows import Row
 from ortak.search.index import MEMBER_INDEX
 from ortak.users.blocks import UserIdExpression
-from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 
 MAX_REPORTED_COUNT = 500
 
 Direction = Literal["received", "sent"]
 
-VISIBLE_MEMBERS = select(User).where(IS_VISIBLE_USER).options(load_only(*MEMBER_SUMMARY_COLUMNS))
+VISIBLE_MEMBERS = select(pack_member()).select_from(User).where(IS_VISIBLE_USER)
 INVITED_MEMBERS = VISIBLE_MEMBERS.where(Connection.status == "pending")
 MEMBERS_BY_LIST = {
     "connected": VISIBLE_MEMBERS.join(Contact, Contact.contact_id == User.id).where(
@@ -55,13 +55,13 @@ def get_connection_state(viewer_id: int, connection: Connection | None) -> str:
     return "sent" if connection.from_id == viewer_id else "received"
 
 
-def list_connections(user: User, *, q: str, cursor: str | None, limit: int) -> Page[User]:
+def list_connections(user: User, *, q: str, cursor: str | None, limit: int) -> Page[Row]:
     statement, parameters = MEMBER_INDEX.restrict_to_matches(MEMBERS_BY_LIST["connected"], Contact.contact_id, q)
     sort_columns = (Contact.connected_at, Contact.contact_id)
     return paginate(statement, *sort_columns, cursor=cursor, limit=limit, user_id=user.id, **parameters)
 
 
-def list_invitations(user: User, *, direction: Direction, cursor: str | None, limit: int) -> Page[User]:
+def list_invitations(user: User, *, direction: Direction, cursor: str | None, limit: int) -> Page[Row]:
     statement = MEMBERS_BY_LIST[direction]
     return paginate(statement, Connection.at, Connection.id, cursor=cursor, limit=limit, user_id=user.id)
 

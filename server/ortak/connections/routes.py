@@ -9,9 +9,9 @@ from ortak.connections.schemas import (
     InvitationQuerySchema,
 )
 from ortak.pagination import Page, create_page_schema
+from ortak.rows import Row
 from ortak.search.schemas import SearchQuerySchema
 from ortak.users.current import get_current_user
-from ortak.users.models import User
 from ortak.users.schemas import MemberSummarySchema
 
 blueprint = Blueprint("connections", __name__)
@@ -26,13 +26,13 @@ def get_business_card(user_id: int) -> cards.BusinessCard:
 
 
 @blueprint.operation("GET", "/connections", query=SearchQuerySchema, response=MemberPageSchema)
-def list_connections(query: Query) -> Page[User]:
+def list_connections(query: Query) -> Page[Row]:
     """The members connected to the caller, last connected first."""
     return queries.list_connections(get_current_user(), **query)
 
 
 @blueprint.operation("GET", "/connections/invitations", query=InvitationQuerySchema, response=MemberPageSchema)
-def list_connection_invitations(query: Query) -> Page[User]:
+def list_connection_invitations(query: Query) -> Page[Row]:
     """The other members of the caller's pending invitations, newest first."""
     return queries.list_invitations(get_current_user(), **query)
 

@@ -2,9 +2,11 @@
 
 from ortak.clock import get_utc_now
 from ortak.companies.models import Company
+from ortak.database import get_record
 from ortak.deals.formatter import RecordFormatter
 from ortak.deals.parts import Block, LabelledText, Party, RecordContent
-from ortak.trade.models import Revision, TradeRequest
+from ortak.rows import Row
+from ortak.trade.models import TradeRequest
 from ortak.trade.views import OfferView
 from ortak.translation.services import get_stored_translations
 from ortak.users.models import User
@@ -13,29 +15,32 @@ from ortak.users.models import User
 def build_record_content(reader: User, offer: OfferView) -> RecordContent:
     formatter = RecordFormatter(reader)
     labels = formatter.labels
-    translations = get_stored_translations("revision", [revision.id for revision in offer.revisions], reader.language)
+    request = get_record(TradeRequest, offer["request_id"])
+    translations = get_stored_translations(
+        "revision", [revision.id for revision in offer["revisions"]], reader.language
+    )
     revision_blocks = [
-        _describe_revision(formatter, offer.request, revision, translations.get(revision.id, {}))
-        for revision in offer.revisions
+        _describe_revision(formatter, request, revision, translations.get(revision.id, {}))
+        for revision in offer["revisions"]
     ]
     return RecordContent(
         title=labels["title"],
-        subtitle=labels["numbers"].format(request_id=offer.request_id, offer_id=offer.id),
+        subtitle=labels["numbers"].format(request_id=request.id, offer_id=offer["id"]),
         footer=labels["footer"].format(time=formatter.format_time(get_utc_now()), zone=formatter.time_zone),
         language=reader.language,
         parties=[
-            _describe_party(formatter, "buyer", offer.request.company),
-            _describe_party(formatter, "supplier", offer.supplier),
+            _describe_party(formatter, "buyer", request.company),
+            _describe_party(formatter, "supplier", offer["supplier"]),
         ],
         blocks_by_section={
-            labels["request"]: [_describe_request(formatter, offer.request)],
+            labels["request"]: [_describe_request(formatter, request)],
             labels["revisions"]: revision_blocks,
-            labels["decision"]: _describe_outcome(formatter, offer),
+            labels["decision"]: _describe_outcome(formatter, request, offer),
         },
     )
 
 
-def _describe_party(formatter: RecordFormatter, side: str, company: Company) -> Party:
+def _describe_party(formatter: RecordFormatter, side: str, company: Company | Row) -> Party:
     labels = formatter.labels
     location = ", ".join(filter(None, [company.city, labels[f"country.{company.country}"]]))
     return Party(labels[side], company.name, f"{location} · {labels['verified']}" if company.verified else location)
@@ -70,7 +75,7 @@ def _describe_request(formatter: RecordFormatter, request: TradeRequest) -> Bloc
 
 
 def _describe_revision(
-    formatter: RecordFormatter, request: TradeRequest, revision: Revision, translation: dict[str, str]
+    formatter: RecordFormatter, request: TradeRequest, revision: Row, translation: dict[str, str]
 ) -> Block:
     labels = formatter.labels
     return Block(
@@ -86,9 +91,9 @@ def _describe_revision(
     )
 
 
-def _describe_outcome(formatter: RecordFormatter, offer: OfferView) -> list[Block]:
+def _describe_outcome(formatter: RecordFormatter, request: TradeRequest, offer: OfferView) -> list[Block]:
     labels = formatter.labels
-    decision = offer.decision
+    decision = offer["decision"]
     if decision is None:
         return [Block(labels["undecided"])]
     author_name = decision["author"] and formatter.format_member_name(decision["author"])
@@ -97,17 +102,17 @@ def _describe_outcome(formatter: RecordFormatter, offer: OfferView) -> list[Bloc
     )
     if decision["kind"] != "accepted":
         return [decision_block]
-    revision = offer.revisions[-1]
+    revision = offer["revisions"][-1]
     agreed_terms = Block(
         heading=labels["agreed_terms"].format(n=revision.n),
-        facts=_list_terms(formatter, offer.request, revision),
+        facts=_list_terms(formatter, request, revision),
         paragraphs=_drop_empty((labels["payment_terms"], revision.payment_terms)),
         is_highlighted=True,
     )
     return [decision_block, agreed_terms]
 
 
-def _list_terms(formatter: RecordFormatter, request: TradeRequest, revision: Revision) -> list[LabelledText]:
+def _list_terms(formatter: RecordFormatter, request: TradeRequest, revision: Row) -> list[LabelledText]:
     assert request.unit is not None
     labels = formatter.labels
     return _drop_empty(

@@ -7,6 +7,7 @@ from babel.dates import format_date
 from babel.numbers import format_decimal
 
 from ortak.reference import TIME_ZONE_BY_COUNTRY
+from ortak.rows import Row
 from ortak.trade.models import TOTAL_CONTEXT
 from ortak.users.models import User
 
@@ -39,7 +40,7 @@ class RecordFormatter:
         local_time = utc_time.replace(tzinfo=UTC).astimezone(self.time_zone)
         return f"{self.format_date(local_time.date())}, {local_time:%H:%M}"
 
-    def format_member_name(self, member: User) -> str:
+    def format_member_name(self, member: Row) -> str:
         return member.name or self.labels["deleted_member"]
 
     def _format_number(self, number: Decimal, pattern: str) -> str:

@@ -1,17 +1,18 @@
 """The directory, which lists the certified profiles of visible members."""
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import contains_eager, joinedload, load_only
+from sqlalchemy import and_, bindparam, select
+from sqlalchemy.orm import contains_eager, joinedload
 
 from ortak.database import db
 from ortak.errors import NotFoundError
 from ortak.experts.models import ExpertCertificate, ExpertProfile
 from ortak.media.models import MEDIA_COLUMNS
 from ortak.pagination import Page
+from ortak.rows import Row, pack_row
 from ortak.search.index import SearchIndex
 from ortak.search.terms import Document
 from ortak.users.blocks import build_block_condition
-from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User, pack_member
 
 EXPERT_INDEX = SearchIndex("experts")
 
@@ -20,15 +21,27 @@ CERTIFICATES_OPTION = (
     .joinedload(ExpertCertificate.media, innerjoin=True)
     .load_only(*MEDIA_COLUMNS)
 )
-SELECT_LISTED = (
+IS_LISTED = and_(
+    User.expert_type.is_not(None), IS_VISIBLE_USER, ~build_block_condition(bindparam("viewer_id"), User.id)
+)
+SELECT_LISTED_PROFILE = (
     select(ExpertProfile)
     .join(ExpertProfile.member)
-    .where(User.expert_type.is_not(None), IS_VISIBLE_USER, ~build_block_condition(bindparam("viewer_id"), User.id))
-    .options(contains_eager(ExpertProfile.member).load_only(*MEMBER_SUMMARY_COLUMNS))
+    .where(User.id == bindparam("user_id"), IS_LISTED)
+    .options(contains_eager(ExpertProfile.member).load_only(*MEMBER_SUMMARY_COLUMNS), CERTIFICATES_OPTION)
 )
-SELECT_LISTED_PROFILE = SELECT_LISTED.where(User.id == bindparam("user_id")).options(CERTIFICATES_OPTION)
-SELECT_DIRECTORY = SELECT_LISTED.options(
-    load_only(ExpertProfile.type, ExpertProfile.language_codes, ExpertProfile.country_codes)
+SELECT_DIRECTORY = (
+    select(
+        pack_row(
+            ExpertProfile.user_id,
+            ExpertProfile.type,
+            ExpertProfile.languages,
+            ExpertProfile.countries,
+            member=pack_member(),
+        )
+    )
+    .join_from(ExpertProfile, User)
+    .where(IS_LISTED)
 )
 
 
@@ -46,7 +59,7 @@ def index_expert(profile: ExpertProfile) -> None:
     EXPERT_INDEX.update({member.id: document if profile.is_approved and member.is_visible else None})
 
 
-def search_experts(viewer: User, *, q: str, cursor: str | None, limit: int, **filters: str) -> Page[ExpertProfile]:
+def search_experts(viewer: User, *, q: str, cursor: str | None, limit: int, **filters: str) -> Page[Row]:
     return EXPERT_INDEX.search(
         SELECT_DIRECTORY,
         ExpertProfile.user_id,

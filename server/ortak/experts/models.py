@@ -3,10 +3,10 @@ from typing import Annotated
 from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
-from ortak.bundles import select_codes, split_codes
 from ortak.database import Code, Model
 from ortak.media.models import Media, MediaId
 from ortak.review import Reviewable
+from ortak.rows import pack_list
 from ortak.users.models import User, UserId
 
 CERTIFICATION_STATUSES = ("pending", "certified", "rejected")
@@ -48,12 +48,12 @@ class ExpertProfile(Reviewable, Model):
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     type: Mapped[Code]
-    # Comma-separated codes, so that reading a profile loads no language or country rows.
-    language_codes: Mapped[str] = column_property(
-        select_codes(ExpertLanguage.language, ExpertLanguage.user_id == user_id, order_by=ExpertLanguage.position)
+    # Read-only copies, so that reading a profile loads no language or country rows.
+    languages: Mapped[list[str]] = column_property(
+        pack_list(ExpertLanguage.language, ExpertLanguage.user_id == user_id, order_by=ExpertLanguage.position)
     )
-    country_codes: Mapped[str] = column_property(
-        select_codes(ExpertCountry.country, ExpertCountry.user_id == user_id, order_by=ExpertCountry.position)
+    countries: Mapped[list[str]] = column_property(
+        pack_list(ExpertCountry.country, ExpertCountry.user_id == user_id, order_by=ExpertCountry.position)
     )
 
     member: Mapped[User] = relationship()
@@ -62,14 +62,6 @@ class ExpertProfile(Reviewable, Model):
     certificate_rows: Mapped[list[ExpertCertificate]] = relationship(
         cascade="all, delete-orphan", order_by=ExpertCertificate.position
     )
-
-    @property
-    def languages(self) -> list[str]:
-        return split_codes(self.language_codes)
-
-    @property
-    def countries(self) -> list[str]:
-        return split_codes(self.country_codes)
 
     @property
     def cert_status(self) -> str:

@@ -1,7 +1,6 @@
 """The moderator's side of certification. Callers check that `moderator` is one, and log the decision."""
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload, load_only
 
 from ortak.database import get_record
 from ortak.errors import ConflictError, ForbiddenError
@@ -11,21 +10,19 @@ from ortak.experts.services import get_profile, publish_profile_change
 from ortak.notifications.kinds import NotificationKind
 from ortak.notifications.services import notify_users
 from ortak.pagination import Page, paginate
-from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
+from ortak.rows import Row, pack_row
+from ortak.users.models import User, pack_member
 
 IS_PENDING_CASE = ExpertProfile.decided_at.is_(None)
 SELECT_PENDING_IDS = select(ExpertProfile.user_id).where(IS_PENDING_CASE)
 SELECT_QUEUE = (
-    select(ExpertProfile)
+    select(pack_row(ExpertProfile.user_id, ExpertProfile.type, ExpertProfile.submitted_at, member=pack_member()))
+    .join_from(ExpertProfile, User)
     .where(IS_PENDING_CASE)
-    .options(
-        load_only(ExpertProfile.type, ExpertProfile.submitted_at),
-        joinedload(ExpertProfile.member).load_only(*MEMBER_SUMMARY_COLUMNS),
-    )
 )
 
 
-def list_pending_cases(*, cursor: str | None, limit: int) -> Page[ExpertProfile]:
+def list_pending_cases(*, cursor: str | None, limit: int) -> Page[Row]:
     """Return the queue, oldest first."""
     sort_columns = (ExpertProfile.submitted_at, ExpertProfile.user_id)
     return paginate(SELECT_QUEUE, *sort_columns, cursor=cursor, limit=limit, descending=False)

@@ -10,13 +10,14 @@ from ortak.experts.schemas import (
     OwnExpertProfileSchema,
 )
 from ortak.pagination import Page, create_page_schema
+from ortak.rows import Row
 from ortak.users.current import get_current_user
 
 blueprint = Blueprint("experts", __name__)
 
 
 @blueprint.operation("GET", "/experts", query=ExpertQuerySchema, response=create_page_schema(ExpertSummarySchema))
-def list_experts(query: Query) -> Page[ExpertProfile]:
+def list_experts(query: Query) -> Page[Row]:
     """Search certified experts. A page may be short or empty: only a null `nextCursor` ends the list."""
     return directory.search_experts(get_current_user(), **query)
 

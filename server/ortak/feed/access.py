@@ -3,22 +3,18 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import Result, and_, bindparam, exists, or_, select
-from sqlalchemy.orm import load_only
+from sqlalchemy import Result, SQLColumnExpression, and_, bindparam, exists, or_, select
 
-from ortak.bundles import RecordBundle
 from ortak.clock import get_utc_now
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.errors import NotFoundError
 from ortak.feed.models import REPORT_THRESHOLD, Post, PostAttachment
-from ortak.media.models import MEDIA_COLUMNS, Media
+from ortak.media.models import MEDIA_ROW, Media
 from ortak.organisations.models import IS_LISTED_ORGANISATION, Membership, Organisation
 from ortak.pagination import AnySelect
+from ortak.rows import Row, pack_list, pack_row
 from ortak.users.blocks import build_block_condition
-from ortak.users.models import IS_VISIBLE_USER, User, build_member_bundle
-
-# What PostSchema dumps.
-PostView = dict[str, Any]
+from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 
 READER_ID = bindparam("reader_id", type_=User.id.type)
 
@@ -39,49 +35,48 @@ def select_readable(*columns: Any) -> AnySelect:
     return select(*columns).select_from(Post).join(Post.author).outerjoin(Post.organisation).where(IS_READABLE)
 
 
-SELECT_POSTS = (
-    select_readable(
+def select_posts(**expressions: SQLColumnExpression[Any]) -> AnySelect:
+    """Return the query for what PostSchema reads of the readable posts among `post_ids`, and for `expressions`."""
+    post = pack_row(
         Post.id,
         Post.kind,
         Post.is_public,
         Post.text,
         Post.source_lang,
         Post.sectors,
+        Post.report_count,
         Post.created_at,
         Post.expires_at,
-        IS_UNDER_REVIEW.label("is_under_review"),
-        CAN_DELETE.label("can_delete"),
-        build_member_bundle("author"),
-        RecordBundle("organisation", Organisation.id, Organisation.name, Organisation.logo_id),
+        can_delete=CAN_DELETE,
+        author=pack_member(),
+        organisation=pack_row(Organisation.id, Organisation.name, Organisation.logo_id),
+        media=pack_list(
+            MEDIA_ROW,
+            PostAttachment.post_id == Post.id,
+            Media.id == PostAttachment.media_id,
+            order_by=PostAttachment.position,
+        ),
+        **expressions,
     )
-    .where(Post.id.in_(bindparam("post_ids")))
-    .order_by(Post.id.desc())
-)
-SELECT_MEDIA = (
-    select(PostAttachment.post_id, Media)
-    .join(PostAttachment.media)
-    .where(PostAttachment.post_id.in_(bindparam("post_ids")))
-    .order_by(PostAttachment.post_id, PostAttachment.position)
-    .options(load_only(*MEDIA_COLUMNS))
-)
+    return select_readable(post).where(Post.id.in_(bindparam("post_ids")))
+
+
+SELECT_POSTS = select_posts()
 
 
 def execute_for_reader(statement: AnySelect, reader: User, **parameters: Any) -> Result[*tuple[Any, ...]]:
-    return db.session.execute(statement, {"reader_id": reader.id, "now": get_utc_now(), **parameters})
+    return run_statement(statement, {"reader_id": reader.id, "now": get_utc_now(), **parameters})
 
 
-def load_readable_posts(reader: User, post_ids: Sequence[int], statement: AnySelect = SELECT_POSTS) -> list[PostView]:
-    """Return those of `post_ids` that `reader` may read, newest first. `statement` may add columns to the default."""
+def load_readable_posts(reader: User, post_ids: Sequence[int], statement: AnySelect = SELECT_POSTS) -> list[Row]:
+    """Return those of `post_ids` that `reader` may read, newest first. `statement` comes from `select_posts`."""
     if not post_ids:
         return []
-    rows = execute_for_reader(statement, reader, post_ids=post_ids)
-    post_by_id = {row.id: {**row._asdict(), "media": []} for row in rows}
-    for post_id, media in db.session.execute(SELECT_MEDIA, {"post_ids": list(post_by_id)}):
-        post_by_id[post_id]["media"].append(media)
-    return list(post_by_id.values())
+    posts = execute_for_reader(statement, reader, post_ids=post_ids).scalars()
+    return sorted(posts, key=lambda post: post.id, reverse=True)
 
 
-def get_readable_post(reader: User, post_id: int) -> PostView:
+def get_readable_post(reader: User, post_id: int) -> Row:
     posts = load_readable_posts(reader, [post_id])
     if not posts:
         raise NotFoundError("Post", post_id)

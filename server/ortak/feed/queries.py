@@ -2,8 +2,8 @@
 
 from sqlalchemy import CompoundSelect, bindparam, null, select, union_all
 
-from ortak.database import db
-from ortak.feed.access import PostView, load_readable_posts
+from ortak.database import run_statement
+from ortak.feed.access import load_readable_posts
 from ortak.feed.streams import (
     AUTHOR_STREAM,
     ORGANISATION_PUBLIC_STREAM,
@@ -15,6 +15,7 @@ from ortak.feed.streams import (
 from ortak.organisations.access import get_role, get_visible_organisation, list_organisation_ids
 from ortak.organisations.models import Membership
 from ortak.pagination import Page
+from ortak.rows import Row
 from ortak.users.models import User, UserSector
 
 # A row holds either a sector that the member follows or an organisation that they belong to.
@@ -33,7 +34,7 @@ def list_posts(
     before_id: int | None,
     cursor: str | None,
     limit: int,
-) -> Page[PostView]:
+) -> Page[Row]:
     """Return a page of posts. Those that `reader` may not read are dropped, so it can be short and have a cursor."""
     if organisation_id is not None:
         streams = [_get_organisation_stream(reader, organisation_id)]
@@ -48,7 +49,7 @@ def list_posts(
 def _list_followed_streams(reader: User) -> list[str]:
     return [AUTHOR_STREAM.format(author_id=reader.id)] + [
         SECTOR_STREAM.format(sector=sector) if sector else ORGANISATION_STREAM.format(organisation_id=organisation_id)
-        for sector, organisation_id in db.session.execute(SELECT_FOLLOWED, {"user_id": reader.id})
+        for sector, organisation_id in run_statement(SELECT_FOLLOWED, {"user_id": reader.id})
     ]
 
 

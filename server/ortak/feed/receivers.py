@@ -13,7 +13,7 @@ from ortak.users.models import User
 @register_source("post")
 def load_post_source(reader: User, post_id: int) -> Source:
     post = get_readable_post(reader, post_id)
-    return Source(post["source_lang"], {"text": post["text"]})
+    return Source(post.source_lang, {"text": post.text})
 
 
 @organisation_hidden.connect

@@ -2,26 +2,25 @@
 
 from dataclasses import dataclass
 from functools import cache
-from typing import Any
 
 from sqlalchemy import JSON, bindparam, exists, func, select, union
 from sqlalchemy.dialects.mysql import insert
 
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.errors import NotFoundError
 from ortak.feed.access import (
     IS_AUTHOR,
     READER_ID,
-    SELECT_POSTS,
-    PostView,
     execute_for_reader,
     load_readable_posts,
+    select_posts,
     select_readable,
 )
 from ortak.feed.models import FeedEntry, Post, StoryView
 from ortak.feed.services import POST_LIMIT
 from ortak.feed.streams import AUTHOR_STREAM, SECTOR_STREAM, build_stream_parameters, select_merged_entries
 from ortak.pagination import AnySelect, restrict_to_page
+from ortak.rows import Row
 from ortak.users.models import User, UserSector
 
 # The row is chosen from this many of the newest stories in the followed sectors.
@@ -37,39 +36,39 @@ SELECT_OWN_IDS = (
     .order_by(FeedEntry.post_id.desc())
     .limit(POST_LIMIT.amount)
 )
-SELECT_STORIES = SELECT_POSTS.add_columns(IS_SEEN.label("is_seen"))
+SELECT_STORIES = select_posts(is_seen=IS_SEEN)
 # The shared lock keeps the story from being deleted before a view refers to it.
 LOCK_STORY = (
     select_readable(Post.id).where(Post.id == bindparam("story_id"), Post.kind == "story").with_for_update(read=True)
 )
-INSERT_VIEW = insert(StoryView).on_duplicate_key_update(post_id=StoryView.post_id).execution_options(dml_strategy="raw")
+INSERT_VIEW = insert(StoryView).on_duplicate_key_update(post_id=StoryView.post_id)
 
 
 @dataclass
 class StoryGroup:
-    author: Any
-    stories: list[PostView]
+    author: Row
+    stories: list[Row]
 
 
 def list_story_groups(reader: User) -> list[StoryGroup]:
     """Return the live stories by author, each author's oldest first."""
     story_ids_by_author = _choose_stories(reader)
     all_ids = [story_id for story_ids in story_ids_by_author.values() for story_id in story_ids]
-    stories_by_author: dict[int, list[PostView]] = {author_id: [] for author_id in story_ids_by_author}
+    stories_by_author: dict[int, list[Row]] = {author_id: [] for author_id in story_ids_by_author}
     for story in reversed(load_readable_posts(reader, all_ids, SELECT_STORIES)):
-        stories_by_author[story["author"].id].append(story)
-    return [StoryGroup(stories[0]["author"], stories) for stories in stories_by_author.values() if stories]
+        stories_by_author[story.author.id].append(story)
+    return [StoryGroup(stories[0].author, stories) for stories in stories_by_author.values() if stories]
 
 
 def mark_story_seen(reader: User, story_id: int) -> None:
     if execute_for_reader(LOCK_STORY, reader, story_id=story_id).scalar() is None:
         raise NotFoundError("Story", story_id)
-    db.session.execute(INSERT_VIEW, {"viewer_id": reader.id, "post_id": story_id})
+    run_statement(INSERT_VIEW, {"viewer_id": reader.id, "post_id": story_id})
 
 
 def _choose_stories(reader: User) -> dict[int, list[int]]:
     """Return story ids by author: the reader, then authors with an unseen story, then the others, newest first."""
-    sectors = db.session.scalars(SELECT_SECTORS, {"user_id": reader.id}).all()
+    sectors = run_statement(SELECT_SECTORS, {"user_id": reader.id}).scalars().all()
     rows = execute_for_reader(
         _select_story_ids_by_author(len(sectors)),
         reader,

@@ -10,7 +10,7 @@ from typing import Any, Literal
 
 from sqlalchemy import Select, bindparam, insert, select, union
 
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.feed.models import FeedEntry, Post
 from ortak.pagination import STATEMENT_CACHE_SIZE, Page, paginate, restrict_to_page
 
@@ -26,7 +26,7 @@ ORGANISATION_STREAM = "organisation/{organisation_id}"
 ORGANISATION_PUBLIC_STREAM = "organisation/{organisation_id}/public"
 ORGANISATION_SECTOR_STREAM = "organisation/{organisation_id}/{sector}"
 
-INSERT_ENTRY = insert(FeedEntry).execution_options(dml_strategy="raw")
+INSERT_ENTRY = insert(FeedEntry)
 
 
 def build_feed_entries(post: Post) -> list[dict[str, str | int]]:
@@ -46,7 +46,7 @@ def build_feed_entries(post: Post) -> list[dict[str, str | int]]:
 
 
 def index_post(post: Post) -> None:
-    db.session.execute(INSERT_ENTRY, build_feed_entries(post))
+    run_statement(INSERT_ENTRY, build_feed_entries(post))
 
 
 def read_streams(

@@ -7,6 +7,7 @@ from werkzeug.utils import secure_filename
 
 from ortak.database import BINARY_COLLATION, Code, CreationTime, Model
 from ortak.media.urls import build_public_url, build_signed_url
+from ortak.rows import pack_row
 
 MAX_FILE_NAME_LENGTH = 255
 
@@ -46,15 +47,16 @@ class Media(Model):
 
     @property
     def url(self) -> str:
-        return self._build_url(thumbnail=False)
+        return _build_url(self, thumbnail=False)
 
     @property
     def thumbnail_url(self) -> str | None:
-        return self._build_url(thumbnail=True) if self.thumbnail_mime_type else None
+        return _build_url(self, thumbnail=True) if self.thumbnail_mime_type else None
 
-    def _build_url(self, *, thumbnail: bool) -> str:
-        build_url = build_public_url if self.is_public else build_signed_url
-        return build_url(self.id, thumbnail=thumbnail)
+
+def _build_url(media: Media, *, thumbnail: bool) -> str:
+    build_url = build_public_url if media.is_public else build_signed_url
+    return build_url(media.id, thumbnail=thumbnail)
 
 
 # What MediaSchema reads.
@@ -68,3 +70,4 @@ MEDIA_COLUMNS = (
     Media.duration_seconds,
     Media.thumbnail_mime_type,
 )
+MEDIA_ROW = pack_row(Media.id, *MEDIA_COLUMNS)

@@ -10,7 +10,7 @@ from ortak.users.current import get_current_user
 def send_message(payload: Body) -> MessageView:
     """Store a message and deliver it. A repeated `clientId` returns the stored message."""
     sender = get_current_user()
-    return build_message_view(services.send_message(sender, services.NewMessage(**payload)), sender)
+    return build_message_view(services.send_message(sender, services.NewMessage(**payload)), sender.company_id)
 
 
 @socket_event("message:typing", payload=TypingSchema)

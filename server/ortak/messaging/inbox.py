@@ -3,46 +3,37 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Select, and_, bindparam, func, select
+from sqlalchemy import and_, bindparam, func, select
 
-from ortak.bundles import RecordBundle
-from ortak.database import db
+from ortak.database import db, run_statement
 from ortak.errors import NotFoundError
 from ortak.media.models import Media
-from ortak.messaging.cards import list_ref_ids, load_offer_cards
-from ortak.messaging.models import Message, Participant
-from ortak.messaging.views import describe_message
+from ortak.messaging.cards import CardById, list_ref_ids, load_offer_cards
+from ortak.messaging.models import MESSAGE_PREVIEW_COLUMNS, Message, Participant
+from ortak.messaging.views import build_message_preview
 from ortak.pagination import Page, paginate
+from ortak.rows import Row, pack_row
 from ortak.search.index import MEMBER_INDEX
 from ortak.users.blocks import build_block_condition, has_blocked
-from ortak.users.models import User, build_member_bundle
+from ortak.users.models import User, pack_member
 
 PREVIEW_LENGTH = 120
 MAX_COUNTED_CONVERSATIONS = 100
 
-SELECT_CONVERSATIONS: Select[Any] = (
+LAST_MESSAGE = pack_row(
+    Message.id,
+    *MESSAGE_PREVIEW_COLUMNS,
+    text=func.left(Message.text, PREVIEW_LENGTH),
+    attachment=pack_row(Media.file_name, Media.duration_seconds),
+)
+SELECT_CONVERSATIONS = (
     select(
-        RecordBundle(
-            "conversation",
+        pack_row(
             Participant.conversation_id,
             Participant.unread_count,
             Participant.peer_read_sequence,
-            build_member_bundle("peer"),
-            RecordBundle(
-                "message",
-                Message.id,
-                Message.sequence,
-                Message.sender_id,
-                Message.type,
-                func.left(Message.text, PREVIEW_LENGTH).label("text"),
-                Message.ref_id,
-                Message.call_kind,
-                Message.call_outcome,
-                Message.call_duration_seconds,
-                Message.is_removed,
-                Message.sent_at,
-            ),
-            RecordBundle("attachment", Media.file_name, Media.duration_seconds),
+            peer=pack_member(),
+            message=LAST_MESSAGE,
         )
     )
     .join_from(Participant, User, User.id == Participant.peer_id)
@@ -77,12 +68,12 @@ def list_conversations(user: User, *, q: str, is_unread: bool, cursor: str | Non
     conversations = SELECT_UNREAD_CONVERSATIONS if is_unread else SELECT_CONVERSATIONS
     statement, parameters = MEMBER_INDEX.restrict_to_matches(conversations, Participant.peer_id, q)
     page = paginate(statement, Participant.last_message_id, cursor=cursor, limit=limit, user_id=user.id, **parameters)
-    offer_by_id = load_offer_cards(list_ref_ids([row.message for row in page.items], "offer"), user)
+    offer_by_id = load_offer_cards(list_ref_ids([row.message for row in page.items], "offer"), user.company_id)
     return Page([_describe_conversation(row, offer_by_id) for row in page.items], page.next_cursor)
 
 
 def count_unread_messages(user: User) -> int:
-    return int(db.session.scalar(SELECT_UNREAD_TOTAL, {"user_id": user.id}) or 0)
+    return int(run_statement(SELECT_UNREAD_TOTAL, {"user_id": user.id}).scalar() or 0)
 
 
 def get_chat(user: User, peer_id: int) -> Chat:
@@ -107,16 +98,11 @@ def _get_restriction(user: User, peer: User, *, is_blocked: bool) -> str | None:
     return None
 
 
-def _describe_conversation(row: Any, offer_by_id: dict[int | None, Any]) -> dict[str, Any]:
-    message = row.message
+def _describe_conversation(row: Row, offer_by_id: CardById) -> dict[str, Any]:
     return {
         "id": row.conversation_id,
         "peer": row.peer,
         "unread_count": row.unread_count,
         "peer_read_sequence": row.peer_read_sequence,
-        "last_message": {
-            **describe_message(message),
-            "attachment": row.attachment,
-            "offer": offer_by_id.get(message.ref_id) if message.type == "offer" else None,
-        },
+        "last_message": build_message_preview(row.message, offer_by_id),
     }

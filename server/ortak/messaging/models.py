@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Any
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -67,7 +67,27 @@ class Message(Model):
     is_removed: Mapped[bool] = mapped_column(default=False)
     sent_at: Mapped[CreationTime]
 
-    media: Mapped[Media | None] = relationship()
+    attachment: Mapped[Media | None] = relationship(viewonly=True)
+
+    @property
+    def call(self) -> dict[str, Any] | None:
+        if self.type != "call":
+            return None
+        return {"kind": self.call_kind, "outcome": self.call_outcome, "duration_seconds": self.call_duration_seconds}
+
+
+# What MessagePreviewSchema reads, apart from the id, the text and the attachment.
+MESSAGE_PREVIEW_COLUMNS = (
+    Message.sequence,
+    Message.sender_id,
+    Message.type,
+    Message.ref_id,
+    Message.call_kind,
+    Message.call_outcome,
+    Message.call_duration_seconds,
+    Message.is_removed,
+    Message.sent_at,
+)
 
 
 class Participant(Model):

@@ -16,7 +16,7 @@ def remove_message(message_id: int) -> None:
     message = get_record(Message, message_id, lock=True)
     if not message.is_removed:
         _clear_content([message])
-        emit_message("message:removed", message, get_record(Conversation, message.conversation_id))
+        emit_message("message:removed", message, get_record(Conversation, message.conversation_id).member_ids)
 
 
 def purge_messages(user_id: int, batch_size: int) -> int:

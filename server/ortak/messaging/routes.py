@@ -22,7 +22,7 @@ blueprint = Blueprint("messaging", __name__)
 @blueprint.operation(
     "GET", "/conversations", query=ConversationQuerySchema, response=create_page_schema(ConversationSchema)
 )
-def list_conversations(query: Query) -> Page[Any]:
+def list_conversations(query: Query) -> Page[dict[str, Any]]:
     """The caller's conversations, most recent first. `q` searches the other member's card."""
     return inbox.list_conversations(get_current_user(), **query)
 
@@ -57,4 +57,4 @@ def mark_conversation_read(user_id: int, body: Body) -> None:
 def get_message(message_id: int) -> MessageView:
     """One message, with a newly signed URL for its attachment."""
     reader = get_current_user()
-    return build_message_view(history.get_message_for_reader(reader, message_id), reader)
+    return build_message_view(history.get_message_for_reader(reader, message_id), reader.company_id)

@@ -4,18 +4,19 @@ from dataclasses import dataclass
 
 from limits import RateLimitItemPerDay, RateLimitItemPerMinute
 from sqlalchemy import bindparam, case, exists, or_, select, update
-from sqlalchemy.orm import load_only
 
-from ortak.database import db, get_record
+from ortak.database import db, get_record, run_statement
 from ortak.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from ortak.media.services import attach_media
 from ortak.messaging.cards import load_offer_cards, load_product_cards
-from ortak.messaging.conversations import lock_conversation
+from ortak.messaging.conversations import lock_conversation, record_product_enquiry
 from ortak.messaging.models import MEDIA_PURPOSE_BY_TYPE, Conversation, Message, Participant
 from ortak.messaging.notifications import push_message
 from ortak.messaging.views import emit_message
+from ortak.notifications.push import RECIPIENT_COLUMNS
 from ortak.rate_limits import consume_rate_limit
 from ortak.realtime import emit_records_changed, emit_to_users
+from ortak.rows import Row, pack_row
 from ortak.translation.detection import detect_language
 from ortak.users.blocks import build_block_condition
 from ortak.users.models import User
@@ -25,22 +26,21 @@ NEW_CONVERSATION_LIMIT = RateLimitItemPerDay(100)
 TYPING_LIMIT = RateLimitItemPerMinute(60)
 
 IS_BLOCKED = build_block_condition(bindparam("sender_id"), bindparam("recipient_id"))
-RECIPIENT_COLUMNS = (
-    User.name,
-    User.company_id,
-    User.language,
-    User.muted_categories,
-    User.suspended_at,
-    User.deletion_requested_at,
-)
 STORED_MESSAGE_ID = (
     select(Message.id).filter_by(sender_id=bindparam("sender_id"), client_id=bindparam("client_id")).scalar_subquery()
 )
-SELECT_SEND_STATE = (
-    select(User, IS_BLOCKED, STORED_MESSAGE_ID)
-    .where(User.id == bindparam("recipient_id"))
-    .options(load_only(*RECIPIENT_COLUMNS))
-)
+SELECT_RECIPIENT = select(
+    pack_row(
+        User.id,
+        User.name,
+        User.company_id,
+        User.suspended_at,
+        User.deletion_requested_at,
+        *RECIPIENT_COLUMNS,
+        is_blocked=IS_BLOCKED,
+        stored_message_id=STORED_MESSAGE_ID,
+    )
+).where(User.id == bindparam("recipient_id"))
 SELECT_MAY_REPORT_TYPING = select(
     exists().where(
         Participant.user_id == bindparam("sender_id"),
@@ -82,15 +82,15 @@ def send_message(sender: User, new_message: NewMessage) -> Message:
         raise InvalidFieldError("recipientId", "invalid")
     conversation = lock_conversation(sender.id, new_message.recipient_id)
     parameters = {"sender_id": sender.id, "recipient_id": new_message.recipient_id, "client_id": new_message.client_id}
-    recipient, is_blocked, stored_id = db.session.execute(SELECT_SEND_STATE, parameters).one()
+    recipient = run_statement(SELECT_RECIPIENT, parameters).scalar_one()
     # This precedes every refusal: a message that was stored must be acknowledged, whatever has changed since.
-    if stored_id:
+    if recipient.stored_message_id:
         # The earlier attempt's process may have died between the commit and its event.
-        if not is_blocked:
+        if not recipient.is_blocked:
             emit_records_changed([recipient.id], ("conversation", None))
-        return get_record(Message, stored_id)
+        return get_record(Message, recipient.stored_message_id)
 
-    _check_may_send(sender, recipient, conversation, is_blocked=is_blocked)
+    _check_may_send(sender, recipient, conversation)
     message = Message(
         sender_id=sender.id,
         client_id=new_message.client_id,
@@ -127,30 +127,30 @@ def append_call_entry(caller_id: int, callee_id: int, *, kind: str, outcome: str
 def report_typing(sender: User, recipient_id: int) -> None:
     """Inform the recipient, unless the two have exchanged no message or there is a block between them."""
     consume_rate_limit(TYPING_LIMIT, "report_typing", sender.id)
-    if db.session.scalar(SELECT_MAY_REPORT_TYPING, {"sender_id": sender.id, "recipient_id": recipient_id}):
+    if run_statement(SELECT_MAY_REPORT_TYPING, {"sender_id": sender.id, "recipient_id": recipient_id}).scalar():
         emit_to_users([recipient_id], "message:typing", {"senderId": str(sender.id)})
 
 
-def _check_may_send(sender: User, recipient: User, conversation: Conversation, *, is_blocked: bool) -> None:
+def _check_may_send(sender: User, recipient: Row, conversation: Row) -> None:
     if not recipient.is_visible:
         raise ForbiddenError("recipient_unavailable", f"Member {recipient.id} is deleted, suspended or not onboarded.")
-    if is_blocked:
+    if recipient.is_blocked:
         raise ForbiddenError("blocked", f"There is a block between members {sender.id} and {recipient.id}.")
     consume_rate_limit(MESSAGE_LIMIT, "send_message", sender.id)
     if conversation.last_sequence == 0:
         consume_rate_limit(NEW_CONVERSATION_LIMIT, "start_conversation", sender.id)
 
 
-def _check_card(sender: User, recipient: User, conversation: Conversation, card_type: str, ref_id: int) -> None:
+def _check_card(sender: User, recipient: Row, conversation: Row, card_type: str, ref_id: int) -> None:
     """Refuse a record that `sender` cannot see, and note a product enquiry, which lets the two members call."""
-    cards = load_product_cards([ref_id]) if card_type == "product" else load_offer_cards([ref_id], sender)
+    cards = load_product_cards([ref_id]) if card_type == "product" else load_offer_cards([ref_id], sender.company_id)
     if ref_id not in cards:
         raise NotFoundError(card_type.capitalize(), ref_id)
     if card_type == "product" and cards[ref_id].company_id == recipient.company_id:
-        conversation.has_product_enquiry = True
+        record_product_enquiry(conversation.id)
 
 
-def _append_message(conversation: Conversation, message: Message) -> None:
+def _append_message(conversation: Row, message: Message) -> None:
     message.conversation_id = conversation.id
     message.sequence = conversation.last_sequence + 1
     db.session.add(message)
@@ -161,5 +161,5 @@ def _append_message(conversation: Conversation, message: Message) -> None:
         "message_id": message.id,
         "unread_sender_id": message.sender_id if message.counts_as_unread else NO_MEMBER_ID,
     }
-    db.session.connection().execute(RECORD_LAST_MESSAGE, parameters)
-    emit_message("message:new", message, conversation)
+    run_statement(RECORD_LAST_MESSAGE, parameters)
+    emit_message("message:new", message, conversation.member_ids)

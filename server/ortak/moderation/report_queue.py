@@ -4,19 +4,19 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Row, and_, bindparam, exists, func, or_, select
-from sqlalchemy.orm import aliased, joinedload
+from sqlalchemy import and_, bindparam, exists, func, or_, select
+from sqlalchemy.orm import aliased
 
-from ortak.companies.models import COMPANY_SUMMARY_COLUMNS
-from ortak.database import db, get_record
+from ortak.companies.models import COMPANY_SUMMARY
+from ortak.database import get_record, run_statement
 from ortak.errors import NotFoundError
 from ortak.moderation.log import find_report_decision
-from ortak.moderation.models import Decision
 from ortak.pagination import Page, paginate
 from ortak.reports.models import Report, ReportCase, Snapshot
 from ortak.reports.services import is_own_content
 from ortak.reports.snapshots import list_snapshots
-from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User, build_member_bundle
+from ortak.rows import Row, pack_row
+from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User, pack_member
 
 MAX_SHOWN_REPORT_COUNT = 50
 MAX_SHOWN_SNAPSHOT_COUNT = 10
@@ -29,12 +29,23 @@ IS_SHOWN_TO_MODERATOR = and_(
 )
 SELECT_OPEN_IDS = select(ReportCase.id).where(ReportCase.status == "open", IS_SHOWN_TO_MODERATOR)
 SELECT_CASES = (
-    select(ReportCase)
-    .where(IS_SHOWN_TO_MODERATOR)
-    .options(
-        joinedload(ReportCase.author).load_only(*MEMBER_SUMMARY_COLUMNS, User.suspended_at),
-        joinedload(ReportCase.company).load_only(*COMPANY_SUMMARY_COLUMNS),
+    select(
+        pack_row(
+            ReportCase.id,
+            ReportCase.target_type,
+            ReportCase.target_id,
+            ReportCase.status,
+            ReportCase.first_reason,
+            ReportCase.report_count,
+            ReportCase.submitted_at,
+            author=pack_row(User.id, *MEMBER_SUMMARY_COLUMNS, User.suspended_at),
+            company=COMPANY_SUMMARY,
+        )
     )
+    .select_from(ReportCase)
+    .outerjoin(ReportCase.author)
+    .outerjoin(ReportCase.company)
+    .where(IS_SHOWN_TO_MODERATOR)
 )
 SELECT_QUEUE = SELECT_CASES.where(ReportCase.status == "open")
 
@@ -49,8 +60,8 @@ SELECT_CASE = SELECT_CASES.where(ReportCase.id == bindparam("case_id")).add_colu
     HAS_REPORTED, OTHER_UPHELD_CASE_COUNT
 )
 SELECT_SHOWN_REPORTS = (
-    select(Report.id, Report.reason, Report.comment, Report.created_at, build_member_bundle("reporter"))
-    .outerjoin(Report.reporter)
+    select(pack_row(Report.id, Report.reason, Report.comment, Report.created_at, reporter=pack_member()))
+    .outerjoin_from(Report, User)
     .where(Report.case_id == bindparam("case_id"))
     .order_by(Report.id)
     .limit(MAX_SHOWN_REPORT_COUNT)
@@ -61,10 +72,10 @@ SELECT_SHOWN_REPORTS = (
 class ReportCaseView:
     """Has the attributes of `case` too."""
 
-    case: ReportCase
+    case: Row
     snapshots: Sequence[Snapshot]
-    reports: Sequence[Row[*tuple[Any, ...]]]
-    decision: Decision | None
+    reports: Sequence[Row]
+    decision: Row | None
     is_own_case: bool
     can_suspend_author: bool
     other_upheld_case_count: int
@@ -78,7 +89,7 @@ def build_moderator_parameters(moderator: User) -> dict[str, Any]:
     return {"moderator_id": moderator.id, "moderator_company_id": moderator.company_id}
 
 
-def list_open_cases(moderator: User, *, cursor: str | None, limit: int) -> Page[ReportCase]:
+def list_open_cases(moderator: User, *, cursor: str | None, limit: int) -> Page[Row]:
     """Return the queue, oldest first."""
     parameters = build_moderator_parameters(moderator)
     return paginate(SELECT_QUEUE, ReportCase.id, cursor=cursor, limit=limit, descending=False, **parameters)
@@ -92,14 +103,14 @@ def get_visible_case(moderator: User, case_id: int, *, lock: bool = False) -> Re
 
 
 def get_case_view(moderator: User, case_id: int) -> ReportCaseView:
-    row = db.session.execute(SELECT_CASE, {"case_id": case_id, **build_moderator_parameters(moderator)}).one_or_none()
+    row = run_statement(SELECT_CASE, {"case_id": case_id, **build_moderator_parameters(moderator)}).one_or_none()
     if row is None:
         raise NotFoundError("ReportCase", case_id)
     case, has_reported, other_upheld_case_count = row
     return ReportCaseView(
         case,
         snapshots=list_snapshots(case_id, limit=MAX_SHOWN_SNAPSHOT_COUNT),
-        reports=db.session.execute(SELECT_SHOWN_REPORTS, {"case_id": case_id}).all(),
+        reports=run_statement(SELECT_SHOWN_REPORTS, {"case_id": case_id}).scalars().all(),
         decision=None if case.status == "open" else find_report_decision(case_id),
         is_own_case=bool(has_reported),
         can_suspend_author=case.author is not None and case.author.is_visible,

@@ -1,19 +1,14 @@
 from ortak.api import Blueprint, Body, Query
 from ortak.errors import ForbiddenError
 from ortak.experts import review as expert_review
-from ortak.experts.models import ExpertProfile
 from ortak.moderation import applications, log, queues, report_decisions, report_queue, schemas, suspensions
 from ortak.moderation.applications import ApplicationView
-from ortak.moderation.models import Decision
 from ortak.moderation.schemas import ApplicationDecisionSchema, ReasonSchema
 from ortak.organisations import review as organisation_review
-from ortak.organisations.models import Organisation
 from ortak.pagination import Page, PageQuerySchema, create_page_schema
-from ortak.reports.models import ReportCase
+from ortak.rows import Row
 from ortak.users.current import get_current_user
-from ortak.users.models import User
 from ortak.verification import review as verification_review
-from ortak.verification.models import VerificationCase
 
 
 class ModeratorBlueprint(Blueprint):
@@ -40,7 +35,7 @@ def get_queue_counts() -> dict[str, int]:
 
 
 @blueprint.operation("GET", "/verifications", query=PageQuerySchema, response=VerificationPageSchema)
-def list_verification_cases(query: Query) -> Page[VerificationCase]:
+def list_verification_cases(query: Query) -> Page[Row]:
     """Companies that wait for verification, oldest first. A case's id is its company's."""
     return verification_review.list_pending_cases(**query)
 
@@ -64,7 +59,7 @@ def revoke_verification(case_id: int, body: Body) -> None:
 
 
 @blueprint.operation("GET", "/certificates", query=PageQuerySchema, response=CertificatePageSchema)
-def list_certificate_cases(query: Query) -> Page[ExpertProfile]:
+def list_certificate_cases(query: Query) -> Page[Row]:
     """Experts who wait for certification, oldest first. A case's id is its member's."""
     return expert_review.list_pending_cases(**query)
 
@@ -88,7 +83,7 @@ def revoke_certification(case_id: int, body: Body) -> None:
 
 
 @blueprint.operation("GET", "/organisations", query=PageQuerySchema, response=OrganisationPageSchema)
-def list_organisation_cases(query: Query) -> Page[Organisation]:
+def list_organisation_cases(query: Query) -> Page[Row]:
     """Chambers and associations that wait to be listed, oldest first."""
     return organisation_review.list_pending_cases(**query)
 
@@ -106,7 +101,7 @@ def decide_organisation_case(case_id: int, body: Body) -> None:
 
 
 @blueprint.operation("GET", "/reports", query=PageQuerySchema, response=ReportPageSchema)
-def list_report_cases(query: Query) -> Page[ReportCase]:
+def list_report_cases(query: Query) -> Page[Row]:
     """Targets with open reports, oldest first."""
     return report_queue.list_open_cases(get_current_user(), **query)
 
@@ -124,7 +119,7 @@ def decide_report_case(case_id: int, body: Body) -> None:
 
 
 @blueprint.operation("GET", "/suspensions", query=PageQuerySchema, response=SuspendedMemberPageSchema)
-def list_suspended_members(query: Query) -> Page[User]:
+def list_suspended_members(query: Query) -> Page[Row]:
     """Suspended members, the last suspended first."""
     return suspensions.list_suspended_members(**query)
 
@@ -142,6 +137,6 @@ def lift_suspension(user_id: int, body: Body) -> None:
 
 
 @blueprint.operation("GET", "/decisions", query=schemas.DecisionQuerySchema, response=DecisionPageSchema)
-def list_decisions(query: Query) -> Page[Decision]:
+def list_decisions(query: Query) -> Page[Row]:
     """The decision log, newest first."""
     return log.list_decisions(**query)

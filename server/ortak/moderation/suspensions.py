@@ -1,7 +1,6 @@
 """Suspension: the member is signed out, cannot sign in, and is hidden from others until it is lifted."""
 
 from sqlalchemy import select
-from sqlalchemy.orm import load_only
 
 from ortak.auth.services import revoke_user_sessions
 from ortak.clock import get_utc_now
@@ -10,14 +9,13 @@ from ortak.moderation import notifications
 from ortak.moderation.log import log_decision
 from ortak.notifications.services import notify_users
 from ortak.pagination import Page, paginate
+from ortak.rows import Row, pack_row
 from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
 from ortak.users.services import lock_account
 from ortak.users.signals import member_changed
 
-SELECT_SUSPENDED = (
-    select(User)
-    .where(User.suspended_at.is_not(None), User.deletion_requested_at.is_(None))
-    .options(load_only(*MEMBER_SUMMARY_COLUMNS, User.suspended_at))
+SELECT_SUSPENDED = select(pack_row(User.id, *MEMBER_SUMMARY_COLUMNS, User.suspended_at)).where(
+    User.suspended_at.is_not(None), User.deletion_requested_at.is_(None)
 )
 
 
@@ -38,7 +36,7 @@ def lift_suspension(moderator: User, user_id: int, *, reason: str) -> None:
     _publish_change(moderator, member, "lifted", reason)
 
 
-def list_suspended_members(*, cursor: str | None, limit: int) -> Page[User]:
+def list_suspended_members(*, cursor: str | None, limit: int) -> Page[Row]:
     """Return the members, the last suspended first."""
     return paginate(SELECT_SUSPENDED, User.suspended_at, User.id, cursor=cursor, limit=limit)
 

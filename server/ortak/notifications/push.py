@@ -6,22 +6,22 @@ The acting process sends them after its commit, because a Celery task would cost
 import logging
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import load_only
 
 from ortak.auth.models import DeviceSession
-from ortak.database import commit, db, get_record, run_after_commit
+from ortak.database import commit, get_record, run_after_commit, run_statement
 from ortak.errors import UnavailableError
 from ortak.gateways import get_gateways
 from ortak.gateways.http import GatewayError
 from ortak.gateways.push import PushPayload
 from ortak.notifications.kinds import NotificationKind
+from ortak.rows import Row, pack_row
 from ortak.users.models import User
 
 logger = logging.getLogger(__name__)
 
-SELECT_RECIPIENTS = (
-    select(User).where(User.id.in_(bindparam("user_ids"))).options(load_only(User.language, User.muted_categories))
-)
+# What `push_to_user` reads.
+RECIPIENT_COLUMNS = (User.language, User.muted_categories)
+SELECT_RECIPIENTS = select(pack_row(User.id, *RECIPIENT_COLUMNS)).where(User.id.in_(bindparam("user_ids")))
 
 
 def register_push_token(session_id: int, token: str) -> None:
@@ -35,11 +35,11 @@ def register_push_token(session_id: int, token: str) -> None:
 
 def push_to_users(user_ids: list[int], kind: NotificationKind, link: str, parameters: dict[str, str]) -> None:
     """Push once the current transaction has committed."""
-    for recipient in db.session.scalars(SELECT_RECIPIENTS, {"user_ids": user_ids}):
+    for recipient in run_statement(SELECT_RECIPIENTS, {"user_ids": user_ids}).scalars():
         run_after_commit(push_to_user, recipient, kind, link, parameters)
 
 
-def push_to_user(recipient: User, kind: NotificationKind, link: str, parameters: dict[str, str]) -> None:
+def push_to_user(recipient: Row, kind: NotificationKind, link: str, parameters: dict[str, str]) -> None:
     """Push in the recipient's language, unless the kind's category is muted. Call it after the commit."""
     if kind.category in recipient.muted_categories:
         return

@@ -2,20 +2,35 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import insert, select, update
+from sqlalchemy import bindparam, insert, select, update
 
 from ortak.clock import get_utc_now
-from ortak.database import db
+from ortak.database import db, run_statement
 from ortak.notifications.kinds import NotificationKind, kind_by_name
 from ortak.notifications.models import Notification
 from ortak.notifications.push import push_to_users
-from ortak.pagination import Page, count_rows, paginate
+from ortak.pagination import Page, build_capped_count, paginate
 from ortak.realtime import emit_records_changed
+from ortak.rows import Row, pack_row
 from ortak.users.models import User
 
 MAX_UNREAD_COUNT = 100
 
-INSERT_NOTIFICATION = insert(Notification).execution_options(dml_strategy="raw")
+INSERT_NOTIFICATION = insert(Notification)
+IS_OWN = Notification.user_id == bindparam("reader_id")
+SELECT_NOTIFICATIONS = select(
+    pack_row(
+        Notification.id,
+        Notification.kind,
+        Notification.parameters,
+        Notification.link,
+        Notification.read_at,
+        Notification.created_at,
+    )
+).where(IS_OWN)
+SELECT_UNREAD_COUNT = build_capped_count(
+    select(Notification.id).where(IS_OWN, Notification.read_at.is_(None)), MAX_UNREAD_COUNT
+)
 
 
 @dataclass(frozen=True)
@@ -42,21 +57,19 @@ def notify_users(
         return
     link = f"ortak://{path}"
     values = {"actor_id": actor_id, "kind": kind.name, "parameters": parameters, "link": link}
-    db.session.execute(INSERT_NOTIFICATION, [{"user_id": user_id, **values} for user_id in recipient_ids])
+    run_statement(INSERT_NOTIFICATION, [{"user_id": user_id, **values} for user_id in recipient_ids])
     emit_records_changed(recipient_ids, ("notification", None))
     push_to_users(recipient_ids, kind, link, parameters)
 
 
 def list_notifications(user: User, *, cursor: str | None, limit: int) -> Page[RenderedNotification]:
-    statement = select(Notification).where(Notification.user_id == user.id)
-    page = paginate(statement, Notification.id, cursor=cursor, limit=limit)
+    page = paginate(SELECT_NOTIFICATIONS, Notification.id, cursor=cursor, limit=limit, reader_id=user.id)
     return Page([_render_notification(notification, user.language) for notification in page.items], page.next_cursor)
 
 
 def count_unread_notifications(user: User) -> int:
     """Return the unread count, capped at MAX_UNREAD_COUNT so that its cost is bounded."""
-    unread = select(Notification.id).where(Notification.user_id == user.id, Notification.read_at.is_(None))
-    return count_rows(unread, MAX_UNREAD_COUNT)
+    return int(run_statement(SELECT_UNREAD_COUNT, {"reader_id": user.id}).scalar_one())
 
 
 def mark_notifications_read(user: User, *, notification_id: int | None = None, link: str | None = None) -> None:
@@ -69,7 +82,7 @@ def mark_notifications_read(user: User, *, notification_id: int | None = None, l
     emit_records_changed([user.id], ("notification", None))
 
 
-def _render_notification(notification: Notification, language: str) -> RenderedNotification:
+def _render_notification(notification: Row, language: str) -> RenderedNotification:
     kind = kind_by_name[notification.kind]
     title, body = kind.render(language, notification.parameters)
     return RenderedNotification(

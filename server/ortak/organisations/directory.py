@@ -3,24 +3,26 @@
 from typing import Any
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import contains_eager, load_only
 
-from ortak.organisations.models import IS_LISTED_ORGANISATION, ORGANISATION_SUMMARY_COLUMNS, Membership, Organisation
+from ortak.organisations.models import (
+    IS_LISTED_ORGANISATION,
+    ORGANISATION_SUMMARY,
+    Membership,
+    Organisation,
+)
 from ortak.pagination import Page, paginate
+from ortak.rows import Row, pack_row
 from ortak.search.index import SearchIndex
 from ortak.search.terms import Document
 from ortak.users.models import User
 
 ORGANISATION_INDEX = SearchIndex("organisations")
 
-SELECT_LISTED_ORGANISATIONS = (
-    select(Organisation).where(IS_LISTED_ORGANISATION).options(load_only(*ORGANISATION_SUMMARY_COLUMNS))
-)
+SELECT_LISTED_ORGANISATIONS = select(ORGANISATION_SUMMARY).where(IS_LISTED_ORGANISATION)
 SELECT_MEMBERSHIPS = (
-    select(Membership)
-    .join(Membership.organisation)
+    select(pack_row(Membership.organisation_id, Membership.role, organisation=ORGANISATION_SUMMARY))
+    .join_from(Membership, Organisation)
     .where(Membership.user_id == bindparam("user_id"))
-    .options(contains_eager(Membership.organisation).load_only(*ORGANISATION_SUMMARY_COLUMNS))
 )
 SELECT_MEMBERSHIPS_IN_ROLE = SELECT_MEMBERSHIPS.where(Membership.role == bindparam("role"))
 
@@ -38,13 +40,13 @@ def index_organisation(organisation: Organisation) -> None:
     ORGANISATION_INDEX.update({organisation.id: document})
 
 
-def search_organisations(*, q: str, cursor: str | None, limit: int, **filters: Any) -> Page[Organisation]:
+def search_organisations(*, q: str, cursor: str | None, limit: int, **filters: Any) -> Page[Row]:
     return ORGANISATION_INDEX.search(
         SELECT_LISTED_ORGANISATIONS, Organisation.id, q=q, cursor=cursor, limit=limit, **filters
     )
 
 
-def list_own_memberships(user: User, *, role: str | None = None, cursor: str | None, limit: int) -> Page[Membership]:
+def list_own_memberships(user: User, *, role: str | None = None, cursor: str | None, limit: int) -> Page[Row]:
     statement = SELECT_MEMBERSHIPS_IN_ROLE if role else SELECT_MEMBERSHIPS
     sort_columns = (Membership.joined_at, Membership.organisation_id)
     return paginate(statement, *sort_columns, cursor=cursor, limit=limit, user_id=user.id, role=role)

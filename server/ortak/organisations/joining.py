@@ -2,7 +2,6 @@
 
 from limits import RateLimitItemPerDay
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import load_only
 
 from ortak.database import db
 from ortak.errors import ConflictError
@@ -13,7 +12,8 @@ from ortak.organisations.membership import add_member, check_organisation_limit,
 from ortak.organisations.models import JoinRequest, Organisation
 from ortak.pagination import Page, build_capped_count, paginate
 from ortak.rate_limits import consume_rate_limit
-from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
+from ortak.rows import Row
+from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 from ortak.users.services import get_visible_user
 
 JOIN_REQUEST_LIMIT = RateLimitItemPerDay(50)
@@ -24,10 +24,9 @@ SELECT_JOIN_REQUEST = select(JoinRequest).filter_by(
     organisation_id=bindparam("organisation_id"), user_id=bindparam("user_id")
 )
 SELECT_APPLICANTS = (
-    select(User)
-    .join(JoinRequest)
+    select(pack_member())
+    .join_from(JoinRequest, User)
     .where(JoinRequest.organisation_id == bindparam("organisation_id"), IS_VISIBLE_USER)
-    .options(load_only(*MEMBER_SUMMARY_COLUMNS))
 )
 SELECT_APPLICANT_COUNT = build_capped_count(SELECT_APPLICANTS.with_only_columns(User.id), MAX_APPLICANT_COUNT)
 
@@ -41,7 +40,7 @@ def count_applicants(organisation_id: int) -> int:
     return db.session.scalars(SELECT_APPLICANT_COUNT, {"organisation_id": organisation_id}).one()
 
 
-def list_applicants(user: User, organisation_id: int, *, cursor: str | None, limit: int) -> Page[User]:
+def list_applicants(user: User, organisation_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
     get_administered_organisation(user, organisation_id)
     sort_columns = (JoinRequest.created_at, JoinRequest.user_id)
     return paginate(

@@ -1,7 +1,6 @@
 """The member list, roles, removal and leaving. An organisation that has members always has an admin."""
 
 from sqlalchemy import bindparam, delete, select
-from sqlalchemy.orm import contains_eager
 
 from ortak.database import db, get_record
 from ortak.errors import ConflictError, NotFoundError
@@ -19,14 +18,14 @@ from ortak.organisations.membership import delete_membership, emit_organisation_
 from ortak.organisations.models import JoinRequest, Membership, Organisation
 from ortak.organisations.services import hide_organisation
 from ortak.pagination import Page, paginate
+from ortak.rows import Row, pack_row
 from ortak.users.blocks import build_block_condition
-from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 
 SELECT_ALL_MEMBERSHIPS = (
-    select(Membership)
-    .join(Membership.member)
+    select(pack_row(Membership.user_id, Membership.role, member=pack_member()))
+    .join_from(Membership, User)
     .where(Membership.organisation_id == bindparam("organisation_id"))
-    .options(contains_eager(Membership.member).load_only(*MEMBER_SUMMARY_COLUMNS))
 )
 SELECT_SHOWN_MEMBERSHIPS = SELECT_ALL_MEMBERSHIPS.where(
     IS_VISIBLE_USER, ~build_block_condition(bindparam("viewer_id"), User.id)
@@ -36,7 +35,7 @@ DELETE_JOIN_REQUESTS = (
 )
 
 
-def list_members(viewer: User, organisation_id: int, *, cursor: str | None, limit: int) -> Page[Membership]:
+def list_members(viewer: User, organisation_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
     get_visible_organisation(viewer, organisation_id)
     is_admin = get_role(organisation_id, viewer.id) == "admin"
     return list_shown_memberships(viewer, organisation_id, is_admin=is_admin, cursor=cursor, limit=limit)
@@ -44,7 +43,7 @@ def list_members(viewer: User, organisation_id: int, *, cursor: str | None, limi
 
 def list_shown_memberships(
     viewer: User, organisation_id: int, *, is_admin: bool, cursor: str | None = None, limit: int
-) -> Page[Membership]:
+) -> Page[Row]:
     """Admins see everyone, so that they can manage them. Others see no suspended or blocked member."""
     return paginate(
         SELECT_ALL_MEMBERSHIPS if is_admin else SELECT_SHOWN_MEMBERSHIPS,

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from ortak.database import ClientId, Code, CreationTime, LongText, Model, Name, PrimaryKey
 from ortak.media.models import MediaId
 from ortak.review import Reviewable
+from ortak.rows import pack_row
 from ortak.users.models import User, UserId
 
 ORGANISATION_STATUSES = ("pending", "listed", "rejected")
@@ -62,6 +63,7 @@ ORGANISATION_SUMMARY_COLUMNS = (
     Organisation.decided_at,
     Organisation.reject_reason,
 )
+ORGANISATION_SUMMARY = pack_row(Organisation.id, *ORGANISATION_SUMMARY_COLUMNS)
 
 
 class Membership(Model):

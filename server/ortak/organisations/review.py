@@ -1,7 +1,6 @@
 """The moderator's side of chambers and associations. Callers check that `moderator` is one, and log the decision."""
 
 from sqlalchemy import select
-from sqlalchemy.orm import load_only
 
 from ortak.errors import ForbiddenError
 from ortak.organisations import notifications
@@ -9,18 +8,17 @@ from ortak.organisations.access import get_role, get_visible_organisation, list_
 from ortak.organisations.models import ORGANISATION_SUMMARY_COLUMNS, Organisation
 from ortak.organisations.services import publish_organisation_change
 from ortak.pagination import Page, paginate
+from ortak.rows import Row, pack_row
 from ortak.users.models import User
 
 IS_PENDING_CASE = Organisation.decided_at.is_(None)
 SELECT_PENDING_IDS = select(Organisation.id).where(IS_PENDING_CASE)
-SELECT_QUEUE = (
-    select(Organisation)
-    .where(IS_PENDING_CASE)
-    .options(load_only(*ORGANISATION_SUMMARY_COLUMNS, Organisation.submitted_at))
+SELECT_QUEUE = select(pack_row(Organisation.id, *ORGANISATION_SUMMARY_COLUMNS, Organisation.submitted_at)).where(
+    IS_PENDING_CASE
 )
 
 
-def list_pending_cases(*, cursor: str | None, limit: int) -> Page[Organisation]:
+def list_pending_cases(*, cursor: str | None, limit: int) -> Page[Row]:
     """Return the queue, oldest first."""
     sort_columns = (Organisation.submitted_at, Organisation.id)
     return paginate(SELECT_QUEUE, *sort_columns, cursor=cursor, limit=limit, descending=False)

@@ -1,12 +1,11 @@
 from ortak.api import Blueprint, Body, Query
 from ortak.organisations import directory, joining, members, schemas, services
 from ortak.organisations.access import get_visible_organisation
-from ortak.organisations.models import Membership, Organisation
 from ortak.organisations.schemas import OrganisationSchema
 from ortak.organisations.views import OrganisationView, build_organisation_view
 from ortak.pagination import Page, PageQuerySchema, create_page_schema
+from ortak.rows import Row
 from ortak.users.current import get_current_user
-from ortak.users.models import User
 from ortak.users.schemas import MemberSummarySchema
 
 ORGANISATION_PATH = "/organisations/<id:organisation_id>"
@@ -21,14 +20,14 @@ OwnMembershipPageSchema = create_page_schema(schemas.OwnMembershipSchema)
 
 
 @blueprint.operation("GET", "/organisations", query=schemas.OrganisationQuerySchema, response=OrganisationPageSchema)
-def list_organisations(query: Query) -> Page[Organisation]:
+def list_organisations(query: Query) -> Page[Row]:
     """Search listed organisations. A page may be short or empty: only a null `nextCursor` ends the list."""
     get_current_user()
     return directory.search_organisations(**query)
 
 
 @blueprint.operation("GET", "/memberships", query=schemas.OwnMembershipQuerySchema, response=OwnMembershipPageSchema)
-def list_memberships(query: Query) -> Page[Membership]:
+def list_memberships(query: Query) -> Page[Row]:
     """The organisations that the caller belongs to, last joined first."""
     return directory.list_own_memberships(get_current_user(), **query)
 
@@ -59,7 +58,7 @@ def update_organisation(organisation_id: int, body: Body) -> OrganisationView:
 
 
 @blueprint.operation("GET", MEMBERS_PATH, query=PageQuerySchema, response=MemberPageSchema)
-def list_organisation_members(organisation_id: int, query: Query) -> Page[Membership]:
+def list_organisation_members(organisation_id: int, query: Query) -> Page[Row]:
     """The members, the longest-serving first."""
     return members.list_members(get_current_user(), organisation_id, **query)
 
@@ -77,7 +76,7 @@ def remove_organisation_member(organisation_id: int, user_id: int) -> None:
 
 
 @blueprint.operation("GET", JOIN_REQUESTS_PATH, query=PageQuerySchema, response=create_page_schema(MemberSummarySchema))
-def list_join_requests(organisation_id: int, query: Query) -> Page[User]:
+def list_join_requests(organisation_id: int, query: Query) -> Page[Row]:
     """The members who asked to join, oldest request first. For admins."""
     return joining.list_applicants(get_current_user(), organisation_id, **query)
 

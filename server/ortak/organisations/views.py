@@ -7,6 +7,7 @@ from ortak.organisations.access import get_role
 from ortak.organisations.joining import count_applicants, find_join_request
 from ortak.organisations.members import list_shown_memberships
 from ortak.organisations.models import Organisation
+from ortak.rows import Row
 from ortak.users.models import User
 
 MEMBER_PREVIEW_COUNT = 5
@@ -19,7 +20,7 @@ class OrganisationView:
     organisation: Organisation
     viewer_role: str | None
     has_requested: bool
-    first_members: list[User]
+    first_members: list[Row]
     join_request_count: int
     reject_reason: str | None
 

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from ortak.companies.models import Company, CompanyId
 from ortak.database import ClientId, Code, CreationTime, LongText, Model, Name, Price, PrimaryKey, Quantity
 from ortak.media.models import Media, MediaId
+from ortak.rows import pack_row
 
 # `removed` is a moderator's decision or a deletion; unlike `hidden`, the company cannot undo it.
 PRODUCT_STATUSES = ("active", "hidden", "removed")
@@ -88,3 +89,4 @@ PRODUCT_SUMMARY_COLUMNS = (
     Product.status,
     Product.cover_photo_id,
 )
+PRODUCT_SUMMARY = pack_row(Product.id, *PRODUCT_SUMMARY_COLUMNS)

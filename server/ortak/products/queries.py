@@ -1,45 +1,57 @@
 """Products as one member sees them."""
 
-from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import joinedload, load_only
 
 from ortak.companies.access import get_visible_company
-from ortak.companies.models import COMPANY_CARD_COLUMNS
-from ortak.companies.showcase import find_contact, get_viewer_role
-from ortak.database import db, get_record
+from ortak.companies.models import COMPANY_CARD, Company
+from ortak.companies.showcase import CONTACT, get_viewer_role
+from ortak.database import get_record, run_statement
 from ortak.errors import ForbiddenError, NotFoundError
+from ortak.media.models import MEDIA_ROW, Media
 from ortak.pagination import Page, paginate
-from ortak.products.models import PRODUCT_SUMMARY_COLUMNS, Product
+from ortak.products.models import PRODUCT_SUMMARY, PRODUCT_SUMMARY_COLUMNS, Product, ProductExportCountry, ProductPhoto
+from ortak.rows import Row, pack_list, pack_row
 from ortak.users.models import User
 
+# What ProductSchema dumps.
+ProductDetail = dict[str, Any]
+
 SELECT_PRODUCT = (
-    select(Product)
-    .filter_by(id=bindparam("product_id"))
-    .options(joinedload(Product.company).load_only(*COMPANY_CARD_COLUMNS), joinedload(Product.export_country_rows))
+    select(
+        pack_row(
+            Product.id,
+            *PRODUCT_SUMMARY_COLUMNS,
+            Product.description,
+            Product.source_lang,
+            Product.sector,
+            Product.hs_code,
+            Product.created_at,
+            photos=pack_list(
+                MEDIA_ROW,
+                ProductPhoto.product_id == Product.id,
+                Media.id == ProductPhoto.media_id,
+                order_by=ProductPhoto.position,
+            ),
+            export_countries=pack_list(
+                ProductExportCountry.country,
+                ProductExportCountry.product_id == Product.id,
+                order_by=ProductExportCountry.country,
+            ),
+            company=COMPANY_CARD,
+            contact=CONTACT,
+        )
+    )
+    .join_from(Product, Company)
+    .where(Product.id == bindparam("product_id"))
 )
-SELECT_COMPANY_PRODUCTS = (
-    select(Product)
-    .filter_by(company_id=bindparam("company_id"), status=bindparam("status"))
-    .options(load_only(*PRODUCT_SUMMARY_COLUMNS))
+SELECT_COMPANY_PRODUCTS = select(PRODUCT_SUMMARY).where(
+    Product.company_id == bindparam("company_id"), Product.status == bindparam("status")
 )
 
 
-@dataclass(frozen=True)
-class ProductDetail:
-    """The attributes that depend on the viewer. All others are read from `product`."""
-
-    product: Product
-    contact: User | None
-    viewer_role: str | None
-
-    def __getattr__(self, name: str) -> Any:
-        return getattr(self.product, name)
-
-
-def check_product_visible(viewer: User, product: Product) -> None:
+def check_product_visible(viewer: User, product: Product | Row) -> None:
     """An active product is visible to everyone, a hidden one to its company's team, and a removed one to nobody."""
     is_visible = product.status == "active" or (product.status == "hidden" and viewer.company_id == product.company_id)
     if not is_visible:
@@ -53,20 +65,14 @@ def get_visible_product(viewer: User, product_id: int) -> Product:
 
 
 def get_product_detail(viewer: User, product_id: int) -> ProductDetail:
-    product = db.session.scalars(SELECT_PRODUCT, {"product_id": product_id}).unique().one_or_none()
+    product = run_statement(SELECT_PRODUCT, {"product_id": product_id, "viewer_id": viewer.id}).scalar()
     if product is None:
         raise NotFoundError("Product", product_id)
     check_product_visible(viewer, product)
-    return build_product_detail(viewer, product)
+    return {**product._asdict(), "viewer_role": get_viewer_role(viewer, product.company_id)}
 
 
-def build_product_detail(viewer: User, product: Product) -> ProductDetail:
-    return ProductDetail(product, find_contact(viewer, product.company_id), get_viewer_role(viewer, product.company_id))
-
-
-def list_company_products(
-    viewer: User, company_id: int, *, status: str, cursor: str | None, limit: int
-) -> Page[Product]:
+def list_company_products(viewer: User, company_id: int, *, status: str, cursor: str | None, limit: int) -> Page[Row]:
     if status != "active" and viewer.company_id != company_id:
         raise ForbiddenError("team_required", f"Only the team of company {company_id} may list its {status} products.")
     page = paginate(

@@ -1,7 +1,6 @@
 from ortak.api import Blueprint, Body, Query
 from ortak.pagination import Page, create_page_schema
 from ortak.products import queries, services
-from ortak.products.models import Product
 from ortak.products.queries import ProductDetail
 from ortak.products.schemas import (
     CompanyProductQuerySchema,
@@ -10,6 +9,7 @@ from ortak.products.schemas import (
     ProductSummarySchema,
     ProductUpdateSchema,
 )
+from ortak.rows import Row
 from ortak.users.current import get_current_user
 
 PRODUCT_PATH = "/products/<id:product_id>"
@@ -21,7 +21,7 @@ blueprint = Blueprint("products", __name__)
 def create_product(body: Body) -> ProductDetail:
     """Add a product to the caller's company. `sector` defaults to the company's first."""
     user = get_current_user()
-    return queries.build_product_detail(user, services.create_product(user, body))
+    return queries.get_product_detail(user, services.create_product(user, body).id)
 
 
 @blueprint.operation("GET", PRODUCT_PATH, response=ProductSchema)
@@ -34,7 +34,7 @@ def get_product(product_id: int) -> ProductDetail:
 def update_product(product_id: int, body: Body) -> ProductDetail:
     """Edit, hide or show a product."""
     user = get_current_user()
-    return queries.build_product_detail(user, services.update_product(user, product_id, body))
+    return queries.get_product_detail(user, services.update_product(user, product_id, body).id)
 
 
 @blueprint.operation("DELETE", PRODUCT_PATH)
@@ -49,6 +49,6 @@ def delete_product(product_id: int) -> None:
     query=CompanyProductQuerySchema,
     response=create_page_schema(ProductSummarySchema),
 )
-def list_company_products(company_id: int, query: Query) -> Page[Product]:
+def list_company_products(company_id: int, query: Query) -> Page[Row]:
     """A company's products, newest first. Only its team may list the hidden ones."""
     return queries.list_company_products(get_current_user(), company_id, **query)

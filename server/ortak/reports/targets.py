@@ -51,10 +51,10 @@ class Target:
 def _read_post(reader: User, post_id: int, *, is_story: bool) -> Content:
     post = get_readable_post(reader, post_id)
     # Otherwise one member could report it under both types and count twice.
-    if (post["kind"] == "story") != is_story:
+    if (post.kind == "story") != is_story:
         raise NotFoundError("Post", post_id)
-    title = post["organisation"].name if post["organisation"] else ""
-    return Content(post["author"].id, title, post["text"], post["source_lang"], [media.id for media in post["media"]])
+    title = post.organisation.name if post.organisation else ""
+    return Content(post.author.id, title, post.text, post.source_lang, [media.id for media in post.media])
 
 
 def _read_product(reader: User, product_id: int) -> Content:

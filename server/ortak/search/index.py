@@ -7,7 +7,7 @@ from typing import Any
 
 from sqlalchemy import SQLColumnExpression, bindparam
 
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.pagination import STATEMENT_CACHE_SIZE, AnySelect, Page
 from ortak.search.scanning import scan_index
 from ortak.search.statements import build_parameters, get_shape, select_matching_rows
@@ -39,7 +39,7 @@ class SearchIndex:
         parameters: Mapping[str, Any] | None = None,
         **filters: FilterValue,
     ) -> Page[Any]:
-        """Return a page of the first entity of `statement` for the records that match `q` and the filters.
+        """Return a page of the first column of `statement` for the records that match `q` and the filters.
 
         The conditions of `statement` apply to the page after it is found, so they suit rare exclusions such as
         blocks. A page may be short or empty: only a null cursor ends the list. `parameters` are the values of
@@ -50,7 +50,7 @@ class SearchIndex:
         if not page.items:
             return page
         parameters = {**(parameters or {}), "record_ids": page.items}
-        rows = db.session.execute(_select_by_ids(statement, id_column), parameters).all()
+        rows = run_statement(_select_by_ids(statement, id_column), parameters).all()
         record_by_id = {row[-1]: row[0] for row in rows}
         records = [record_by_id[record_id] for record_id in page.items if record_id in record_by_id]
         return Page(records, page.next_cursor)

@@ -8,7 +8,7 @@ still have a next cursor.
 import re
 from typing import Any
 
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.errors import InvalidFieldError
 from ortak.pagination import Page
 from ortak.search.statements import PostingKey, Shape, build_parameters, get_shape, select_matches, select_scan_ends
@@ -29,7 +29,7 @@ def scan_index(index_name: str, criteria: list[Criterion], *, cursor: str | None
     scanned_index, end = _plan_scan(shape, candidate_indexes, parameters)
 
     parameters |= {"end_term": end.term, "end_id": end.negated_id, "limit": limit + 1}
-    rows = db.session.connection().execute(select_matches(shape, scanned_index), parameters).all()
+    rows = run_statement(select_matches(shape, scanned_index), parameters).all()
     last_key = PostingKey(*rows[limit - 1]) if len(rows) > limit else end
     next_cursor = None if last_key == LAST_KEY else f"{scanned_index}~{last_key.term}~{last_key.negated_id}"
     return Page([-negated_id for _, negated_id in rows[:limit]], next_cursor)
@@ -51,7 +51,7 @@ def _plan_scan(shape: Shape, candidate_indexes: tuple[int, ...], parameters: dic
         # Every posting is a match, so the page size bounds the scan.
         return 0, LAST_KEY
     statement = select_scan_ends(shape, candidate_indexes)
-    rows = db.session.connection().execute(statement, {**parameters, "offset": SCAN_LIMIT - 1})
+    rows = run_statement(statement, {**parameters, "offset": SCAN_LIMIT - 1})
     end_by_index = dict.fromkeys(candidate_indexes, LAST_KEY)
     end_by_index |= {index: PostingKey(term, negated_id) for term, negated_id, index in rows}
     # The rarest is one whose postings all fit in a scan, or else the one whose scan reaches the oldest record.

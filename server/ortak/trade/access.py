@@ -1,22 +1,26 @@
 """Who may read a request or an offer, and the facts from which `rules` decides what they may do."""
 
-from collections.abc import Iterable
+from typing import Any
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import bindparam, case, or_, select
 from sqlalchemy.orm import joinedload, with_expression
 
 from ortak.database import db, get_record
 from ortak.errors import NotFoundError
+from ortak.rows import Row
 from ortak.trade.models import Offer, RequestMatch, TradeRequest
 from ortak.trade.rules import ActionContext, check_action
-from ortak.users.blocks import build_block_condition, is_blocked
+from ortak.users.blocks import build_block_condition
 from ortak.users.models import User
 
 # A member without a company binds NULL, which equals no company.
-IS_READABLE_OFFER = or_(
-    Offer.buyer_company_id == bindparam("reader_company_id"),
-    Offer.supplier_company_id == bindparam("reader_company_id"),
-)
+IS_BUYER = Offer.buyer_company_id == bindparam("reader_company_id")
+IS_READABLE_OFFER = or_(IS_BUYER, Offer.supplier_company_id == bindparam("reader_company_id"))
+# The member with whom the reader negotiates an offer.
+COUNTERPART_ID = case((IS_BUYER, Offer.supplier_contact_id), else_=TradeRequest.owner_id)
+HAS_COUNTERPART_BLOCK = build_block_condition(bindparam("reader_id"), COUNTERPART_ID)
+HAS_OWNER_BLOCK = build_block_condition(bindparam("reader_id"), TradeRequest.owner_id)
+
 SELECT_OFFER = select(Offer).where(Offer.id == bindparam("offer_id"), IS_READABLE_OFFER)
 LOCK_OFFER_REQUEST = (
     select(TradeRequest)
@@ -24,8 +28,11 @@ LOCK_OFFER_REQUEST = (
     .with_for_update()
     .execution_options(populate_existing=True)
 )
-RELOAD_OFFER = SELECT_OFFER.options(joinedload(Offer.latest_revision, innerjoin=True)).execution_options(
-    populate_existing=True
+RELOAD_OFFER = (
+    SELECT_OFFER.add_columns(HAS_COUNTERPART_BLOCK)
+    .join(Offer.request)
+    .options(joinedload(Offer.latest_revision, innerjoin=True))
+    .execution_options(populate_existing=True)
 )
 SELECT_MATCH = (
     select(RequestMatch)
@@ -36,9 +43,11 @@ SELECT_MATCH = (
     )
     .execution_options(populate_existing=True)
 )
-SELECT_BLOCKED_IDS = select(User.id).where(
-    User.id.in_(bindparam("member_ids")), build_block_condition(bindparam("user_id"), User.id)
-)
+
+
+def build_reader_parameters(user: User, **parameters: Any) -> dict[str, Any]:
+    """Add to `parameters` those that the conditions of this module take."""
+    return {"reader_id": user.id, "reader_company_id": user.company_id, **parameters}
 
 
 def get_readable_request(
@@ -69,35 +78,22 @@ def get_readable_offer(user: User, offer_id: int) -> Offer:
     return offer
 
 
-def lock_offer(user: User, offer_id: int) -> Offer:
+def lock_offer(user: User, offer_id: int) -> tuple[Offer, ActionContext]:
     """Lock the offer's request, and return the offer as the previous holder of that lock left it."""
-    parameters = {"offer_id": offer_id, "reader_company_id": user.company_id}
+    parameters = build_reader_parameters(user, offer_id=offer_id)
     request = db.session.scalar(LOCK_OFFER_REQUEST, parameters)
     if request is None:
         raise NotFoundError("Offer", offer_id)
-    offer = db.session.scalars(RELOAD_OFFER, parameters).one()
+    offer, has_block = db.session.execute(RELOAD_OFFER, parameters).one()
     offer.request = request
-    return offer
+    return offer, build_offer_context(user, offer, request, is_blocked=has_block)
 
 
-def get_side(user: User, request: TradeRequest) -> str:
+def get_side(user: User, request: TradeRequest | Row) -> str:
     return "buyer" if user.company_id == request.company_id else "supplier"
 
 
-def get_counterpart_id(user: User, offer: Offer) -> int:
-    """Return the id of the member with whom `user` negotiates `offer`."""
-    return offer.supplier_contact_id if get_side(user, offer.request) == "buyer" else offer.request.owner_id
-
-
-def find_blocked_ids(user: User, member_ids: Iterable[int]) -> set[int]:
-    """Return those of `member_ids` who have a block with `user`, in either direction."""
-    distinct_ids = sorted(set(member_ids))
-    if not distinct_ids:
-        return set()
-    return set(db.session.scalars(SELECT_BLOCKED_IDS, {"user_id": user.id, "member_ids": distinct_ids}))
-
-
-def build_request_context(user: User, request: TradeRequest, match: RequestMatch | None) -> ActionContext:
+def build_request_context(user: User, request: TradeRequest | Row, match: RequestMatch | Row | None) -> ActionContext:
     return ActionContext(
         status=request.current_status,
         side=get_side(user, request),
@@ -109,12 +105,14 @@ def build_request_context(user: User, request: TradeRequest, match: RequestMatch
     )
 
 
-def build_offer_context(user: User, offer: Offer, *, is_blocked: bool) -> ActionContext:
+def build_offer_context(
+    user: User, offer: Offer | Row, request: TradeRequest | Row, *, is_blocked: bool
+) -> ActionContext:
     return ActionContext(
         status=offer.status,
-        side=get_side(user, offer.request),
+        side=get_side(user, request),
         is_admin=user.is_company_admin,
-        is_request_active=offer.request.is_active,
+        is_request_active=request.is_active,
         is_blocked=is_blocked,
         are_terms_expired=offer.latest_revision.is_expired,
         revision_count=offer.revision_count,
@@ -123,8 +121,3 @@ def build_offer_context(user: User, offer: Offer, *, is_blocked: bool) -> Action
 
 def check_request_action(user: User, request: TradeRequest, match: RequestMatch | None, action: str) -> None:
     check_action(build_request_context(user, request, match), action)
-
-
-def check_offer_action(user: User, offer: Offer, action: str) -> None:
-    has_block = is_blocked(user.id, get_counterpart_id(user, offer))
-    check_action(build_offer_context(user, offer, is_blocked=has_block), action)

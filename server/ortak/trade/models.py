@@ -1,9 +1,9 @@
 from datetime import date, datetime
 from decimal import Context, Decimal
-from typing import Annotated, TypeVar
+from typing import Annotated
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, SmallInteger, String, UniqueConstraint, select
-from sqlalchemy.orm import Mapped, column_property, mapped_column, query_expression, relationship
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, SmallInteger, String, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from ortak.clock import get_utc_now
 from ortak.companies.models import Company, CompanyId
@@ -32,7 +32,6 @@ TOTAL_CONTEXT = Context(prec=40)
 
 RequestId = Annotated[int, mapped_column(BigInteger, ForeignKey("requests.id"))]
 OfferId = Annotated[int, mapped_column(BigInteger, ForeignKey("offers.id"))]
-Value = TypeVar("Value")
 
 
 class RequestAttachment(Model):
@@ -169,13 +168,6 @@ class Revision(Model):
         return self.expires_at is not None and self.expires_at <= get_utc_now()
 
 
-def _map_payment_terms_source(offer_id: Mapped[int], column: Mapped[Value]) -> Mapped[Value]:
-    """Map `column` of the revision that wrote the offer's current payment terms, which later ones may carry over."""
-    statement = select(column).where(Revision.offer_id == offer_id, Revision.has_own_payment_terms)
-    latest_value = statement.order_by(Revision.n.desc()).limit(1).correlate_except(Revision).scalar_subquery()
-    return column_property(latest_value, deferred=True)
-
-
 class Offer(Model):
     __tablename__ = "offers"
     __table_args__ = (
@@ -185,7 +177,7 @@ class Offer(Model):
         Index(None, "buyer_company_id", "supplier_company_id"),
     )
 
-    id: Mapped[PrimaryKey] = mapped_column()
+    id: Mapped[PrimaryKey]
     request_id: Mapped[RequestId]
     # 1 for the request's first offer.
     position: Mapped[int]
@@ -201,9 +193,6 @@ class Offer(Model):
     decided_at: Mapped[datetime | None]
     # Null when the decision followed from the award of another offer, or from the end of the supplier's company.
     decided_by_id: Mapped[UserId | None]
-
-    payment_terms_revision_id = _map_payment_terms_source(id, Revision.id)
-    payment_terms_lang = _map_payment_terms_source(id, Revision.source_lang)
 
     request: Mapped[TradeRequest] = relationship()
     supplier: Mapped[Company] = relationship(foreign_keys="Offer.supplier_company_id")

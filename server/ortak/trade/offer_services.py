@@ -8,9 +8,10 @@ from ortak.companies.models import Company
 from ortak.database import db
 from ortak.errors import ConflictError, ForbiddenError
 from ortak.trade import delivery, notifications
-from ortak.trade.access import check_offer_action, check_request_action, get_readable_request, get_side, lock_offer
+from ortak.trade.access import check_request_action, get_readable_request, get_side, lock_offer
 from ortak.trade.deadlines import calculate_expiry
 from ortak.trade.models import UNDECIDED_OFFER_STATUSES, Offer, RequestMatch, Revision
+from ortak.trade.rules import check_action
 from ortak.trade.transitions import finish_offer_change, set_offer_decision, set_request_status, update_offer_totals
 from ortak.translation.detection import detect_language
 from ortak.users.models import User
@@ -62,13 +63,13 @@ def submit_offer(user: User, request_id: int, *, client_id: str, **terms: Any) -
 
 def counter_offer(user: User, offer_id: int, *, client_id: str, revision_number: int, **terms: Any) -> Offer:
     """Append a revision to the one numbered `revision_number`, which must be the latest."""
-    offer = lock_offer(user, offer_id)
+    offer, context = lock_offer(user, offer_id)
     if _is_retry(offer, client_id, terms):
         return _confirm_retry(offer)
-    check_offer_action(user, offer, "counter")
+    check_action(context, "counter")
     _check_latest_revision(offer, revision_number)
 
-    side = get_side(user, offer.request)
+    side = context.side
     offer.status = "countered" if side == "buyer" else "sent"
     offer.revision_count += 1
     offer.updated_at = get_utc_now()
@@ -81,11 +82,11 @@ def counter_offer(user: User, offer_id: int, *, client_id: str, revision_number:
 
 def accept_offer(user: User, offer_id: int, *, revision_number: int) -> Offer:
     """Agree to the revision numbered `revision_number`, award the request and reject its other offers."""
-    offer = lock_offer(user, offer_id)
+    offer, context = lock_offer(user, offer_id)
     request = offer.request
     if offer.status in UNDECIDED_OFFER_STATUSES:
         _check_latest_revision(offer, revision_number)
-    check_offer_action(user, offer, "accept")
+    check_action(context, "accept")
 
     _count_awarded_deal(offer)
     set_offer_decision(offer, "accepted", user)
@@ -95,7 +96,7 @@ def accept_offer(user: User, offer_id: int, *, revision_number: int) -> Offer:
     update_offer_totals(request)
     set_request_status(request, "awarded")
 
-    delivery.deliver_offer_change(offer, notifications.OFFER_ACCEPTED, get_side(user, request), user)
+    delivery.deliver_offer_change(offer, notifications.OFFER_ACCEPTED, context.side, user)
     other_supplier_ids = [other_offer.supplier_company_id for other_offer in other_offers]
     delivery.notify_of_request(request, notifications.AWARDED_ELSEWHERE, other_supplier_ids)
     delivery.emit_request_changed_to_readers(request)
@@ -103,16 +104,16 @@ def accept_offer(user: User, offer_id: int, *, revision_number: int) -> Offer:
 
 
 def reject_offer(user: User, offer_id: int) -> Offer:
-    offer = lock_offer(user, offer_id)
-    check_offer_action(user, offer, "reject")
+    offer, context = lock_offer(user, offer_id)
+    check_action(context, "reject")
     set_offer_decision(offer, "rejected", user)
     finish_offer_change(offer, notifications.OFFER_REJECTED, "buyer", user)
     return offer
 
 
 def withdraw_offer(user: User, offer_id: int) -> Offer:
-    offer = lock_offer(user, offer_id)
-    check_offer_action(user, offer, "withdraw")
+    offer, context = lock_offer(user, offer_id)
+    check_action(context, "withdraw")
     record_withdrawal(offer, user)
     return offer
 

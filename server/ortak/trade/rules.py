@@ -1,6 +1,6 @@
 """Who may do what to a request or an offer. The checks and `allowedActions` both come from here."""
 
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from ortak.errors import ConflictError, ForbiddenError
 
@@ -31,8 +31,7 @@ RESTRICTIONS = ("admin_required", "blocked", "terms_expired", "revision_limit")
 FORBIDDING_REFUSALS = ("admin_required", "blocked", "wrong_side")
 
 
-@dataclass(frozen=True)
-class ActionContext:
+class ActionContext(NamedTuple):
     """The facts about one member and one request or offer that decide the member's actions."""
 
     status: str
@@ -54,16 +53,21 @@ def find_refusal(context: ActionContext, action: str) -> str | None:
     """Return the error code that refuses `action`, or None if it is allowed."""
     if action not in context.table_actions:
         return _explain_missing_action(context, action)
-    refusal_conditions = {
-        "request_ended": action in OFFER_ACTIONS and not context.is_request_active,
-        "offer_exists": action in ("offer", "dismiss") and context.has_offer,
-        "action_unavailable": action == ("dismiss" if context.is_dismissed else "restore"),
-        "admin_required": not context.is_admin,
-        "blocked": action in ("offer", "counter", "accept") and context.is_blocked,
-        "terms_expired": action == "accept" and context.are_terms_expired,
-        "revision_limit": action == "counter" and context.revision_count >= MAX_REVISION_COUNT,
-    }
-    return next((code for code, applies in refusal_conditions.items() if applies), None)
+    if action in OFFER_ACTIONS and not context.is_request_active:
+        return "request_ended"
+    if action in ("offer", "dismiss") and context.has_offer:
+        return "offer_exists"
+    if action == ("dismiss" if context.is_dismissed else "restore"):
+        return "action_unavailable"
+    if not context.is_admin:
+        return "admin_required"
+    if action in ("offer", "counter", "accept") and context.is_blocked:
+        return "blocked"
+    if action == "accept" and context.are_terms_expired:
+        return "terms_expired"
+    if action == "counter" and context.revision_count >= MAX_REVISION_COUNT:
+        return "revision_limit"
+    return None
 
 
 def find_refusals(context: ActionContext) -> dict[str, str | None]:

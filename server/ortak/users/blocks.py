@@ -2,13 +2,13 @@
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, delete, exists, or_, select
 from sqlalchemy.dialects.mysql import insert
-from sqlalchemy.orm import load_only
 
-from ortak.database import db, get_record
+from ortak.database import db, get_record, run_statement
 from ortak.errors import ForbiddenError, InvalidInputError, NotFoundError
 from ortak.pagination import Page, paginate
 from ortak.realtime import emit_records_changed
-from ortak.users.models import MEMBER_SUMMARY_COLUMNS, Block, User
+from ortak.rows import Row
+from ortak.users.models import Block, User, pack_member
 from ortak.users.signals import member_blocked
 
 UserIdExpression = int | SQLColumnExpression[int]
@@ -23,10 +23,17 @@ def build_block_condition(first_id: UserIdExpression, second_id: UserIdExpressio
 
 
 SELECT_IS_BLOCKED = select(build_block_condition(bindparam("first_id"), bindparam("second_id")))
+SELECT_BLOCKED_MEMBERS = (
+    select(pack_member())
+    .join_from(Block, User, User.id == Block.blocked_id)
+    .where(Block.blocker_id == bindparam("user_id"), User.deletion_requested_at.is_(None))
+)
+INSERT_BLOCK = insert(Block).on_duplicate_key_update(blocked_id=Block.blocked_id)
+DELETE_BLOCK = delete(Block).filter_by(blocker_id=bindparam("blocker_id"), blocked_id=bindparam("blocked_id"))
 
 
 def is_blocked(first_id: int, second_id: int) -> bool:
-    return bool(db.session.scalar(SELECT_IS_BLOCKED, {"first_id": first_id, "second_id": second_id}))
+    return bool(run_statement(SELECT_IS_BLOCKED, {"first_id": first_id, "second_id": second_id}).scalar())
 
 
 def check_not_blocked(first_id: int, second_id: int) -> None:
@@ -44,25 +51,19 @@ def block_member(user: User, blocked_id: int) -> None:
         raise InvalidInputError("cannot_block_self", "A member cannot block their own account.")
     if get_record(User, blocked_id).is_deleted:
         raise NotFoundError("User", blocked_id)
-    statement = insert(Block).values(blocker_id=user.id, blocked_id=blocked_id)
-    db.session.execute(statement.on_duplicate_key_update(blocked_id=blocked_id))
+    run_statement(INSERT_BLOCK, {"blocker_id": user.id, "blocked_id": blocked_id})
     member_blocked.send(user, blocked_id=blocked_id)
     _emit_block_changed(user.id, blocked_id)
 
 
 def unblock_member(user: User, blocked_id: int) -> None:
-    db.session.execute(delete(Block).where(Block.blocker_id == user.id, Block.blocked_id == blocked_id))
+    run_statement(DELETE_BLOCK, {"blocker_id": user.id, "blocked_id": blocked_id})
     _emit_block_changed(user.id, blocked_id)
 
 
-def list_blocked_members(user: User, *, cursor: str | None, limit: int) -> Page[User]:
-    statement = (
-        select(User)
-        .join(Block, Block.blocked_id == User.id)
-        .where(Block.blocker_id == user.id, User.deletion_requested_at.is_(None))
-        .options(load_only(*MEMBER_SUMMARY_COLUMNS))
-    )
-    return paginate(statement, Block.created_at, Block.blocked_id, cursor=cursor, limit=limit)
+def list_blocked_members(user: User, *, cursor: str | None, limit: int) -> Page[Row]:
+    sort_columns = (Block.created_at, Block.blocked_id)
+    return paginate(SELECT_BLOCKED_MEMBERS, *sort_columns, cursor=cursor, limit=limit, user_id=user.id)
 
 
 def purge_blocks(user_id: int, batch_size: int) -> int:

@@ -2,13 +2,13 @@ from datetime import datetime
 from decimal import Decimal
 from typing import Annotated
 
-from sqlalchemy import JSON, BigInteger, CheckConstraint, ForeignKey, Index, Numeric, String, and_
+from sqlalchemy import JSON, BigInteger, CheckConstraint, ColumnElement, ForeignKey, Index, Numeric, String, and_
 from sqlalchemy.ext.associationproxy import AssociationProxy, association_proxy
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from ortak.bundles import RecordBundle
 from ortak.database import BINARY_COLLATION, Code, CreationTime, Model, Name, PrimaryKey
 from ortak.media.models import MediaId
+from ortak.rows import Row, pack_row
 
 UserId = Annotated[int, mapped_column(BigInteger, ForeignKey("users.id"))]
 
@@ -93,7 +93,7 @@ class User(Model):
 # The SQL form of `User.is_visible`.
 IS_VISIBLE_USER = and_(User.name.is_not(None), User.deletion_requested_at.is_(None), User.suspended_at.is_(None))
 
-# What MemberSummarySchema reads: `joinedload(Post.author).load_only(*MEMBER_SUMMARY_COLUMNS)`.
+# What MemberSummarySchema reads.
 MEMBER_SUMMARY_COLUMNS = (
     User.name,
     User.title,
@@ -108,12 +108,9 @@ MEMBER_SUMMARY_COLUMNS = (
 )
 
 
-def build_member_bundle(name: str, member: type[User] = User) -> RecordBundle:
+def pack_member(member: type[User] = User) -> ColumnElement[Row]:
     """Return what MemberSummarySchema reads, as one row. `member` may be an alias of User."""
-    columns = [
-        getattr(member, column.key) for column in MEMBER_SUMMARY_COLUMNS if column is not User.deletion_requested_at
-    ]
-    return RecordBundle(name, member.id, *columns, member.deletion_requested_at.is_not(None).label("is_deleted"))
+    return pack_row(member.id, *(getattr(member, column.key) for column in MEMBER_SUMMARY_COLUMNS))
 
 
 class Block(Model):

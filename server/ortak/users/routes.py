@@ -1,5 +1,6 @@
 from ortak.api import Blueprint, Body, Query
 from ortak.pagination import Page, PageQuerySchema, create_page_schema
+from ortak.rows import Row
 from ortak.users import blocks, cities, services
 from ortak.users.current import get_current_account, get_current_user
 from ortak.users.models import User
@@ -27,7 +28,7 @@ def find_nearest_city(body: Body) -> cities.City:
 
 
 @blueprint.operation("GET", "/blocks", query=PageQuerySchema, response=create_page_schema(MemberSummarySchema))
-def list_blocked_members(query: Query) -> Page[User]:
+def list_blocked_members(query: Query) -> Page[Row]:
     """The members whom the caller has blocked, newest first."""
     return blocks.list_blocked_members(get_current_user(), **query)
 

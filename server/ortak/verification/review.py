@@ -1,16 +1,17 @@
 """The moderator's side of verification. Callers check that `moderator` is one, and log the decision."""
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import contains_eager, joinedload, load_only
+from sqlalchemy.orm import contains_eager, load_only
 
 from ortak.companies.access import PROFILE_OPTIONS, get_admin_ids, lock_team
-from ortak.companies.models import Company
+from ortak.companies.models import COMPANY_SUMMARY, Company
 from ortak.companies.services import publish_company_change
 from ortak.database import db
 from ortak.errors import ConflictError, ForbiddenError, NotFoundError
 from ortak.notifications.kinds import NotificationKind
 from ortak.notifications.services import notify_users
 from ortak.pagination import Page, paginate
+from ortak.rows import Row, pack_row
 from ortak.users.models import User
 from ortak.verification import notifications
 from ortak.verification.models import VerificationCase
@@ -21,12 +22,13 @@ MAX_DUPLICATE_COUNT = 20
 IS_PENDING_CASE = VerificationCase.decided_at.is_(None)
 SELECT_PENDING_IDS = select(VerificationCase.company_id).where(IS_PENDING_CASE)
 SELECT_QUEUE = (
-    select(VerificationCase)
-    .where(IS_PENDING_CASE)
-    .options(
-        load_only(VerificationCase.submitted_at),
-        joinedload(VerificationCase.company).load_only(*REVIEWED_COMPANY_COLUMNS),
+    select(
+        pack_row(
+            VerificationCase.company_id, VerificationCase.submitted_at, Company.tax_number, company=COMPANY_SUMMARY
+        )
     )
+    .join_from(VerificationCase, Company)
+    .where(IS_PENDING_CASE)
 )
 SELECT_SAME_TAX_NUMBER = (
     select(Company)
@@ -46,7 +48,7 @@ LOCK_CASE = (
 )
 
 
-def list_pending_cases(*, cursor: str | None, limit: int) -> Page[VerificationCase]:
+def list_pending_cases(*, cursor: str | None, limit: int) -> Page[Row]:
     """Return the queue, oldest first."""
     sort_columns = (VerificationCase.submitted_at, VerificationCase.company_id)
     return paginate(SELECT_QUEUE, *sort_columns, cursor=cursor, limit=limit, descending=False)
