@@ -33,6 +33,7 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from ortak.clock import get_utc_now
 from ortak.errors import NotFoundError
+from ortak.event_relay import batch_events
 from ortak.pool import POOL_EVENTS
 from ortak.reference import MAX_INTEGER_DIGITS, MAX_NAME_LENGTH, PRICE_DECIMALS, QUANTITY_DECIMALS
 
@@ -128,12 +129,13 @@ def commit() -> None:
     """Commit, release the connection and run the callbacks. Services call it only before slow I/O."""
     db.session.commit()
     db.session.info["has_committed"] = True
-    for callback in db.session.info.pop("callbacks", []):
-        try:
-            callback()
-        except (RedisError, BrokerError):
-            # The action is stored, so it must not be reported as failed. Clients resynchronise from MySQL.
-            logger.exception("An after-commit callback could not reach Redis.")
+    with batch_events():
+        for callback in db.session.info.pop("callbacks", []):
+            try:
+                callback()
+            except (RedisError, BrokerError):
+                # The action is stored, so it must not be reported as failed. Clients resynchronise from MySQL.
+                logger.exception("An after-commit callback could not reach Redis.")
 
 
 def run_after_commit(function: Callable[Parameters, Any], *args: Parameters.args, **kwargs: Parameters.kwargs) -> None:

@@ -6,8 +6,10 @@ An app resynchronises from MySQL whenever it reconnects, so a socket that may ha
 import logging
 import threading
 import time
+from collections import defaultdict
 from collections.abc import Iterable, Iterator
-from contextlib import suppress
+from contextlib import contextmanager, suppress
+from contextvars import ContextVar
 from typing import Any
 
 import orjson
@@ -26,6 +28,21 @@ NAMESPACE = "/"
 
 Message = dict[str, Any]
 
+_pending_messages: ContextVar[dict["EventRelay", list[Message]] | None] = ContextVar("pending_messages", default=None)
+
+
+@contextmanager
+def batch_events() -> Iterator[None]:
+    """Publish the events of the block at its end, as one Redis message. This process's sockets get them at once."""
+    messages_by_relay: dict[EventRelay, list[Message]] = defaultdict(list)
+    token = _pending_messages.set(messages_by_relay)
+    try:
+        yield
+    finally:
+        _pending_messages.reset(token)
+        for relay, messages in messages_by_relay.items():
+            relay.publish_messages(messages)
+
 
 class EventRelay(PubSubManager):  # type: ignore[misc]
     name = "redis"
@@ -37,6 +54,17 @@ class EventRelay(PubSubManager):  # type: ignore[misc]
         self.has_subscription_gap = False
         self.missed_rooms: set[str] = set()
         self.missed_rooms_lock = threading.Lock()
+
+    def publish_messages(self, messages: list[Message]) -> None:
+        # After one failure, requests do not wait for Redis until `_announce_missed_rooms` has reached it.
+        if self.missed_rooms:
+            self._record_missed_messages(messages)
+            return
+        try:
+            self.redis.publish(self.channel, orjson.dumps({"method": "batch", "messages": messages}))
+        except RedisError as error:
+            logger.error("%s events were not published: %s", len(messages), error)
+            self._record_missed_messages(messages)
 
     def close_all_connections(self) -> None:
         self._close_connections(list(self.server.eio.sockets))
@@ -57,23 +85,20 @@ class EventRelay(PubSubManager):  # type: ignore[misc]
                 connection.close(wait=False)
 
     def _publish(self, message: Message) -> None:
-        # After one failure, requests do not wait for Redis until `_announce_missed_rooms` has reached it.
-        if self.missed_rooms:
-            self._record_missed_message(message)
-            return
-        try:
-            self.redis.publish(self.channel, orjson.dumps(message))
-        except RedisError as error:
-            logger.error("An event was not published: %s", error)
-            self._record_missed_message(message)
+        messages_by_relay = _pending_messages.get()
+        if messages_by_relay is None:
+            self.publish_messages([message])
+        else:
+            messages_by_relay[self].append(message)
 
-    def _record_missed_message(self, message: Message) -> None:
-        # A `disconnect` message names a socket, and each socket has a room of that name.
-        target = message.get("room") or message["sid"]
+    def _record_missed_messages(self, messages: list[Message]) -> None:
         with self.missed_rooms_lock:
             if not self.missed_rooms:
                 threading.Thread(target=self._announce_missed_rooms, daemon=True).start()
-            self.missed_rooms.update([target] if isinstance(target, str) else target)
+            for message in messages:
+                # A `disconnect` message names a socket, and each socket has a room of that name.
+                target = message.get("room") or message["sid"]
+                self.missed_rooms.update([target] if isinstance(target, str) else target)
 
     def _announce_missed_rooms(self) -> None:
         """Have the other processes close the sockets of `missed_rooms` as soon as Redis answers."""
@@ -107,11 +132,11 @@ class EventRelay(PubSubManager):  # type: ignore[misc]
             if reply["type"] != "message":
                 continue
             message = orjson.loads(reply["data"])
-            if message["method"] == "resynchronise":
+            if message["method"] == "batch":
+                yield from message["messages"]
+            elif message["method"] == "resynchronise":
                 threading.Thread(target=self._close_all_connections_gradually, daemon=True).start()
-            elif message["method"] != "missed":
-                yield message
-            elif message["host_id"] != self.host_id:
+            elif message["method"] == "missed" and message["host_id"] != self.host_id:
                 self._close_connections(dict(self.get_participants(NAMESPACE, message["rooms"])).values())
 
 

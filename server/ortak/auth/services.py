@@ -10,14 +10,12 @@ from ortak.auth.recipients import Recipient
 from ortak.auth.sockets import close_session_sockets
 from ortak.auth.tokens import REFRESH_TOKEN_LIFETIME, TokenPair, issue_tokens
 from ortak.clock import get_utc_now
-from ortak.database import commit, db, get_record, run_after_commit
+from ortak.database import commit, db, get_record, run_after_commit, run_statement
 from ortak.errors import ForbiddenError, UnauthorizedError
 from ortak.users.models import User
 
 SELECT_SESSION_IDS = select(DeviceSession.id).filter_by(user_id=bindparam("user_id"))
-DELETE_SESSION = (
-    delete(DeviceSession).filter_by(id=bindparam("session_id")).execution_options(synchronize_session=False)
-)
+DELETE_SESSION = delete(DeviceSession).filter_by(id=bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -61,12 +59,12 @@ def rotate_tokens(session_id: int, token_id: str, parent_token_id: str | None) -
 
 def revoke_session(session_id: int) -> None:
     """Revoke one device's tokens and push token, and close its sockets."""
-    db.session.execute(DELETE_SESSION, {"session_id": session_id})
+    run_statement(DELETE_SESSION, {"session_id": session_id})
     run_after_commit(close_session_sockets, session_id)
 
 
 def revoke_user_sessions(user_id: int) -> None:
-    for session_id in db.session.scalars(SELECT_SESSION_IDS, {"user_id": user_id}).all():
+    for session_id in run_statement(SELECT_SESSION_IDS, {"user_id": user_id}).scalars().all():
         revoke_session(session_id)
 
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import cast
 
 from flask import Flask
 from flask_jwt_extended import JWTManager, create_access_token, create_refresh_token
@@ -10,16 +11,16 @@ from sqlalchemy import bindparam, select
 
 from ortak.auth.models import DeviceSession
 from ortak.claims import TOKEN_ALGORITHM
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.errors import UnauthorizedError
-from ortak.users.current import set_current_user
+from ortak.rows import pack_row
+from ortak.users.current import Caller, set_current_user
 from ortak.users.models import User
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=30)
 
-# What most requests read of their caller. The other columns load together when the first of them is read.
-CALLER_COLUMNS = (
+CALLER = pack_row(
     User.id,
     User.name,
     User.language,
@@ -29,9 +30,7 @@ CALLER_COLUMNS = (
     User.suspended_at,
     User.deletion_requested_at,
 )
-SELECT_SESSION_USER = select(User).from_statement(
-    select(*CALLER_COLUMNS).join(DeviceSession).where(DeviceSession.id == bindparam("session_id"))
-)
+SELECT_CALLER = select(CALLER).join_from(DeviceSession, User).where(DeviceSession.id == bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -56,10 +55,10 @@ def issue_tokens(session: DeviceSession) -> TokenPair:
     )
 
 
-def authenticate_session(session_id: int) -> User:
+def authenticate_session(session_id: int) -> Caller:
     """Make the session's member the current user, or raise if the session was revoked."""
-    user: User | None = db.session.scalar(SELECT_SESSION_USER, {"session_id": session_id})
+    user = run_statement(SELECT_CALLER, {"session_id": session_id}).scalar()
     if user is None or user.suspended_at is not None or user.is_deleted:
         raise UnauthorizedError("session_revoked", f"Device session {session_id} was revoked.")
     set_current_user(user)
-    return user
+    return cast(Caller, user)

@@ -15,12 +15,12 @@ from ortak.calls.tasks import expire_call
 from ortak.calls.transitions import RING_TIMEOUT, answer_call, finish_call, lock_call
 from ortak.calls.views import emit_call
 from ortak.clock import get_utc_now
-from ortak.database import commit, db
+from ortak.database import commit, db, run_statement
 from ortak.errors import ConflictError
 from ortak.messaging.conversations import lock_conversation
 from ortak.rate_limits import consume_rate_limit
 from ortak.tasks import enqueue_task
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 CALL_LIMIT = RateLimitItemPerMinute(10)
 
@@ -38,7 +38,6 @@ RESERVE_PARTICIPANT = (
     update(CallParticipant)
     .filter_by(user_id=bindparam("member_id"), call_id=bindparam("new_call_id"))
     .values(is_live=True)
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -49,7 +48,7 @@ class Invitation:
     kind: str
 
 
-def place_call(caller: User, session_id: int, invitation: Invitation) -> CallParticipant:
+def place_call(caller: Caller, session_id: int, invitation: Invitation) -> CallParticipant:
     """Return the caller's side of a new call, or of the callee's own ringing call, which this one answers."""
     callee = get_permitted_callee(caller, invitation.callee_id)
     _finish_overdue_calls([caller.id, callee.id])
@@ -120,7 +119,7 @@ def _reserve_participants(call: Call) -> int | None:
     """
     for user_id in sorted(call.member_ids):
         try:
-            db.session.execute(RESERVE_PARTICIPANT, {"member_id": user_id, "new_call_id": call.id})
+            run_statement(RESERVE_PARTICIPANT, {"member_id": user_id, "new_call_id": call.id})
         except IntegrityError:
             return user_id
         set_committed_value(call.get_participant(user_id), "is_live", True)

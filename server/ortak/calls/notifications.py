@@ -5,6 +5,7 @@ from ortak.database import run_after_commit
 from ortak.notifications.kinds import NotificationKind, define_kind
 from ortak.notifications.push import push_to_user
 from ortak.notifications.services import notify_users
+from ortak.users.current import Caller
 from ortak.users.models import User
 
 
@@ -46,7 +47,7 @@ MISSED_BY_CALL_KIND = {
 }
 
 
-def push_incoming_call(call: Call, caller: User, callee: User) -> None:
+def push_incoming_call(call: Call, caller: Caller, callee: User) -> None:
     kind = INCOMING_BY_CALL_KIND[call.kind]
     run_after_commit(push_to_user, callee, kind, f"ortak://chats/{caller.id}", {"name": caller.name or ""})
 

@@ -9,6 +9,7 @@ from ortak.errors import ForbiddenError, NotFoundError
 from ortak.messaging.models import Conversation
 from ortak.trade.models import Offer
 from ortak.users.blocks import build_block_condition
+from ortak.users.current import Caller
 from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
 
 CALLER_ID = bindparam("caller_id", type_=User.id.type)
@@ -38,20 +39,20 @@ SELECT_CALLEE = (
 )
 
 
-def find_refusal(caller: User, callee_id: int) -> str | None:
+def find_refusal(caller: Caller, callee_id: int) -> str | None:
     """Return the error code with which a call from `caller` is refused, or None if it is allowed."""
     _callee, refusal = _load_callee(caller, callee_id)
     return refusal
 
 
-def get_permitted_callee(caller: User, callee_id: int) -> User:
+def get_permitted_callee(caller: Caller, callee_id: int) -> User:
     callee, refusal = _load_callee(caller, callee_id)
     if refusal:
         raise ForbiddenError(refusal, f"Member {caller.id} may not call member {callee_id}: {refusal}.")
     return callee
 
 
-def _load_callee(caller: User, callee_id: int) -> tuple[User, str | None]:
+def _load_callee(caller: Caller, callee_id: int) -> tuple[User, str | None]:
     """Return the member, with the columns that a call and its push read, and the refusal."""
     company_id = caller.company_id if caller.is_company_admin else None
     parameters = {"caller_id": caller.id, "callee_id": callee_id, "caller_company_id": company_id}

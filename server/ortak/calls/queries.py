@@ -8,7 +8,8 @@ from ortak.errors import NotFoundError
 from ortak.pagination import Page, paginate
 from ortak.rows import pack_row
 from ortak.search.index import MEMBER_INDEX
-from ortak.users.models import User, pack_member
+from ortak.users.current import Caller
+from ortak.users.models import pack_member
 
 SELECT_WITH_CALL = select(CallParticipant).options(joinedload(CallParticipant.call, innerjoin=True))
 SELECT_PARTICIPANT = SELECT_WITH_CALL.filter_by(user_id=bindparam("user_id"), call_id=bindparam("call_id"))
@@ -33,7 +34,7 @@ def find_live_participant(user_id: int) -> CallParticipant | None:
     return db.session.scalar(SELECT_LIVE_PARTICIPANT, {"user_id": user_id})
 
 
-def list_calls(user: User, *, q: str, cursor: str | None, limit: int) -> Page[CallView]:
+def list_calls(user: Caller, *, q: str, cursor: str | None, limit: int) -> Page[CallView]:
     statement, parameters = MEMBER_INDEX.restrict_to_matches(SELECT_CALL_LOG, CallParticipant.peer_id, q)
     page = paginate(statement, CallParticipant.call_id, cursor=cursor, limit=limit, user_id=user.id, **parameters)
     return Page([build_call_view(participant) for participant in page.items], page.next_cursor)

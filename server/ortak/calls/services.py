@@ -11,12 +11,12 @@ from ortak.errors import ConflictError, ForbiddenError
 from ortak.rate_limits import consume_rate_limit
 from ortak.realtime import emit_to_users
 from ortak.users.blocks import check_not_blocked
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 SIGNAL_LIMIT = RateLimitItemPerMinute(600)
 
 
-def accept_call(user: User, session_id: int, call_id: int) -> CallParticipant:
+def accept_call(user: Caller, session_id: int, call_id: int) -> CallParticipant:
     """Answer a ringing call. A call that has finished is returned as it is."""
     participant = _lock_participant(user, call_id)
     _check_is_callee(participant)
@@ -27,7 +27,7 @@ def accept_call(user: User, session_id: int, call_id: int) -> CallParticipant:
     return participant
 
 
-def decline_call(user: User, call_id: int) -> CallParticipant:
+def decline_call(user: Caller, call_id: int) -> CallParticipant:
     """Decline a ringing call. A call that another device has answered continues."""
     participant = _lock_participant(user, call_id)
     _check_is_callee(participant)
@@ -36,14 +36,14 @@ def decline_call(user: User, call_id: int) -> CallParticipant:
     return participant
 
 
-def end_call(user: User, session_id: int, call_id: int) -> CallParticipant:
+def end_call(user: Caller, session_id: int, call_id: int) -> CallParticipant:
     participant = _lock_participant(user, call_id)
     _check_device(participant, session_id)
     hang_up_call(participant.call, user.id)
     return participant
 
 
-def record_heartbeat(user: User, session_id: int, call_id: int) -> CallParticipant:
+def record_heartbeat(user: Caller, session_id: int, call_id: int) -> CallParticipant:
     """Keep an active call alive. The result also tells a device about an event that it has missed."""
     participant = _lock_participant(user, call_id)
     if participant.call.state == "active" and participant.session_id == session_id:
@@ -51,7 +51,7 @@ def record_heartbeat(user: User, session_id: int, call_id: int) -> CallParticipa
     return participant
 
 
-def find_live_call(user: User) -> CallParticipant | None:
+def find_live_call(user: Caller) -> CallParticipant | None:
     participant = find_live_participant(user.id)
     if participant is None:
         return None
@@ -59,7 +59,7 @@ def find_live_call(user: User) -> CallParticipant | None:
     return participant if participant.call.is_live else None
 
 
-def relay_signal(user: User, session_id: int, call_id: int, signal: dict[str, Any]) -> None:
+def relay_signal(user: Caller, session_id: int, call_id: int, signal: dict[str, Any]) -> None:
     """Pass the serialised `signal` to the other participant of an active call."""
     participant = get_participant(user.id, call_id)
     if participant.call.state != "active":
@@ -69,7 +69,7 @@ def relay_signal(user: User, session_id: int, call_id: int, signal: dict[str, An
     emit_to_users([participant.peer_id], "call:signal", signal)
 
 
-def _lock_participant(user: User, call_id: int) -> CallParticipant:
+def _lock_participant(user: Caller, call_id: int) -> CallParticipant:
     participant = get_participant(user.id, call_id)
     lock_call(participant.call)
     return participant

@@ -15,6 +15,7 @@ from ortak.products.models import PRODUCT_SUMMARY_COLUMNS, Product
 from ortak.rows import Row, pack_row
 from ortak.search.index import COMPANY_INDEX, MEMBER_INDEX, PRODUCT_INDEX
 from ortak.users.blocks import build_block_condition
+from ortak.users.current import Caller
 from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 
 IS_VERIFIED_COMPANY = Company.verification == "verified"
@@ -29,7 +30,7 @@ SELECT_MEMBERS = select(pack_member()).where(IS_VISIBLE_USER, ~build_block_condi
 SELECT_COMPANY_CARDS = select(COMPANY_CARD).where(Company.hidden_at.is_(None))
 
 
-def search_members(user: User, **query: Any) -> Page[Row]:
+def search_members(user: Caller, **query: Any) -> Page[Row]:
     return MEMBER_INDEX.search(SELECT_MEMBERS, User.id, parameters={"viewer_id": user.id}, **query)
 
 

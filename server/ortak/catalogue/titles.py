@@ -4,11 +4,11 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import and_, bindparam, delete, select
+from sqlalchemy import and_, bindparam, delete, insert, select
 
 from ortak.catalogue.models import IndexedTitle
 from ortak.clock import get_utc_now
-from ortak.database import db, get_record
+from ortak.database import db, get_record, run_statement
 from ortak.products.models import Product
 from ortak.reference import LANGUAGES
 from ortak.translation.models import Translation
@@ -26,6 +26,8 @@ SELECT_TITLES = (
     )
     .where(IndexedTitle.product_id.in_(bindparam("product_ids")))
 )
+INSERT_TITLE = insert(IndexedTitle)
+DELETE_TITLES = delete(IndexedTitle).where(IndexedTitle.product_id.in_(bindparam("product_ids")))
 
 
 def synchronise_titles(products: Sequence[Product]) -> dict[int, list[str]]:
@@ -36,19 +38,21 @@ def synchronise_titles(products: Sequence[Product]) -> dict[int, list[str]]:
     stored = _load_titles([product.id for product in products])
     current = {(product.id, product.title, product.source_lang) for product in products if product.status != "removed"}
     if outdated_ids := [product_id for product_id, _, _ in stored.keys() - current]:
-        db.session.execute(delete(IndexedTitle).where(IndexedTitle.product_id.in_(outdated_ids)))
+        run_statement(DELETE_TITLES, {"product_ids": outdated_ids})
         delete_translations(SOURCE_TYPE, outdated_ids)
-    db.session.add_all(
-        IndexedTitle(product_id=product_id, title=title, source_lang=source_lang, translate_at=get_utc_now())
+    new_titles = [
+        {"product_id": product_id, "title": title, "source_lang": source_lang, "translate_at": get_utc_now()}
         for product_id, title, source_lang in current - stored.keys()
-    )
+    ]
+    if new_titles:
+        run_statement(INSERT_TITLE, new_titles)
     return {key[0]: stored[key] for key in current & stored.keys()}
 
 
 def _load_titles(product_ids: list[int]) -> dict[tuple[int, str, str], list[str]]:
     """Return the stored translations by product id, title and source language."""
     translations_by_title: dict[tuple[int, str, str], list[str]] = defaultdict(list)
-    for product_id, title, source_lang, texts in db.session.execute(SELECT_TITLES, {"product_ids": product_ids}):
+    for product_id, title, source_lang, texts in run_statement(SELECT_TITLES, {"product_ids": product_ids}):
         translations_by_title[product_id, title, source_lang] += [texts["title"]] if texts else []
     return translations_by_title
 

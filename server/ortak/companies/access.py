@@ -9,8 +9,9 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from ortak.companies.models import Company
-from ortak.database import db, get_record
+from ortak.database import db, get_record, run_statement
 from ortak.errors import ForbiddenError, NotFoundError
+from ortak.users.current import Caller
 from ortak.users.models import User
 
 PROFILE_OPTIONS = (joinedload(Company.sector_rows), joinedload(Company.export_country_rows))
@@ -30,10 +31,11 @@ LOCK_TEAM = (
     .execution_options(populate_existing=True)
 )
 SELECT_TEAM_IDS = select(User.id).where(User.company_id == bindparam("company_id"))
+SELECT_TEAM_ROLES = SELECT_TEAM_IDS.add_columns(User.company_role)
 SELECT_ADMIN_IDS = select(User.id).where(User.company_id.in_(bindparam("company_ids")), User.company_role == "admin")
 
 
-def get_administered_company_id(user: User) -> int:
+def get_administered_company_id(user: Caller) -> int:
     """Return the id of the company that `user` is an admin of, or refuse."""
     if user.company_id is None:
         raise ForbiddenError("company_required", f"Member {user.id} belongs to no company.")
@@ -41,7 +43,7 @@ def get_administered_company_id(user: User) -> int:
     return user.company_id
 
 
-def check_company_admin(user: User, company_id: int) -> None:
+def check_company_admin(user: Caller, company_id: int) -> None:
     if user.company_id != company_id or not user.is_company_admin:
         raise _build_admin_required_error(user, company_id)
 
@@ -65,12 +67,16 @@ def lock_company_profile(company_id: int) -> Company:
     return company
 
 
-def lock_administered_company(user: User, company_id: int) -> Company:
-    """Lock the company that `user` is an admin of. The lock's previous holder may have demoted or removed `user`."""
+def lock_administered_company(user: Caller, company_id: int) -> tuple[Company, dict[int, str]]:
+    """Lock the company that `user` is an admin of, and return it with its team's roles by member id."""
     company = lock_company_profile(company_id)
-    if user.id not in list_admin_ids([company_id]):
+    # The lock's previous holder may have demoted or removed `user`.
+    role_by_member_id = {
+        row.id: row.company_role for row in run_statement(SELECT_TEAM_ROLES, {"company_id": company_id})
+    }
+    if role_by_member_id.get(user.id) != "admin":
         raise _build_admin_required_error(user, company_id)
-    return company
+    return company, role_by_member_id
 
 
 def lock_team(company: Company) -> list[User]:
@@ -78,7 +84,7 @@ def lock_team(company: Company) -> list[User]:
     return list(db.session.scalars(LOCK_TEAM, {"company_id": company.id}).unique())
 
 
-def lock_administered_team(user: User, company: Company) -> list[User]:
+def lock_administered_team(user: Caller, company: Company) -> list[User]:
     """Return the members of the locked `company`, or refuse unless `user` is one of its admins."""
     team = lock_team(company)
     if user.id not in get_admin_ids(team):
@@ -91,12 +97,12 @@ def get_admin_ids(team: Iterable[User]) -> list[int]:
 
 
 def list_admin_ids(company_ids: Iterable[int]) -> list[int]:
-    return list(db.session.scalars(SELECT_ADMIN_IDS, {"company_ids": list(company_ids)}))
+    return list(run_statement(SELECT_ADMIN_IDS, {"company_ids": list(company_ids)}).scalars())
 
 
 def list_team_ids(company_id: int) -> list[int]:
-    return list(db.session.scalars(SELECT_TEAM_IDS, {"company_id": company_id}))
+    return list(run_statement(SELECT_TEAM_IDS, {"company_id": company_id}).scalars())
 
 
-def _build_admin_required_error(user: User, company_id: int) -> ForbiddenError:
+def _build_admin_required_error(user: Caller, company_id: int) -> ForbiddenError:
     return ForbiddenError("admin_required", f"Member {user.id} is not an admin of company {company_id}.")

@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import Select, and_, bindparam, delete, or_, select
 
 from ortak.companies.models import TeamInvitation
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.realtime import emit_records_changed
 from ortak.users.models import User
 
@@ -20,11 +20,7 @@ SELECT_BY_MEMBER = SELECT_PARTIES.where(
 SELECT_BY_PAIR = SELECT_PARTIES.where(
     TeamInvitation.inviter_id.in_(bindparam("user_ids")), TeamInvitation.invitee_id.in_(bindparam("user_ids"))
 )
-DELETE_INVITATIONS = (
-    delete(TeamInvitation)
-    .where(TeamInvitation.id.in_(bindparam("invitation_ids")))
-    .execution_options(synchronize_session=False)
-)
+DELETE_INVITATIONS = delete(TeamInvitation).where(TeamInvitation.id.in_(bindparam("invitation_ids")))
 
 
 def delete_invitation(invitation_id: int) -> None:
@@ -41,9 +37,9 @@ def delete_pair_invitations(first_id: int, second_id: int) -> None:
 
 
 def _delete_invitations(statement: Select[int, int, int], **parameters: Any) -> None:
-    rows = db.session.execute(statement, parameters).all()
+    rows = run_statement(statement, parameters).all()
     if not rows:
         return
     invitation_ids, invitee_ids, admin_ids = zip(*rows, strict=True)
-    db.session.execute(DELETE_INVITATIONS, {"invitation_ids": sorted(set(invitation_ids))})
+    run_statement(DELETE_INVITATIONS, {"invitation_ids": sorted(set(invitation_ids))})
     emit_records_changed({*invitee_ids, *admin_ids} - {None}, ("team_invitation", None))

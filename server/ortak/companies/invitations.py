@@ -17,6 +17,7 @@ from ortak.rate_limits import consume_rate_limit
 from ortak.realtime import emit_records_changed
 from ortak.rows import Row, pack_row
 from ortak.users.blocks import check_not_blocked
+from ortak.users.current import Caller
 from ortak.users.models import User, pack_member
 from ortak.users.services import get_visible_user, lock_account
 
@@ -50,9 +51,9 @@ SELECT_SENT = SELECT_LISTED.where(TeamInvitation.company_id == bindparam("compan
 SELECT_RECEIVED = SELECT_LISTED.where(TeamInvitation.invitee_id == bindparam("user_id"))
 
 
-def invite_team_member(user: User, company_id: int, *, invitee_id: int, role: str) -> TeamInvitation:
+def invite_team_member(user: Caller, company_id: int, *, invitee_id: int, role: str) -> TeamInvitation:
     """Invite a member who has no company. Inviting again changes only the offered `role`."""
-    company = lock_administered_company(user, company_id)
+    company, role_by_member_id = lock_administered_company(user, company_id)
     invitee = get_visible_user(invitee_id)
     check_not_blocked(user.id, invitee_id)
     if invitee.company_id is not None:
@@ -61,7 +62,7 @@ def invite_team_member(user: User, company_id: int, *, invitee_id: int, role: st
     invitation = db.session.scalar(SELECT_PAIR_INVITATION, {"company_id": company_id, "invitee_id": invitee_id})
     if invitation is None:
         consume_rate_limit(INVITATION_LIMIT, "invitation", user.id)
-        invitation = TeamInvitation(company=company, invitee=invitee, inviter=user, role=role)
+        invitation = TeamInvitation(company=company, invitee=invitee, inviter_id=user.id, role=role)
         db.session.add(invitation)
         notify_users(
             [invitee_id],
@@ -72,20 +73,21 @@ def invite_team_member(user: User, company_id: int, *, invitee_id: int, role: st
             company=company.name,
         )
     invitation.role = role
-    emit_records_changed([invitee_id, *list_admin_ids([company_id])], ("team_invitation", None))
+    admin_ids = [member_id for member_id, member_role in role_by_member_id.items() if member_role == "admin"]
+    emit_records_changed([invitee_id, *admin_ids], ("team_invitation", None))
     return invitation
 
 
-def list_sent_invitations(user: User, company_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
+def list_sent_invitations(user: Caller, company_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
     check_company_admin(user, company_id)
     return paginate(SELECT_SENT, TeamInvitation.id, cursor=cursor, limit=limit, company_id=company_id)
 
 
-def list_received_invitations(user: User, *, cursor: str | None, limit: int) -> Page[Row]:
+def list_received_invitations(user: Caller, *, cursor: str | None, limit: int) -> Page[Row]:
     return paginate(SELECT_RECEIVED, TeamInvitation.id, cursor=cursor, limit=limit, user_id=user.id)
 
 
-def accept_invitation(user: User, invitation_id: int) -> Company:
+def accept_invitation(user: Caller, invitation_id: int) -> Company:
     company = get_visible_company(_get_received_invitation(user, invitation_id).company_id, lock=True)
     # The member is locked before the invitation, which their acceptance of another one would delete.
     user = lock_account(user.id)
@@ -96,7 +98,7 @@ def accept_invitation(user: User, invitation_id: int) -> Company:
     return company
 
 
-def decline_invitation(user: User, invitation_id: int) -> None:
+def decline_invitation(user: Caller, invitation_id: int) -> None:
     invitation = _get_received_invitation(user, invitation_id)
     notifications.notify_about_member(
         [invitation.inviter_id], notifications.INVITATION_DECLINED, user, invitation.company
@@ -104,7 +106,7 @@ def decline_invitation(user: User, invitation_id: int) -> None:
     delete_invitation(invitation_id)
 
 
-def cancel_invitation(user: User, invitation_id: int) -> None:
+def cancel_invitation(user: Caller, invitation_id: int) -> None:
     invitation = db.session.scalar(SELECT_INVITATION, {"invitation_id": invitation_id})
     if invitation is None or invitation.company_id != user.company_id:
         raise NotFoundError("TeamInvitation", invitation_id)
@@ -112,7 +114,7 @@ def cancel_invitation(user: User, invitation_id: int) -> None:
     delete_invitation(invitation_id)
 
 
-def _get_received_invitation(user: User, invitation_id: int) -> TeamInvitation:
+def _get_received_invitation(user: Caller, invitation_id: int) -> TeamInvitation:
     invitation = db.session.scalar(SELECT_INVITATION, {"invitation_id": invitation_id})
     if invitation is None or invitation.invitee_id != user.id:
         raise NotFoundError("TeamInvitation", invitation_id)

@@ -1,10 +1,10 @@
 from datetime import datetime
 from typing import Annotated
 
-from sqlalchemy import BigInteger, ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Index, String, UniqueConstraint, func, select
 from sqlalchemy.ext.associationproxy import AssociationProxy, association_proxy
 from sqlalchemy.ext.orderinglist import ordering_list
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from ortak.database import BINARY_COLLATION, ClientId, Code, CreationTime, LongText, Model, Name, PrimaryKey
 from ortak.media.models import MediaId
@@ -36,12 +36,25 @@ class CompanyExportCountry(Model):
     product_count: Mapped[int] = mapped_column(default=1)
 
 
+class CompanyDealCount(Model):
+    """The number of a company's awarded deals, from the first one on.
+
+    It has its own table because an award holds a shared lock on every matched company, through their foreign keys.
+    Two awards that also updated their own companies' rows would deadlock.
+    """
+
+    __tablename__ = "company_deal_counts"
+
+    company_id: Mapped[CompanyId] = mapped_column(primary_key=True)
+    deal_count: Mapped[int]
+
+
 class Company(Model):
     """A company. Its team is the members whose `User.company_id` names it."""
 
     __tablename__ = "companies"
 
-    id: Mapped[PrimaryKey]
+    id: Mapped[PrimaryKey] = mapped_column()
     client_id: Mapped[ClientId | None]
     name: Mapped[Name]
     logo_id: Mapped[MediaId | None]
@@ -54,10 +67,15 @@ class Company(Model):
     verification: Mapped[Code] = mapped_column(default="none")
     verified_at: Mapped[datetime | None]
     active_product_count: Mapped[int] = mapped_column(default=0)
-    awarded_deal_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreationTime]
     # Set when the last member leaves or a moderator removes the company. Its name stays on trade records.
     hidden_at: Mapped[datetime | None]
+    awarded_deal_count: Mapped[int] = column_property(
+        func.coalesce(
+            select(CompanyDealCount.deal_count).where(CompanyDealCount.company_id == id).scalar_subquery(), 0
+        ),
+        deferred=True,
+    )
 
     sector_rows: Mapped[list[CompanySector]] = relationship(
         cascade="all, delete-orphan", order_by=CompanySector.position, collection_class=ordering_list("position")

@@ -1,7 +1,7 @@
 from ortak.companies.models import Company
 from ortak.notifications.kinds import NotificationKind, define_kind
 from ortak.notifications.services import notify_users
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 TEAM_INVITATION = define_kind(
     "team_invitation",
@@ -63,6 +63,6 @@ ROLE_KINDS = {
 }
 
 
-def notify_about_member(user_ids: list[int], kind: NotificationKind, member: User, company: Company) -> None:
+def notify_about_member(user_ids: list[int], kind: NotificationKind, member: Caller, company: Company) -> None:
     path = f"companies/{company.id}/team"
     notify_users(user_ids, kind, path=path, actor_id=member.id, name=member.name or "", company=company.name)

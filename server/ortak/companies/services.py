@@ -12,11 +12,12 @@ from ortak.media.services import release_media, replace_media
 from ortak.realtime import emit_records_changed
 from ortak.translation.detection import detect_language
 from ortak.translation.services import delete_translations
+from ortak.users.current import Caller
 from ortak.users.models import User
 from ortak.users.services import lock_account
 
 
-def create_company(user: User, values: dict[str, Any]) -> Company:
+def create_company(user: Caller, values: dict[str, Any]) -> Company:
     """Create a company with `user` as its admin. A repeated `client_id` updates the company that it created."""
     user = lock_account(user.id)
     if user.company_id is not None and "client_id" in values:
@@ -34,7 +35,7 @@ def create_company(user: User, values: dict[str, Any]) -> Company:
     return company
 
 
-def update_company(user: User, company_id: int, changes: dict[str, Any]) -> Company:
+def update_company(user: Caller, company_id: int, changes: dict[str, Any]) -> Company:
     company = lock_company_profile(company_id)
     team = lock_administered_team(user, company)
     previous_identity, previous_description = (company.name, company.country), company.description
@@ -72,7 +73,7 @@ def hide_locked_company(company: Company, team: list[User]) -> None:
     company_changed.send(company)
 
 
-def _apply_changes(user: User, company: Company, changes: dict[str, Any]) -> None:
+def _apply_changes(user: Caller, company: Company, changes: dict[str, Any]) -> None:
     for attribute, purpose in (("logo_id", "logo"), ("cover_id", "cover")):
         if attribute in changes:
             replace_media(user.id, [getattr(company, attribute)], [changes[attribute]], purpose)

@@ -9,6 +9,7 @@ from ortak.database import run_statement
 from ortak.errors import NotFoundError
 from ortak.rows import pack_list, pack_row
 from ortak.users.blocks import build_block_condition
+from ortak.users.current import Caller
 from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 
 # What ShowcaseSchema dumps.
@@ -22,6 +23,10 @@ CONTACT = (
     .order_by(User.company_joined_at, User.id)
     .limit(1)
     .scalar_subquery()
+)
+# It is read here, because the action before may have changed the caller's role.
+VIEWER_ROLE = (
+    select(User.company_role).where(User.id == bindparam("viewer_id"), User.company_id == Company.id).scalar_subquery()
 )
 SELECT_SHOWCASE = select(
     pack_row(
@@ -42,23 +47,15 @@ SELECT_SHOWCASE = select(
             order_by=CompanyExportCountry.country,
         ),
         contact=CONTACT,
+        viewer_role=VIEWER_ROLE,
     )
 ).where(Company.id == bindparam("company_id"), Company.hidden_at.is_(None))
 
 
-def get_showcase(viewer: User, company_id: int) -> Showcase:
+def get_showcase(viewer: Caller, company_id: int) -> Showcase:
     company = run_statement(SELECT_SHOWCASE, {"company_id": company_id, "viewer_id": viewer.id}).scalar()
     if company is None:
         raise NotFoundError("Company", company_id)
-    viewer_role = get_viewer_role(viewer, company_id)
-    return {
-        **company._asdict(),
-        "verified": company.verified,
-        # Only the team learns of a pending or rejected verification.
-        "verification": company.verification if viewer_role or company.verified else "none",
-        "viewer_role": viewer_role,
-    }
-
-
-def get_viewer_role(viewer: User, company_id: int) -> str | None:
-    return viewer.company_role if viewer.company_id == company_id else None
+    # Only the team learns of a pending or rejected verification.
+    verification = company.verification if company.viewer_role or company.verified else "none"
+    return {**company._asdict(), "verified": company.verified, "verification": verification}

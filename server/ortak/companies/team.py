@@ -19,6 +19,7 @@ from ortak.notifications.kinds import NotificationKind
 from ortak.notifications.services import notify_users
 from ortak.pagination import Page, paginate
 from ortak.rows import Row, pack_row
+from ortak.users.current import Caller
 from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User
 
 SELECT_TEAM = select(pack_row(User.id, *MEMBER_SUMMARY_COLUMNS, User.company_role)).where(
@@ -27,7 +28,7 @@ SELECT_TEAM = select(pack_row(User.id, *MEMBER_SUMMARY_COLUMNS, User.company_rol
 SELECT_VISIBLE_TEAM = SELECT_TEAM.where(IS_VISIBLE_USER)
 
 
-def list_team_members(viewer: User, company_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
+def list_team_members(viewer: Caller, company_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
     """Return the team, the longest-serving first. Only colleagues see a suspended member."""
     get_visible_company(company_id)
     statement = SELECT_TEAM if viewer.company_id == company_id else SELECT_VISIBLE_TEAM
@@ -35,7 +36,7 @@ def list_team_members(viewer: User, company_id: int, *, cursor: str | None, limi
     return paginate(statement, *sort_columns, cursor=cursor, limit=limit, descending=False, company_id=company_id)
 
 
-def change_team_role(user: User, company_id: int, member_id: int, role: str) -> User:
+def change_team_role(user: Caller, company_id: int, member_id: int, role: str) -> User:
     company = get_visible_company(company_id, lock=True)
     member, colleagues = _split_team(lock_administered_team(user, company), member_id)
     if member.company_role == role:
@@ -48,7 +49,7 @@ def change_team_role(user: User, company_id: int, member_id: int, role: str) -> 
     return member
 
 
-def remove_team_member(user: User, company_id: int, member_id: int, *, close_company: bool) -> None:
+def remove_team_member(user: Caller, company_id: int, member_id: int, *, close_company: bool) -> None:
     """Remove a colleague, or leave. The only member's leaving closes the company, which `close_company` confirms."""
     company = get_visible_company(company_id, lock=True)
     if member_id == user.id:
@@ -59,7 +60,7 @@ def remove_team_member(user: User, company_id: int, member_id: int, *, close_com
     _notify_member(member, notifications.MEMBER_REMOVED, company)
 
 
-def remove_deleted_member(user: User) -> None:
+def remove_deleted_member(user: Caller) -> None:
     """End the membership and invitations of a deleted account. Unlike leaving, this is never refused.
 
     The longest-serving colleague succeeds a sole admin. With no colleague, the company closes.
@@ -67,7 +68,7 @@ def remove_deleted_member(user: User) -> None:
     company = lock_profile_if_visible(user.company_id) if user.company_id else None
     team = lock_team(company) if company else []
     # The lock's previous holder may have removed the member or closed the company.
-    if company is None or user not in team:
+    if company is None or user.id not in [member.id for member in team]:
         delete_member_invitations(user.id)
         return
     member, colleagues = _split_team(team, user.id)
@@ -81,7 +82,7 @@ def remove_deleted_member(user: User) -> None:
         _notify_member(successor, notifications.ROLE_KINDS["admin"], company)
 
 
-def _leave_company(user: User, company: Company, *, close_company: bool) -> None:
+def _leave_company(user: Caller, company: Company, *, close_company: bool) -> None:
     member, colleagues = _split_team(lock_team(company), user.id)
     if not colleagues:
         if not close_company:

@@ -11,6 +11,7 @@ from ortak.connections.models import Connection
 from ortak.connections.queries import build_pair_condition, get_connection_state
 from ortak.database import db
 from ortak.errors import NotFoundError
+from ortak.users.current import Caller
 from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, Block, User
 
 VIEWER_HAS_BLOCKED = exists().where(
@@ -46,7 +47,7 @@ class BusinessCard:
         return getattr(self.member, name)
 
 
-def get_business_card(viewer: User, member_id: int) -> BusinessCard:
+def get_business_card(viewer: Caller, member_id: int) -> BusinessCard:
     """Return the card. A member who blocked `viewer` is not found, unless `viewer` has a block to lift too."""
     row = db.session.execute(SELECT_CARD, {"viewer_id": viewer.id, "member_id": member_id}).unique().one_or_none()
     if row is None:

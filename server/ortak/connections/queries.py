@@ -5,11 +5,12 @@ from typing import Literal
 from sqlalchemy import ColumnElement, and_, bindparam, exists, func, select
 
 from ortak.connections.models import Connection, Contact
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.pagination import Page, build_capped_count, paginate
 from ortak.rows import Row
 from ortak.search.index import MEMBER_INDEX
 from ortak.users.blocks import UserIdExpression
+from ortak.users.current import Caller
 from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 
 MAX_REPORTED_COUNT = 500
@@ -55,17 +56,17 @@ def get_connection_state(viewer_id: int, connection: Connection | None) -> str:
     return "sent" if connection.from_id == viewer_id else "received"
 
 
-def list_connections(user: User, *, q: str, cursor: str | None, limit: int) -> Page[Row]:
+def list_connections(user: Caller, *, q: str, cursor: str | None, limit: int) -> Page[Row]:
     statement, parameters = MEMBER_INDEX.restrict_to_matches(MEMBERS_BY_LIST["connected"], Contact.contact_id, q)
     sort_columns = (Contact.connected_at, Contact.contact_id)
     return paginate(statement, *sort_columns, cursor=cursor, limit=limit, user_id=user.id, **parameters)
 
 
-def list_invitations(user: User, *, direction: Direction, cursor: str | None, limit: int) -> Page[Row]:
+def list_invitations(user: Caller, *, direction: Direction, cursor: str | None, limit: int) -> Page[Row]:
     statement = MEMBERS_BY_LIST[direction]
     return paginate(statement, Connection.at, Connection.id, cursor=cursor, limit=limit, user_id=user.id)
 
 
-def count_connections(user: User) -> dict[str, int]:
+def count_connections(user: Caller) -> dict[str, int]:
     """Return the length of each list, capped at MAX_REPORTED_COUNT."""
-    return db.session.execute(SELECT_COUNTS, {"user_id": user.id}).one()._asdict()
+    return run_statement(SELECT_COUNTS, {"user_id": user.id}).one()._asdict()

@@ -10,25 +10,24 @@ from ortak.companies.invitations import INVITATION_LIMIT
 from ortak.connections import notifications
 from ortak.connections.models import Connection, Contact
 from ortak.connections.queries import build_pair_condition, get_connection_state
-from ortak.database import db
+from ortak.database import db, run_statement
 from ortak.errors import ConflictError, InvalidInputError
 from ortak.notifications.kinds import NotificationKind
 from ortak.notifications.services import notify_users
 from ortak.rate_limits import consume_rate_limit
 from ortak.realtime import emit_records_changed
 from ortak.users.blocks import check_not_blocked
-from ortak.users.models import User
-from ortak.users.services import get_visible_user
+from ortak.users.current import Caller
+from ortak.users.services import get_visible_user, lock_member
 
 REINVITATION_DELAY = timedelta(days=7)
 
 IS_PAIR = build_pair_condition(bindparam("first_id"), bindparam("second_id"))
-LOCK_MEMBER = select(User.id).filter_by(id=bindparam("user_id")).with_for_update()
 SELECT_CONNECTION = select(Connection).where(IS_PAIR)
 DELETE_CONNECTION = delete(Connection).where(IS_PAIR, Connection.status != "declined")
 
 
-def invite_member(user: User, member_id: int) -> Connection:
+def invite_member(user: Caller, member_id: int) -> Connection:
     """Invite `member_id`. If that member has already invited `user`, the two are connected at once."""
     if member_id == user.id:
         raise InvalidInputError("cannot_invite_self", "A member cannot connect with their own account.")
@@ -46,7 +45,7 @@ def invite_member(user: User, member_id: int) -> Connection:
     return connection
 
 
-def accept_invitation(user: User, inviter_id: int) -> Connection:
+def accept_invitation(user: Caller, inviter_id: int) -> Connection:
     connection = _lock_connection(user.id, inviter_id)
     get_visible_user(inviter_id)
     state = get_connection_state(user.id, connection)
@@ -57,13 +56,13 @@ def accept_invitation(user: User, inviter_id: int) -> Connection:
     return connection
 
 
-def decline_invitation(user: User, inviter_id: int) -> None:
+def decline_invitation(user: Caller, inviter_id: int) -> None:
     connection = _lock_connection(user.id, inviter_id)
     if connection and get_connection_state(user.id, connection) == "received":
         _set_status(connection, "declined")
 
 
-def cancel_invitation(user: User, invitee_id: int) -> None:
+def cancel_invitation(user: Caller, invitee_id: int) -> None:
     connection = _lock_connection(user.id, invitee_id)
     state = get_connection_state(user.id, connection)
     if state == "connected":
@@ -72,14 +71,14 @@ def cancel_invitation(user: User, invitee_id: int) -> None:
         delete_connection(user.id, invitee_id)
 
 
-def remove_connection(user: User, member_id: int) -> None:
+def remove_connection(user: Caller, member_id: int) -> None:
     if get_connection_state(user.id, _lock_connection(user.id, member_id)) == "connected":
         delete_connection(user.id, member_id)
 
 
 def delete_connection(first_id: int, second_id: int) -> None:
     """Delete the pair's connection or pending invitation. A declined one stays, for REINVITATION_DELAY."""
-    if db.session.connection().execute(DELETE_CONNECTION, {"first_id": first_id, "second_id": second_id}).rowcount:
+    if run_statement(DELETE_CONNECTION, {"first_id": first_id, "second_id": second_id}).rowcount:
         _emit_connection_changed(first_id, second_id)
 
 
@@ -96,11 +95,11 @@ def _lock_connection(first_id: int, second_id: int) -> Connection | None:
 
     Inserting a block needs a shared lock on the same member, so a block cannot pass an invitation unseen.
     """
-    db.session.execute(LOCK_MEMBER, {"user_id": min(first_id, second_id)})
+    lock_member(min(first_id, second_id))
     return db.session.scalar(SELECT_CONNECTION, {"first_id": first_id, "second_id": second_id})
 
 
-def _check_may_invite_again(declined_connection: Connection, user: User) -> None:
+def _check_may_invite_again(declined_connection: Connection, user: Caller) -> None:
     remaining_time = declined_connection.at + REINVITATION_DELAY - get_utc_now()
     if declined_connection.from_id == user.id and remaining_time > timedelta(0):
         day_count = math.ceil(remaining_time / timedelta(days=1))
@@ -108,7 +107,7 @@ def _check_may_invite_again(declined_connection: Connection, user: User) -> None
         raise ConflictError("invitation_declined", message, details={"dayCount": day_count})
 
 
-def _send_invitation(connection: Connection, inviter: User, invitee_id: int) -> None:
+def _send_invitation(connection: Connection, inviter: Caller, invitee_id: int) -> None:
     consume_rate_limit(INVITATION_LIMIT, "invitation", inviter.id)
     connection.from_id, connection.to_id = inviter.id, invitee_id
     _set_status(connection, "pending")
@@ -117,7 +116,7 @@ def _send_invitation(connection: Connection, inviter: User, invitee_id: int) -> 
     _notify_member(invitee_id, notifications.INVITATION_RECEIVED, inviter)
 
 
-def _accept_connection(connection: Connection, invitee: User) -> None:
+def _accept_connection(connection: Connection, invitee: Caller) -> None:
     _set_status(connection, "accepted")
     db.session.add_all(
         Contact(user_id=user_id, contact_id=contact_id, connection_id=connection.id, connected_at=connection.at)
@@ -136,5 +135,5 @@ def _emit_connection_changed(first_id: int, second_id: int) -> None:
     emit_records_changed([second_id], ("connection", first_id))
 
 
-def _notify_member(recipient_id: int, kind: NotificationKind, actor: User) -> None:
+def _notify_member(recipient_id: int, kind: NotificationKind, actor: Caller) -> None:
     notify_users([recipient_id], kind, path=f"users/{actor.id}", actor_id=actor.id, name=actor.name or "")

@@ -9,11 +9,12 @@ from ortak.rows import Row
 from ortak.trade.models import TradeRequest
 from ortak.trade.views import OfferView
 from ortak.translation.services import get_stored_translations
+from ortak.users.current import Caller
 from ortak.users.models import User
 
 
-def build_record_content(reader: User, offer: OfferView) -> RecordContent:
-    formatter = RecordFormatter(reader)
+def build_record_content(reader: Caller, offer: OfferView) -> RecordContent:
+    formatter = RecordFormatter(get_record(User, reader.id))
     labels = formatter.labels
     request = get_record(TradeRequest, offer["request_id"])
     translations = get_stored_translations(

@@ -9,7 +9,7 @@ from ortak.database import assign_attributes
 from ortak.experts.services import delete_locked_profile
 from ortak.media.services import release_media
 from ortak.organisations import members
-from ortak.users.models import User
+from ortak.users.current import Caller
 from ortak.users.services import lock_account
 from ortak.users.signals import member_changed
 
@@ -23,7 +23,7 @@ ERASED_VALUES: dict[str, Any] = {
 }
 
 
-def erase_account(user: User) -> None:
+def erase_account(user: Caller) -> None:
     """End the member's roles and sessions, and erase their profile. A second call changes nothing."""
     # Organisations and companies are locked before their members.
     members.remove_deleted_member(user)

@@ -7,22 +7,21 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
 
 from ortak.companies.models import Company
-from ortak.database import db
+from ortak.database import db, run_statement
 from ortak.deletion.erasure import erase_account
 from ortak.deletion.models import PendingPurge
 from ortak.deletion.tasks import delete_notifications_about_member
 from ortak.notifications.removal import purge_notifications_about
 from ortak.organisations.models import Membership, Organisation
 from ortak.tasks import enqueue_task
+from ortak.users.current import Caller
 from ortak.users.models import User
 
 Outcome = Literal["continues", "changes_admin", "closes"]
 
 NOTIFICATION_BATCH_SIZE = 50
 
-INSERT_PENDING_PURGE = (
-    insert(PendingPurge).on_duplicate_key_update(user_id=PendingPurge.user_id).execution_options(dml_strategy="raw")
-)
+INSERT_PENDING_PURGE = insert(PendingPurge).on_duplicate_key_update(user_id=PendingPurge.user_id)
 COLLEAGUES = select(User.id).where(User.company_id == Company.id, User.id != bindparam("user_id"))
 SELECT_COMPANY_FACTS = select(
     Company.id, Company.name, COLLEAGUES.exists(), COLLEAGUES.where(User.company_role == "admin").exists()
@@ -52,17 +51,17 @@ class Effect:
     outcome: Outcome
 
 
-def delete_account(user: User) -> None:
+def delete_account(user: Caller) -> None:
     """Hide the member now and schedule the purge. This is never refused."""
     company_id = user.company_id
     erase_account(user)
-    db.session.execute(INSERT_PENDING_PURGE, {"user_id": user.id, "company_id": company_id})
+    run_statement(INSERT_PENDING_PURGE, {"user_id": user.id, "company_id": company_id})
     # Other members' notifications hold a copy of the name, so they do not wait for the purge.
     if purge_notifications_about(user.id, NOTIFICATION_BATCH_SIZE) == NOTIFICATION_BATCH_SIZE:
         enqueue_task(delete_notifications_about_member, user.id)
 
 
-def list_effects(user: User) -> list[Effect]:
+def list_effects(user: Caller) -> list[Effect]:
     """Return the outcome for the member's company, then for each organisation that they administer."""
     parameters = {"user_id": user.id, "company_id": user.company_id}
     return [

@@ -12,6 +12,7 @@ from ortak.rows import Row, pack_row
 from ortak.search.index import SearchIndex
 from ortak.search.terms import Document
 from ortak.users.blocks import build_block_condition
+from ortak.users.current import Caller
 from ortak.users.models import IS_VISIBLE_USER, MEMBER_SUMMARY_COLUMNS, User, pack_member
 
 EXPERT_INDEX = SearchIndex("experts")
@@ -59,7 +60,7 @@ def index_expert(profile: ExpertProfile) -> None:
     EXPERT_INDEX.update({member.id: document if profile.is_approved and member.is_visible else None})
 
 
-def search_experts(viewer: User, *, q: str, cursor: str | None, limit: int, **filters: str) -> Page[Row]:
+def search_experts(viewer: Caller, *, q: str, cursor: str | None, limit: int, **filters: str) -> Page[Row]:
     return EXPERT_INDEX.search(
         SELECT_DIRECTORY,
         ExpertProfile.user_id,
@@ -71,7 +72,7 @@ def search_experts(viewer: User, *, q: str, cursor: str | None, limit: int, **fi
     )
 
 
-def get_listed_expert(viewer: User, user_id: int) -> ExpertProfile:
+def get_listed_expert(viewer: Caller, user_id: int) -> ExpertProfile:
     parameters = {"viewer_id": viewer.id, "user_id": user_id}
     profile = db.session.scalars(SELECT_LISTED_PROFILE, parameters).unique().one_or_none()
     if profile is None:

@@ -11,6 +11,7 @@ from ortak.notifications.kinds import NotificationKind
 from ortak.notifications.services import notify_users
 from ortak.pagination import Page, paginate
 from ortak.rows import Row, pack_row
+from ortak.users.current import Caller
 from ortak.users.models import User, pack_member
 
 IS_PENDING_CASE = ExpertProfile.decided_at.is_(None)
@@ -28,19 +29,19 @@ def list_pending_cases(*, cursor: str | None, limit: int) -> Page[Row]:
     return paginate(SELECT_QUEUE, *sort_columns, cursor=cursor, limit=limit, descending=False)
 
 
-def approve_case(moderator: User, user_id: int, *, version: int) -> ExpertProfile:
+def approve_case(moderator: Caller, user_id: int, *, version: int) -> ExpertProfile:
     profile = _lock_profile(moderator, user_id)
     profile.check_pending_version(version)
     return _decide_case(profile, notifications.CERTIFICATION_APPROVED, reject_reason=None)
 
 
-def reject_case(moderator: User, user_id: int, *, version: int, reason: str) -> ExpertProfile:
+def reject_case(moderator: Caller, user_id: int, *, version: int, reason: str) -> ExpertProfile:
     profile = _lock_profile(moderator, user_id)
     profile.check_pending_version(version)
     return _decide_case(profile, notifications.CERTIFICATION_REJECTED, reject_reason=reason)
 
 
-def revoke_certification(moderator: User, user_id: int, *, reason: str) -> ExpertProfile:
+def revoke_certification(moderator: Caller, user_id: int, *, reason: str) -> ExpertProfile:
     """Take the badge away. The expert sees `reason` and may apply again."""
     profile = _lock_profile(moderator, user_id)
     if not profile.is_approved:
@@ -48,7 +49,7 @@ def revoke_certification(moderator: User, user_id: int, *, reason: str) -> Exper
     return _decide_case(profile, notifications.CERTIFICATION_REVOKED, reject_reason=reason)
 
 
-def _lock_profile(moderator: User, user_id: int) -> ExpertProfile:
+def _lock_profile(moderator: Caller, user_id: int) -> ExpertProfile:
     if moderator.id == user_id:
         raise ForbiddenError("own_case", f"Moderator {moderator.id} cannot review their own certificates.")
     member = get_record(User, user_id, lock=True)

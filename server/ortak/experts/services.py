@@ -9,6 +9,7 @@ from ortak.experts.directory import CERTIFICATES_OPTION, EXPERT_INDEX, index_exp
 from ortak.experts.models import ExpertCertificate, ExpertCountry, ExpertLanguage, ExpertProfile
 from ortak.media.services import release_media, replace_media
 from ortak.realtime import emit_records_changed
+from ortak.users.current import Caller
 from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
 from ortak.users.services import emit_account_changed
 
@@ -35,7 +36,7 @@ def get_profile(user_id: int) -> ExpertProfile:
 
 
 def save_profile(
-    user: User, *, expert_type: str, languages: list[str], countries: list[str], certificate_ids: list[str]
+    user: Caller, *, expert_type: str, languages: list[str], countries: list[str], certificate_ids: list[str]
 ) -> ExpertProfile:
     """Create or change the profile. A new type or certificate, or a rejected profile, goes to review."""
     user = get_record(User, user.id, lock=True)
@@ -58,7 +59,7 @@ def save_profile(
     return profile
 
 
-def delete_profile(user: User) -> None:
+def delete_profile(user: Caller) -> None:
     """Delete the member's profile and certificates, if any."""
     delete_locked_profile(get_record(User, user.id, lock=True))
 

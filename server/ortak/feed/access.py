@@ -14,6 +14,7 @@ from ortak.organisations.models import IS_LISTED_ORGANISATION, Membership, Organ
 from ortak.pagination import AnySelect
 from ortak.rows import Row, pack_list, pack_row
 from ortak.users.blocks import build_block_condition
+from ortak.users.current import Caller
 from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 
 READER_ID = bindparam("reader_id", type_=User.id.type)
@@ -64,11 +65,11 @@ def select_posts(**expressions: SQLColumnExpression[Any]) -> AnySelect:
 SELECT_POSTS = select_posts()
 
 
-def execute_for_reader(statement: AnySelect, reader: User, **parameters: Any) -> Result[*tuple[Any, ...]]:
+def execute_for_reader(statement: AnySelect, reader: Caller, **parameters: Any) -> Result[*tuple[Any, ...]]:
     return run_statement(statement, {"reader_id": reader.id, "now": get_utc_now(), **parameters})
 
 
-def load_readable_posts(reader: User, post_ids: Sequence[int], statement: AnySelect = SELECT_POSTS) -> list[Row]:
+def load_readable_posts(reader: Caller, post_ids: Sequence[int], statement: AnySelect = SELECT_POSTS) -> list[Row]:
     """Return those of `post_ids` that `reader` may read, newest first. `statement` comes from `select_posts`."""
     if not post_ids:
         return []
@@ -76,7 +77,7 @@ def load_readable_posts(reader: User, post_ids: Sequence[int], statement: AnySel
     return sorted(posts, key=lambda post: post.id, reverse=True)
 
 
-def get_readable_post(reader: User, post_id: int) -> Row:
+def get_readable_post(reader: Caller, post_id: int) -> Row:
     posts = load_readable_posts(reader, [post_id])
     if not posts:
         raise NotFoundError("Post", post_id)

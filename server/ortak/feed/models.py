@@ -5,7 +5,7 @@ from sqlalchemy import JSON, BigInteger, CheckConstraint, ForeignKey, String, Un
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ortak.database import BINARY_COLLATION, ClientId, Code, CreationTime, LongText, Model, PrimaryKey
-from ortak.media.models import Media, MediaId
+from ortak.media.models import MediaId
 from ortak.organisations.models import Organisation, OrganisationId
 from ortak.users.models import User, UserId
 
@@ -22,8 +22,6 @@ class PostAttachment(Model):
     post_id: Mapped[PostId] = mapped_column(primary_key=True)
     position: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     media_id: Mapped[MediaId]
-
-    media: Mapped[Media] = relationship(lazy="joined", innerjoin=True)
 
 
 class Post(Model):

@@ -16,7 +16,8 @@ from ortak.organisations.access import get_role, get_visible_organisation, list_
 from ortak.organisations.models import Membership
 from ortak.pagination import Page
 from ortak.rows import Row
-from ortak.users.models import User, UserSector
+from ortak.users.current import Caller
+from ortak.users.models import UserSector
 
 # A row holds either a sector that the member follows or an organisation that they belong to.
 SELECT_FOLLOWED: CompoundSelect[str | None, int | None] = union_all(
@@ -26,7 +27,7 @@ SELECT_FOLLOWED: CompoundSelect[str | None, int | None] = union_all(
 
 
 def list_posts(
-    reader: User,
+    reader: Caller,
     *,
     sector: str | None,
     organisation_id: int | None,
@@ -46,21 +47,21 @@ def list_posts(
     return Page(load_readable_posts(reader, page.items), page.next_cursor)
 
 
-def _list_followed_streams(reader: User) -> list[str]:
+def _list_followed_streams(reader: Caller) -> list[str]:
     return [AUTHOR_STREAM.format(author_id=reader.id)] + [
         SECTOR_STREAM.format(sector=sector) if sector else ORGANISATION_STREAM.format(organisation_id=organisation_id)
         for sector, organisation_id in run_statement(SELECT_FOLLOWED, {"user_id": reader.id})
     ]
 
 
-def _list_sector_streams(reader: User, sector: str) -> list[str]:
+def _list_sector_streams(reader: Caller, sector: str) -> list[str]:
     return [SECTOR_STREAM.format(sector=sector)] + [
         ORGANISATION_SECTOR_STREAM.format(organisation_id=organisation_id, sector=sector)
         for organisation_id in list_organisation_ids(reader.id)
     ]
 
 
-def _get_organisation_stream(reader: User, organisation_id: int) -> str:
+def _get_organisation_stream(reader: Caller, organisation_id: int) -> str:
     if get_role(organisation_id, reader.id):
         return ORGANISATION_STREAM.format(organisation_id=organisation_id)
     get_visible_organisation(reader, organisation_id)

@@ -7,11 +7,11 @@ from ortak.feed.models import Post
 from ortak.organisations.models import Organisation
 from ortak.organisations.signals import organisation_hidden
 from ortak.translation.sources import Source, register_source
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 
 @register_source("post")
-def load_post_source(reader: User, post_id: int) -> Source:
+def load_post_source(reader: Caller, post_id: int) -> Source:
     post = get_readable_post(reader, post_id)
     return Source(post.source_lang, {"text": post.text})
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from ortak.clock import get_utc_now
-from ortak.database import db, get_record
+from ortak.database import db, get_record, run_statement
 from ortak.feed.models import Post, PostAttachment, StoryView
 from ortak.media.models import Media
 from ortak.media.services import release_media
@@ -13,13 +13,8 @@ from ortak.realtime import emit_records_changed
 from ortak.translation.services import delete_translations
 
 SELECT_MEDIA_IDS = select(PostAttachment.media_id).where(PostAttachment.post_id.in_(bindparam("post_ids")))
-UNPUBLISH_MEDIA = (
-    update(Media)
-    .where(Media.id.in_(bindparam("media_ids")))
-    .values(is_public=False)
-    .execution_options(synchronize_session=False)
-)
-DELETE_POSTS = delete(Post).where(Post.id.in_(bindparam("post_ids"))).execution_options(synchronize_session=False)
+UNPUBLISH_MEDIA = update(Media).where(Media.id.in_(bindparam("media_ids"))).values(is_public=False)
+DELETE_POSTS = delete(Post).where(Post.id.in_(bindparam("post_ids")))
 
 
 def emit_post_changed(post: Post) -> None:
@@ -57,10 +52,10 @@ def _purge_batch(condition: ColumnElement[bool], batch_size: int) -> int:
 
 
 def _delete_posts(post_ids: Sequence[int]) -> None:
-    if media_ids := db.session.scalars(SELECT_MEDIA_IDS, {"post_ids": post_ids}).all():
+    if media_ids := run_statement(SELECT_MEDIA_IDS, {"post_ids": post_ids}).scalars().all():
         # A report can keep a file as evidence, which must not stay at its permanent URL.
-        db.session.execute(UNPUBLISH_MEDIA, {"media_ids": media_ids})
+        run_statement(UNPUBLISH_MEDIA, {"media_ids": media_ids})
         release_media(media_ids)
     delete_translations("post", post_ids)
     # Attachments, feed entries and views follow through ON DELETE CASCADE.
-    db.session.execute(DELETE_POSTS, {"post_ids": post_ids})
+    run_statement(DELETE_POSTS, {"post_ids": post_ids})

@@ -6,17 +6,18 @@ from limits import RateLimitItemPerDay
 from sqlalchemy import bindparam, select
 
 from ortak.clock import get_utc_now
-from ortak.database import db, get_record
-from ortak.errors import ForbiddenError, InvalidInputError, NotFoundError
+from ortak.database import db, run_statement
+from ortak.errors import ForbiddenError, NotFoundError
 from ortak.feed.access import CAN_DELETE, execute_for_reader, select_readable
 from ortak.feed.models import Post, PostAttachment
 from ortak.feed.removal import emit_post_changed, remove_post
 from ortak.feed.streams import index_post
-from ortak.media.services import attach_media
+from ortak.media.services import attach_unused_media
 from ortak.organisations.access import get_administered_organisation
 from ortak.rate_limits import consume_rate_limit
 from ortak.translation.detection import detect_language
-from ortak.users.models import User
+from ortak.users.current import Caller
+from ortak.users.services import lock_member
 
 POST_LIMIT = RateLimitItemPerDay(50)
 STORY_LIFETIME = timedelta(hours=24)
@@ -26,7 +27,7 @@ SELECT_CAN_DELETE = select_readable(CAN_DELETE).where(Post.id == bindparam("post
 
 
 def create_post(
-    author: User,
+    author: Caller,
     *,
     client_id: str,
     sectors: list[str],
@@ -44,9 +45,9 @@ def create_post(
     if organisation_id is not None:
         get_administered_organisation(author, organisation_id, lock=True)
     # Orders simultaneous retries, of which the later one must find the first one's post.
-    get_record(User, author.id, lock=True)
-    if existing_id := db.session.scalar(SELECT_ID_BY_CLIENT_ID, {"author_id": author.id, "client_id": client_id}):
-        return existing_id
+    lock_member(author.id)
+    if existing_id := run_statement(SELECT_ID_BY_CLIENT_ID, {"author_id": author.id, "client_id": client_id}).scalar():
+        return int(existing_id)
 
     post = Post(
         author_id=author.id,
@@ -71,7 +72,7 @@ def create_post(
     return post.id
 
 
-def delete_post(user: User, post_id: int) -> None:
+def delete_post(user: Caller, post_id: int) -> None:
     can_delete = execute_for_reader(SELECT_CAN_DELETE, user, post_id=post_id).scalar()
     if can_delete is None:
         raise NotFoundError("Post", post_id)
@@ -88,9 +89,6 @@ def _get_kind(*, is_story: bool, has_video: bool) -> str:
 
 
 def _attach_files(post: Post, media_ids: list[str], purpose: str) -> None:
-    for position, media in enumerate(attach_media(post.author_id, media_ids, purpose)):
-        # A file has one kind of URL, so posts with different audiences cannot share it.
-        if media.reference_count > 1:
-            raise InvalidInputError("media_not_found", f"Media {media.id} is already attached to another record.")
-        media.is_public = post.is_public and post.kind != "story"
-        post.attachments.append(PostAttachment(position=position, media=media))
+    # A file has one kind of URL, so posts with different audiences cannot share it.
+    attach_unused_media(post.author_id, media_ids, purpose, is_public=post.is_public and post.kind != "story")
+    post.attachments = [PostAttachment(position=index, media_id=media_id) for index, media_id in enumerate(media_ids)]

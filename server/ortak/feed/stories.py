@@ -21,7 +21,8 @@ from ortak.feed.services import POST_LIMIT
 from ortak.feed.streams import AUTHOR_STREAM, SECTOR_STREAM, build_stream_parameters, select_merged_entries
 from ortak.pagination import AnySelect, restrict_to_page
 from ortak.rows import Row
-from ortak.users.models import User, UserSector
+from ortak.users.current import Caller
+from ortak.users.models import UserSector
 
 # The row is chosen from this many of the newest stories in the followed sectors.
 MAX_CANDIDATE_COUNT = 150
@@ -50,7 +51,7 @@ class StoryGroup:
     stories: list[Row]
 
 
-def list_story_groups(reader: User) -> list[StoryGroup]:
+def list_story_groups(reader: Caller) -> list[StoryGroup]:
     """Return the live stories by author, each author's oldest first."""
     story_ids_by_author = _choose_stories(reader)
     all_ids = [story_id for story_ids in story_ids_by_author.values() for story_id in story_ids]
@@ -60,13 +61,13 @@ def list_story_groups(reader: User) -> list[StoryGroup]:
     return [StoryGroup(stories[0].author, stories) for stories in stories_by_author.values() if stories]
 
 
-def mark_story_seen(reader: User, story_id: int) -> None:
+def mark_story_seen(reader: Caller, story_id: int) -> None:
     if execute_for_reader(LOCK_STORY, reader, story_id=story_id).scalar() is None:
         raise NotFoundError("Story", story_id)
     run_statement(INSERT_VIEW, {"viewer_id": reader.id, "post_id": story_id})
 
 
-def _choose_stories(reader: User) -> dict[int, list[int]]:
+def _choose_stories(reader: Caller) -> dict[int, list[int]]:
     """Return story ids by author: the reader, then authors with an unseen story, then the others, newest first."""
     sectors = run_statement(SELECT_SECTORS, {"user_id": reader.id}).scalars().all()
     rows = execute_for_reader(

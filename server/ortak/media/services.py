@@ -1,61 +1,58 @@
 """References from records to media. A file is deleted once no record refers to it."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
+from typing import Any
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Update, bindparam, case, or_, select, update
 
 from ortak.clock import get_utc_now
-from ortak.database import db, get_record
+from ortak.database import db, get_record, run_statement
 from ortak.errors import ForbiddenError, InvalidInputError, NotFoundError
 from ortak.media.models import Media
 from ortak.media.storage import get_storage
 from ortak.media.urls import is_signature_valid
 
-LOCK_MEDIA = (
-    select(Media)
-    .where(Media.id.in_(bindparam("media_ids")))
-    .with_for_update()
-    .execution_options(populate_existing=True)
+UPDATE_MEDIA = update(Media).where(Media.id.in_(bindparam("media_ids")))
+RETAIN_MEDIA = UPDATE_MEDIA.values(reference_count=Media.reference_count + bindparam("count"), delete_after=None)
+ATTACH_MEDIA = RETAIN_MEDIA.where(
+    Media.uploader_id == bindparam("caller_id"),
+    Media.purpose == bindparam("expected_purpose"),
+    or_(Media.delete_after.is_(None), Media.delete_after > bindparam("now")),
+)
+ATTACH_UNUSED_MEDIA = ATTACH_MEDIA.where(Media.reference_count == 0).values(is_public=bindparam("new_is_public"))
+# MySQL assigns from left to right, so the condition reads the former count.
+RELEASE_MEDIA = UPDATE_MEDIA.ordered_values(
+    (
+        Media.delete_after,
+        case((Media.reference_count == bindparam("count"), bindparam("now")), else_=Media.delete_after),
+    ),
+    (Media.reference_count, Media.reference_count - bindparam("count")),
 )
 
 
-def attach_media(uploader_id: int, media_ids: Sequence[str], *purposes: str) -> list[Media]:
-    """Count a new reference to each of `media_ids`, which `uploader_id` uploaded for one of `purposes`.
+def attach_media(uploader_id: int, media_ids: Sequence[str], purpose: str) -> None:
+    """Count a new reference to each of `media_ids`, which `uploader_id` uploaded for `purpose`."""
+    _attach_uploads(ATTACH_MEDIA, uploader_id, media_ids, purpose)
 
-    Returns the media in the order of `media_ids`.
-    """
-    media_by_id = {media.id: media for media in _lock_media(media_ids)}
-    for media_id in media_ids:
-        media = media_by_id.get(media_id)
-        if media is None or media.uploader_id != uploader_id or media.purpose not in purposes or _is_expired(media):
-            raise InvalidInputError(
-                "media_not_found", f"Media {media_id} is not the caller's upload for {' or '.join(purposes)}."
-            )
-        _add_reference(media)
-    return [media_by_id[media_id] for media_id in media_ids]
+
+def attach_unused_media(uploader_id: int, media_ids: Sequence[str], purpose: str, *, is_public: bool) -> None:
+    """Attach files that no other record refers to, and set whether their URLs are permanent or signed."""
+    _attach_uploads(ATTACH_UNUSED_MEDIA, uploader_id, media_ids, purpose, new_is_public=is_public)
 
 
 def retain_media(media_ids: Iterable[str | None]) -> None:
     """Count a reference from a copy of a record that already refers to `media_ids`."""
-    for media in _lock_media(media_ids):
-        _add_reference(media)
+    _update_references(RETAIN_MEDIA, media_ids)
 
 
 def release_media(media_ids: Iterable[str | None]) -> None:
-    """Drop one reference per item of `media_ids`, which can name a file several times; None is ignored."""
-    count_by_id = Counter(media_ids)
-    for media in _lock_media(count_by_id):
-        media.reference_count -= count_by_id[media.id]
-        if media.reference_count == 0:
-            media.delete_after = get_utc_now()
+    _update_references(RELEASE_MEDIA, media_ids)
 
 
-def replace_media(
-    uploader_id: int, old_ids: Sequence[str | None], new_ids: Sequence[str | None], *purposes: str
-) -> None:
+def replace_media(uploader_id: int, old_ids: Sequence[str | None], new_ids: Sequence[str | None], purpose: str) -> None:
     """Update the references of an edited record. Media that it keeps may come from another uploader."""
-    attach_media(uploader_id, [media_id for media_id in new_ids if media_id and media_id not in old_ids], *purposes)
+    attach_media(uploader_id, [media_id for media_id in new_ids if media_id and media_id not in old_ids], purpose)
     release_media(media_id for media_id in old_ids if media_id not in new_ids)
 
 
@@ -85,23 +82,32 @@ def delete_expired_media(batch_size: int) -> int:
 def purge_uploads(user_id: int, batch_size: int) -> int:
     """Erase the uploader of up to `batch_size` files, expire those that no record refers to, and return how many."""
     media_ids = db.session.scalars(select(Media.id).filter_by(uploader_id=user_id).limit(batch_size)).all()
-    for media in _lock_media(media_ids):
+    statement = select(Media).where(Media.id.in_(media_ids)).with_for_update()
+    for media in db.session.scalars(statement.execution_options(populate_existing=True)):
         media.uploader_id = None
         if media.reference_count == 0:
             media.delete_after = get_utc_now()
     return len(media_ids)
 
 
-def _lock_media(media_ids: Iterable[str | None]) -> Sequence[Media]:
-    present_ids = [media_id for media_id in media_ids if media_id]
-    if not present_ids:
-        return []
-    return db.session.scalars(LOCK_MEDIA, {"media_ids": present_ids}).all()
+def _attach_uploads(
+    statement: Update, uploader_id: int, media_ids: Sequence[str], purpose: str, **parameters: Any
+) -> None:
+    row_count = _update_references(statement, media_ids, caller_id=uploader_id, expected_purpose=purpose, **parameters)
+    if row_count != len(set(media_ids)):
+        message = f"Not all of the media {', '.join(media_ids)} are the caller's available uploads for {purpose}."
+        raise InvalidInputError("media_not_found", message)
 
 
-def _add_reference(media: Media) -> None:
-    media.reference_count += 1
-    media.delete_after = None
+def _update_references(statement: Update, media_ids: Iterable[str | None], **parameters: Any) -> int:
+    """Run `statement` with the `count` of each file in `media_ids`, ignoring None. Return how many files it matched."""
+    ids_by_count = defaultdict(list)
+    for media_id, count in Counter(filter(None, media_ids)).items():
+        ids_by_count[count].append(media_id)
+    return sum(
+        run_statement(statement, {"media_ids": ids, "count": count, "now": get_utc_now(), **parameters}).rowcount
+        for count, ids in ids_by_count.items()
+    )
 
 
 def _is_expired(media: Media) -> bool:

@@ -10,6 +10,7 @@ from ortak.errors import NotFoundError
 from ortak.messaging.models import Conversation, Message, Participant
 from ortak.realtime import emit_to_users
 from ortak.rows import Row, pack_row
+from ortak.users.current import Caller
 from ortak.users.models import User
 
 LOCK_CONVERSATION = (
@@ -46,7 +47,7 @@ def record_product_enquiry(conversation_id: int) -> None:
     run_statement(RECORD_PRODUCT_ENQUIRY, {"conversation_id": conversation_id})
 
 
-def mark_conversation_read(reader: User, peer_id: int, sequence: int) -> None:
+def mark_conversation_read(reader: Caller, peer_id: int, sequence: int) -> None:
     """Record that `reader` has read up to `sequence`. The mark never moves back."""
     conversation = run_statement(LOCK_CONVERSATION, _order_pair(reader.id, peer_id)).scalar()
     if conversation is None:

@@ -9,7 +9,7 @@ from ortak.messaging.models import MESSAGE_PREVIEW_COLUMNS, Message, Participant
 from ortak.messaging.views import MessageView, build_message_views
 from ortak.pagination import Page, paginate
 from ortak.rows import pack_row
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 IS_IN_CONVERSATION = Message.conversation_id == Participant.conversation_id
 SELECT_MESSAGES = (
@@ -30,13 +30,13 @@ SELECT_MESSAGES = (
 )
 
 
-def list_messages(reader: User, peer_id: int, *, cursor: str | None, limit: int) -> Page[MessageView]:
+def list_messages(reader: Caller, peer_id: int, *, cursor: str | None, limit: int) -> Page[MessageView]:
     """Return a page of the messages between `reader` and `peer_id`, newest first."""
     page = paginate(SELECT_MESSAGES, Message.sequence, cursor=cursor, limit=limit, reader_id=reader.id, peer_id=peer_id)
     return Page(build_message_views(page.items, reader.company_id), page.next_cursor)
 
 
-def get_message_for_reader(reader: User, message_id: int) -> Message:
+def get_message_for_reader(reader: Caller, message_id: int) -> Message:
     statement = (
         select(Message)
         .join(Participant, IS_IN_CONVERSATION)

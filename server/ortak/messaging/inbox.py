@@ -15,6 +15,7 @@ from ortak.pagination import Page, paginate
 from ortak.rows import Row, pack_row
 from ortak.search.index import MEMBER_INDEX
 from ortak.users.blocks import build_block_condition, has_blocked
+from ortak.users.current import Caller
 from ortak.users.models import User, pack_member
 
 PREVIEW_LENGTH = 120
@@ -64,7 +65,9 @@ class Chat:
     restriction: str | None
 
 
-def list_conversations(user: User, *, q: str, is_unread: bool, cursor: str | None, limit: int) -> Page[dict[str, Any]]:
+def list_conversations(
+    user: Caller, *, q: str, is_unread: bool, cursor: str | None, limit: int
+) -> Page[dict[str, Any]]:
     conversations = SELECT_UNREAD_CONVERSATIONS if is_unread else SELECT_CONVERSATIONS
     statement, parameters = MEMBER_INDEX.restrict_to_matches(conversations, Participant.peer_id, q)
     page = paginate(statement, Participant.last_message_id, cursor=cursor, limit=limit, user_id=user.id, **parameters)
@@ -72,11 +75,11 @@ def list_conversations(user: User, *, q: str, is_unread: bool, cursor: str | Non
     return Page([_describe_conversation(row, offer_by_id) for row in page.items], page.next_cursor)
 
 
-def count_unread_messages(user: User) -> int:
+def count_unread_messages(user: Caller) -> int:
     return int(run_statement(SELECT_UNREAD_TOTAL, {"user_id": user.id}).scalar() or 0)
 
 
-def get_chat(user: User, peer_id: int) -> Chat:
+def get_chat(user: Caller, peer_id: int) -> Chat:
     """Return the chat with `peer_id`. A deleted or suspended member is found only through an existing conversation."""
     row = db.session.execute(SELECT_CHAT, {"user_id": user.id, "peer_id": peer_id}).first()
     peer, participant, is_blocked = row or (None, None, False)
@@ -90,7 +93,7 @@ def get_chat(user: User, peer_id: int) -> Chat:
     )
 
 
-def _get_restriction(user: User, peer: User, *, is_blocked: bool) -> str | None:
+def _get_restriction(user: Caller, peer: User, *, is_blocked: bool) -> str | None:
     if not peer.is_visible:
         return "recipient_unavailable"
     if is_blocked:

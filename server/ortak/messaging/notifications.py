@@ -5,7 +5,7 @@ from ortak.messaging.models import Message
 from ortak.notifications.kinds import NotificationKind, define_kind
 from ortak.notifications.push import push_to_user
 from ortak.rows import Row
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 MAX_PUSH_TEXT_LENGTH = 200
 
@@ -27,7 +27,7 @@ KIND_BY_TYPE = {
 }
 
 
-def push_message(message: Message, sender: User, recipient: Row) -> None:
+def push_message(message: Message, sender: Caller, recipient: Row) -> None:
     kind = KIND_BY_TYPE["text" if message.text else message.type]
     parameters = {"sender_name": sender.name or "", "text": (message.text or "")[:MAX_PUSH_TEXT_LENGTH]}
     run_after_commit(push_to_user, recipient, kind, f"ortak://chats/{sender.id}", parameters)

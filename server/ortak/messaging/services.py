@@ -19,6 +19,7 @@ from ortak.realtime import emit_records_changed, emit_to_users
 from ortak.rows import Row, pack_row
 from ortak.translation.detection import detect_language
 from ortak.users.blocks import build_block_condition
+from ortak.users.current import Caller
 from ortak.users.models import User
 
 MESSAGE_LIMIT = RateLimitItemPerMinute(120)
@@ -76,7 +77,7 @@ class NewMessage:
     ref_id: int | None = None
 
 
-def send_message(sender: User, new_message: NewMessage) -> Message:
+def send_message(sender: Caller, new_message: NewMessage) -> Message:
     """Store and deliver `new_message`, or return the message that an earlier attempt stored."""
     if new_message.recipient_id == sender.id:
         raise InvalidFieldError("recipientId", "invalid")
@@ -124,14 +125,14 @@ def append_call_entry(caller_id: int, callee_id: int, *, kind: str, outcome: str
     return message
 
 
-def report_typing(sender: User, recipient_id: int) -> None:
+def report_typing(sender: Caller, recipient_id: int) -> None:
     """Inform the recipient, unless the two have exchanged no message or there is a block between them."""
     consume_rate_limit(TYPING_LIMIT, "report_typing", sender.id)
     if run_statement(SELECT_MAY_REPORT_TYPING, {"sender_id": sender.id, "recipient_id": recipient_id}).scalar():
         emit_to_users([recipient_id], "message:typing", {"senderId": str(sender.id)})
 
 
-def _check_may_send(sender: User, recipient: Row, conversation: Row) -> None:
+def _check_may_send(sender: Caller, recipient: Row, conversation: Row) -> None:
     if not recipient.is_visible:
         raise ForbiddenError("recipient_unavailable", f"Member {recipient.id} is deleted, suspended or not onboarded.")
     if recipient.is_blocked:
@@ -141,7 +142,7 @@ def _check_may_send(sender: User, recipient: Row, conversation: Row) -> None:
         consume_rate_limit(NEW_CONVERSATION_LIMIT, "start_conversation", sender.id)
 
 
-def _check_card(sender: User, recipient: Row, conversation: Row, card_type: str, ref_id: int) -> None:
+def _check_card(sender: Caller, recipient: Row, conversation: Row, card_type: str, ref_id: int) -> None:
     """Refuse a record that `sender` cannot see, and note a product enquiry, which lets the two members call."""
     cards = load_product_cards([ref_id]) if card_type == "product" else load_offer_cards([ref_id], sender.company_id)
     if ref_id not in cards:

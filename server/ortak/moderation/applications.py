@@ -11,7 +11,7 @@ from ortak.moderation.log import log_decision
 from ortak.organisations import review as organisation_review
 from ortak.organisations.access import get_visible_organisation
 from ortak.organisations.views import build_organisation_view
-from ortak.users.models import User
+from ortak.users.current import Caller
 from ortak.verification import review as verification_review
 from ortak.verification.services import find_case as find_verification_case
 
@@ -43,7 +43,7 @@ class VerificationView(ApplicationView):
     same_tax_number_companies: list[Company]
 
 
-def get_verification_case(moderator: User, company_id: int) -> VerificationView:
+def get_verification_case(moderator: Caller, company_id: int) -> VerificationView:
     case = find_verification_case(company_id)
     if case is None:
         raise NotFoundError("VerificationCase", company_id)
@@ -51,17 +51,17 @@ def get_verification_case(moderator: User, company_id: int) -> VerificationView:
     return VerificationView(case, verification_review.is_own_case(moderator, case), duplicates)
 
 
-def get_certificate_case(moderator: User, user_id: int) -> ApplicationView:
+def get_certificate_case(moderator: Caller, user_id: int) -> ApplicationView:
     return ApplicationView(get_expert_profile(user_id), is_own_case=moderator.id == user_id)
 
 
-def get_organisation_case(moderator: User, organisation_id: int) -> ApplicationView:
+def get_organisation_case(moderator: Caller, organisation_id: int) -> ApplicationView:
     view = build_organisation_view(moderator, get_visible_organisation(moderator, organisation_id))
     return ApplicationView(view, is_own_case=view.viewer_role is not None)
 
 
 def decide_application(
-    moderator: User, category: str, case_id: int, *, version: int, outcome: str, reason: str = ""
+    moderator: Caller, category: str, case_id: int, *, version: int, outcome: str, reason: str = ""
 ) -> None:
     """Approve or reject. The case's domain refuses a stale `version` and an own case, and notifies the applicant."""
     review = REVIEW_BY_CATEGORY[category]
@@ -72,11 +72,11 @@ def decide_application(
     log_decision(moderator, category, outcome, reason, **{SUBJECT_COLUMN_BY_CATEGORY[category]: case_id})
 
 
-def revoke_verification(moderator: User, company_id: int, *, reason: str) -> None:
+def revoke_verification(moderator: Caller, company_id: int, *, reason: str) -> None:
     verification_review.revoke_verification(moderator, company_id, reason=reason)
     log_decision(moderator, "verification", "revoked", reason, company_id=company_id)
 
 
-def revoke_certification(moderator: User, user_id: int, *, reason: str) -> None:
+def revoke_certification(moderator: Caller, user_id: int, *, reason: str) -> None:
     expert_review.revoke_certification(moderator, user_id, reason=reason)
     log_decision(moderator, "certificate", "revoked", reason, member_id=user_id)

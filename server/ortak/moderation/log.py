@@ -9,6 +9,7 @@ from ortak.moderation.models import Decision
 from ortak.organisations.models import ORGANISATION_SUMMARY
 from ortak.pagination import Page, paginate
 from ortak.rows import Row, pack_row
+from ortak.users.current import Caller
 from ortak.users.models import User, pack_member
 
 Moderator, Member = aliased(User), aliased(User)
@@ -40,7 +41,7 @@ SELECT_REPORT_DECISION = SELECT_DECISIONS.where(
 INSERT_DECISION = insert(Decision)
 
 
-def log_decision(moderator: User, category: str, outcome: str, reason: str, **subject: int | str | None) -> None:
+def log_decision(moderator: Caller, category: str, outcome: str, reason: str, **subject: int | str | None) -> None:
     """Append an entry. `subject` holds the columns of Decision that say whom or what it is about."""
     values = {"moderator_id": moderator.id, "category": category, "outcome": outcome, "reason": reason}
     run_statement(INSERT_DECISION, {**values, **subject})

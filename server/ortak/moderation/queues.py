@@ -1,10 +1,10 @@
 from sqlalchemy import select
 
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.moderation.applications import REVIEW_BY_CATEGORY
 from ortak.moderation.report_queue import SELECT_OPEN_IDS, build_moderator_parameters
 from ortak.pagination import build_capped_count
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 MAX_QUEUE_COUNT = 100
 
@@ -17,6 +17,6 @@ SELECT_COUNTS = select(
 )
 
 
-def count_cases(moderator: User) -> dict[str, int]:
+def count_cases(moderator: Caller) -> dict[str, int]:
     """Return the length of each queue, capped at MAX_QUEUE_COUNT so that its cost is bounded."""
-    return db.session.execute(SELECT_COUNTS, build_moderator_parameters(moderator)).one()._asdict()
+    return run_statement(SELECT_COUNTS, build_moderator_parameters(moderator)).one()._asdict()

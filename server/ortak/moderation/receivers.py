@@ -6,11 +6,11 @@ from ortak.organisations.models import Organisation
 from ortak.organisations.signals import organisation_hidden
 from ortak.reports.models import Snapshot
 from ortak.translation.sources import Source, register_source
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 
 @register_source("snapshot")
-def load_snapshot_source(reader: User, snapshot_id: int) -> Source:
+def load_snapshot_source(reader: Caller, snapshot_id: int) -> Source:
     if not reader.is_moderator:
         raise NotFoundError("Snapshot", snapshot_id)
     snapshot = get_record(Snapshot, snapshot_id)

@@ -3,7 +3,7 @@
 from sqlalchemy import bindparam, select
 
 from ortak.companies.access import list_admin_ids
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.errors import ConflictError, ForbiddenError
 from ortak.moderation import notifications
 from ortak.moderation.log import log_decision
@@ -13,6 +13,7 @@ from ortak.notifications.services import notify_users
 from ortak.reports.models import Report, ReportCase
 from ortak.reports.snapshots import schedule_snapshot_deletion, unpublish_files
 from ortak.reports.targets import TARGET_BY_TYPE
+from ortak.users.current import Caller
 from ortak.users.models import User
 
 SELECT_REPORTER_IDS = (
@@ -21,11 +22,11 @@ SELECT_REPORTER_IDS = (
 
 
 def decide_report_case(
-    moderator: User, case_id: int, *, version: int, outcome: str, reason: str = "", suspend_author: bool = False
+    moderator: Caller, case_id: int, *, version: int, outcome: str, reason: str = "", suspend_author: bool = False
 ) -> None:
     """Resolve all reports of a case. `suspend_author` applies only when they are upheld."""
     case = get_visible_case(moderator, case_id, lock=True)
-    reporter_ids = db.session.scalars(SELECT_REPORTER_IDS, {"case_id": case_id}).all()
+    reporter_ids = run_statement(SELECT_REPORTER_IDS, {"case_id": case_id}).scalars().all()
     if moderator.id in reporter_ids:
         raise ForbiddenError("own_case", f"Moderator {moderator.id} is a reporter in case {case_id}.")
     _check_open_version(case, version)

@@ -16,6 +16,7 @@ from ortak.reports.models import Report, ReportCase, Snapshot
 from ortak.reports.services import is_own_content
 from ortak.reports.snapshots import list_snapshots
 from ortak.rows import Row, pack_row
+from ortak.users.current import Caller
 from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User, pack_member
 
 MAX_SHOWN_REPORT_COUNT = 50
@@ -84,25 +85,25 @@ class ReportCaseView:
         return getattr(self.case, name)
 
 
-def build_moderator_parameters(moderator: User) -> dict[str, Any]:
+def build_moderator_parameters(moderator: Caller) -> dict[str, Any]:
     """Return the parameters of IS_SHOWN_TO_MODERATOR."""
     return {"moderator_id": moderator.id, "moderator_company_id": moderator.company_id}
 
 
-def list_open_cases(moderator: User, *, cursor: str | None, limit: int) -> Page[Row]:
+def list_open_cases(moderator: Caller, *, cursor: str | None, limit: int) -> Page[Row]:
     """Return the queue, oldest first."""
     parameters = build_moderator_parameters(moderator)
     return paginate(SELECT_QUEUE, ReportCase.id, cursor=cursor, limit=limit, descending=False, **parameters)
 
 
-def get_visible_case(moderator: User, case_id: int, *, lock: bool = False) -> ReportCase:
+def get_visible_case(moderator: Caller, case_id: int, *, lock: bool = False) -> ReportCase:
     case = get_record(ReportCase, case_id, lock=lock)
     if is_own_content(moderator, case):
         raise NotFoundError("ReportCase", case_id)
     return case
 
 
-def get_case_view(moderator: User, case_id: int) -> ReportCaseView:
+def get_case_view(moderator: Caller, case_id: int) -> ReportCaseView:
     row = run_statement(SELECT_CASE, {"case_id": case_id, **build_moderator_parameters(moderator)}).one_or_none()
     if row is None:
         raise NotFoundError("ReportCase", case_id)

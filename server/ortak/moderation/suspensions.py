@@ -10,6 +10,7 @@ from ortak.moderation.log import log_decision
 from ortak.notifications.services import notify_users
 from ortak.pagination import Page, paginate
 from ortak.rows import Row, pack_row
+from ortak.users.current import Caller
 from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
 from ortak.users.services import lock_account
 from ortak.users.signals import member_changed
@@ -19,7 +20,7 @@ SELECT_SUSPENDED = select(pack_row(User.id, *MEMBER_SUMMARY_COLUMNS, User.suspen
 )
 
 
-def suspend_member(moderator: User, user_id: int, *, reason: str) -> None:
+def suspend_member(moderator: Caller, user_id: int, *, reason: str) -> None:
     member = _lock_member(moderator, user_id)
     if member.suspended_at is not None:
         raise ConflictError("case_changed", f"Member {user_id} is suspended already.")
@@ -28,7 +29,7 @@ def suspend_member(moderator: User, user_id: int, *, reason: str) -> None:
     _publish_change(moderator, member, "suspended", reason)
 
 
-def lift_suspension(moderator: User, user_id: int, *, reason: str) -> None:
+def lift_suspension(moderator: Caller, user_id: int, *, reason: str) -> None:
     member = _lock_member(moderator, user_id)
     if member.suspended_at is None:
         raise ConflictError("case_changed", f"Member {user_id} is not suspended.")
@@ -41,7 +42,7 @@ def list_suspended_members(*, cursor: str | None, limit: int) -> Page[Row]:
     return paginate(SELECT_SUSPENDED, User.suspended_at, User.id, cursor=cursor, limit=limit)
 
 
-def _lock_member(moderator: User, user_id: int) -> User:
+def _lock_member(moderator: Caller, user_id: int) -> User:
     if moderator.id == user_id:
         raise ForbiddenError("own_case", f"Moderator {moderator.id} cannot decide on their own suspension.")
     member = lock_account(user_id)
@@ -50,7 +51,7 @@ def _lock_member(moderator: User, user_id: int) -> User:
     return member
 
 
-def _publish_change(moderator: User, member: User, outcome: str, reason: str) -> None:
+def _publish_change(moderator: Caller, member: User, outcome: str, reason: str) -> None:
     member_changed.send(member)
     log_decision(moderator, "suspension", outcome, reason, member_id=member.id)
     kind = notifications.SUSPENSION_KIND_BY_OUTCOME[outcome]

@@ -5,10 +5,8 @@ The acting process sends them after its commit, because a Celery task would cost
 
 import logging
 
-from sqlalchemy import bindparam, select
-
 from ortak.auth.models import DeviceSession
-from ortak.database import commit, get_record, run_after_commit, run_statement
+from ortak.database import commit, get_record
 from ortak.errors import UnavailableError
 from ortak.gateways import get_gateways
 from ortak.gateways.http import GatewayError
@@ -21,7 +19,7 @@ logger = logging.getLogger(__name__)
 
 # What `push_to_user` reads.
 RECIPIENT_COLUMNS = (User.language, User.muted_categories)
-SELECT_RECIPIENTS = select(pack_row(User.id, *RECIPIENT_COLUMNS)).where(User.id.in_(bindparam("user_ids")))
+RECIPIENT = pack_row(User.id, *RECIPIENT_COLUMNS)
 
 
 def register_push_token(session_id: int, token: str) -> None:
@@ -31,12 +29,6 @@ def register_push_token(session_id: int, token: str) -> None:
         get_gateways().push_gateway.register(token)
     except GatewayError as error:
         raise UnavailableError("service_unavailable", "The push gateway is unavailable.") from error
-
-
-def push_to_users(user_ids: list[int], kind: NotificationKind, link: str, parameters: dict[str, str]) -> None:
-    """Push once the current transaction has committed."""
-    for recipient in run_statement(SELECT_RECIPIENTS, {"user_ids": user_ids}).scalars():
-        run_after_commit(push_to_user, recipient, kind, link, parameters)
 
 
 def push_to_user(recipient: Row, kind: NotificationKind, link: str, parameters: dict[str, str]) -> None:

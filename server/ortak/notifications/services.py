@@ -5,18 +5,20 @@ from datetime import datetime
 from sqlalchemy import bindparam, insert, select, update
 
 from ortak.clock import get_utc_now
-from ortak.database import db, run_statement
+from ortak.database import db, run_after_commit, run_statement
 from ortak.notifications.kinds import NotificationKind, kind_by_name
 from ortak.notifications.models import Notification
-from ortak.notifications.push import push_to_users
+from ortak.notifications.push import RECIPIENT, push_to_user
 from ortak.pagination import Page, build_capped_count, paginate
 from ortak.realtime import emit_records_changed
 from ortak.rows import Row, pack_row
+from ortak.users.current import Caller
 from ortak.users.models import User
 
 MAX_UNREAD_COUNT = 100
 
 INSERT_NOTIFICATION = insert(Notification)
+SELECT_RECIPIENTS = select(RECIPIENT).where(User.id.in_(bindparam("user_ids")))
 IS_OWN = Notification.user_id == bindparam("reader_id")
 SELECT_NOTIFICATIONS = select(
     pack_row(
@@ -52,27 +54,37 @@ def notify_users(
 
     `path` is the screen that it opens, such as `offers/12`. `actor_id` is the member whom it is about.
     """
-    recipient_ids = sorted(set(user_ids))
-    if not recipient_ids:
+    if recipient_ids := list(user_ids):
+        recipients = run_statement(SELECT_RECIPIENTS, {"user_ids": recipient_ids}).scalars()
+        notify_recipients(recipients, kind, path=path, actor_id=actor_id, **parameters)
+
+
+def notify_recipients(
+    recipients: Iterable[Row], kind: NotificationKind, *, path: str, actor_id: int | None, **parameters: str
+) -> None:
+    """Do as `notify_users`, for a caller that has selected the members' RECIPIENT_COLUMNS."""
+    recipient_by_id = {recipient.id: recipient for recipient in recipients}
+    if not recipient_by_id:
         return
     link = f"ortak://{path}"
     values = {"actor_id": actor_id, "kind": kind.name, "parameters": parameters, "link": link}
-    run_statement(INSERT_NOTIFICATION, [{"user_id": user_id, **values} for user_id in recipient_ids])
-    emit_records_changed(recipient_ids, ("notification", None))
-    push_to_users(recipient_ids, kind, link, parameters)
+    run_statement(INSERT_NOTIFICATION, [{"user_id": user_id, **values} for user_id in sorted(recipient_by_id)])
+    emit_records_changed(recipient_by_id, ("notification", None))
+    for recipient in recipient_by_id.values():
+        run_after_commit(push_to_user, recipient, kind, link, parameters)
 
 
-def list_notifications(user: User, *, cursor: str | None, limit: int) -> Page[RenderedNotification]:
+def list_notifications(user: Caller, *, cursor: str | None, limit: int) -> Page[RenderedNotification]:
     page = paginate(SELECT_NOTIFICATIONS, Notification.id, cursor=cursor, limit=limit, reader_id=user.id)
     return Page([_render_notification(notification, user.language) for notification in page.items], page.next_cursor)
 
 
-def count_unread_notifications(user: User) -> int:
+def count_unread_notifications(user: Caller) -> int:
     """Return the unread count, capped at MAX_UNREAD_COUNT so that its cost is bounded."""
     return int(run_statement(SELECT_UNREAD_COUNT, {"reader_id": user.id}).scalar_one())
 
 
-def mark_notifications_read(user: User, *, notification_id: int | None = None, link: str | None = None) -> None:
+def mark_notifications_read(user: Caller, *, notification_id: int | None = None, link: str | None = None) -> None:
     statement = update(Notification).where(Notification.user_id == user.id, Notification.read_at.is_(None))
     if notification_id is not None:
         statement = statement.where(Notification.id == notification_id)

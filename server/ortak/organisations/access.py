@@ -2,10 +2,10 @@
 
 from sqlalchemy import bindparam, select
 
-from ortak.database import db, get_record
+from ortak.database import db, get_record, run_statement
 from ortak.errors import ForbiddenError, NotFoundError
 from ortak.organisations.models import Membership, Organisation
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 # A member's memberships and join requests together, which bounds every query over them.
 MAX_ORGANISATION_COUNT = 100
@@ -21,7 +21,7 @@ SELECT_ORGANISATION_IDS = select(Membership.organisation_id).filter_by(user_id=b
 
 def list_organisation_ids(user_id: int) -> list[int]:
     """Return the ids of the organisations that `user_id` belongs to, in any role."""
-    return list(db.session.scalars(SELECT_ORGANISATION_IDS, {"user_id": user_id}))
+    return list(run_statement(SELECT_ORGANISATION_IDS, {"user_id": user_id}).scalars())
 
 
 def find_membership(organisation_id: int, user_id: int) -> Membership | None:
@@ -34,10 +34,10 @@ def get_role(organisation_id: int, user_id: int) -> str | None:
 
 
 def list_admin_ids(organisation_id: int) -> list[int]:
-    return list(db.session.scalars(SELECT_ADMIN_IDS, {"organisation_id": organisation_id}))
+    return list(run_statement(SELECT_ADMIN_IDS, {"organisation_id": organisation_id}).scalars())
 
 
-def get_visible_organisation(viewer: User, organisation_id: int, *, lock: bool = False) -> Organisation:
+def get_visible_organisation(viewer: Caller, organisation_id: int, *, lock: bool = False) -> Organisation:
     """Return the organisation. Only its members and moderators see one that is not listed.
 
     With `lock`, the row lock orders all changes to the organisation, its members and its join requests.
@@ -49,7 +49,7 @@ def get_visible_organisation(viewer: User, organisation_id: int, *, lock: bool =
     return organisation
 
 
-def get_administered_organisation(user: User, organisation_id: int, *, lock: bool = False) -> Organisation:
+def get_administered_organisation(user: Caller, organisation_id: int, *, lock: bool = False) -> Organisation:
     organisation = get_visible_organisation(user, organisation_id, lock=lock)
     if get_role(organisation_id, user.id) != "admin":
         message = f"Member {user.id} is not an admin of organisation {organisation_id}."

@@ -14,7 +14,7 @@ from ortak.pagination import Page, paginate
 from ortak.rows import Row, pack_row
 from ortak.search.index import SearchIndex
 from ortak.search.terms import Document
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 ORGANISATION_INDEX = SearchIndex("organisations")
 
@@ -46,7 +46,7 @@ def search_organisations(*, q: str, cursor: str | None, limit: int, **filters: A
     )
 
 
-def list_own_memberships(user: User, *, role: str | None = None, cursor: str | None, limit: int) -> Page[Row]:
+def list_own_memberships(user: Caller, *, role: str | None = None, cursor: str | None, limit: int) -> Page[Row]:
     statement = SELECT_MEMBERSHIPS_IN_ROLE if role else SELECT_MEMBERSHIPS
     sort_columns = (Membership.joined_at, Membership.organisation_id)
     return paginate(statement, *sort_columns, cursor=cursor, limit=limit, user_id=user.id, role=role)

@@ -13,6 +13,7 @@ from ortak.organisations.models import JoinRequest, Organisation
 from ortak.pagination import Page, build_capped_count, paginate
 from ortak.rate_limits import consume_rate_limit
 from ortak.rows import Row
+from ortak.users.current import Caller
 from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 from ortak.users.services import get_visible_user
 
@@ -40,7 +41,7 @@ def count_applicants(organisation_id: int) -> int:
     return db.session.scalars(SELECT_APPLICANT_COUNT, {"organisation_id": organisation_id}).one()
 
 
-def list_applicants(user: User, organisation_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
+def list_applicants(user: Caller, organisation_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
     get_administered_organisation(user, organisation_id)
     sort_columns = (JoinRequest.created_at, JoinRequest.user_id)
     return paginate(
@@ -48,7 +49,7 @@ def list_applicants(user: User, organisation_id: int, *, cursor: str | None, lim
     )
 
 
-def request_membership(user: User, organisation_id: int) -> None:
+def request_membership(user: Caller, organisation_id: int) -> None:
     organisation = get_visible_organisation(user, organisation_id, lock=True)
     if get_role(organisation_id, user.id) or find_join_request(organisation_id, user.id):
         return
@@ -68,11 +69,11 @@ def request_membership(user: User, organisation_id: int) -> None:
     )
 
 
-def cancel_join_request(user: User, organisation_id: int) -> None:
+def cancel_join_request(user: Caller, organisation_id: int) -> None:
     _delete_join_request(get_visible_organisation(user, organisation_id, lock=True), user.id)
 
 
-def approve_join_request(admin: User, organisation_id: int, applicant_id: int) -> None:
+def approve_join_request(admin: Caller, organisation_id: int, applicant_id: int) -> None:
     organisation = get_administered_organisation(admin, organisation_id, lock=True)
     if get_role(organisation_id, applicant_id):
         return
@@ -85,7 +86,7 @@ def approve_join_request(admin: User, organisation_id: int, applicant_id: int) -
     notifications.notify_about_organisation([applicant_id], notifications.JOIN_APPROVED, organisation)
 
 
-def decline_join_request(admin: User, organisation_id: int, applicant_id: int) -> None:
+def decline_join_request(admin: Caller, organisation_id: int, applicant_id: int) -> None:
     organisation = get_administered_organisation(admin, organisation_id, lock=True)
     if _delete_join_request(organisation, applicant_id):
         notifications.notify_about_organisation([applicant_id], notifications.JOIN_DECLINED, organisation)

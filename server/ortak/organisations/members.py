@@ -2,7 +2,7 @@
 
 from sqlalchemy import bindparam, delete, select
 
-from ortak.database import db, get_record
+from ortak.database import db, get_record, run_statement
 from ortak.errors import ConflictError, NotFoundError
 from ortak.organisations import notifications
 from ortak.organisations.access import (
@@ -20,6 +20,7 @@ from ortak.organisations.services import hide_organisation
 from ortak.pagination import Page, paginate
 from ortak.rows import Row, pack_row
 from ortak.users.blocks import build_block_condition
+from ortak.users.current import Caller
 from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 
 SELECT_ALL_MEMBERSHIPS = (
@@ -30,19 +31,17 @@ SELECT_ALL_MEMBERSHIPS = (
 SELECT_SHOWN_MEMBERSHIPS = SELECT_ALL_MEMBERSHIPS.where(
     IS_VISIBLE_USER, ~build_block_condition(bindparam("viewer_id"), User.id)
 )
-DELETE_JOIN_REQUESTS = (
-    delete(JoinRequest).filter_by(user_id=bindparam("user_id")).execution_options(synchronize_session=False)
-)
+DELETE_JOIN_REQUESTS = delete(JoinRequest).filter_by(user_id=bindparam("user_id"))
 
 
-def list_members(viewer: User, organisation_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
+def list_members(viewer: Caller, organisation_id: int, *, cursor: str | None, limit: int) -> Page[Row]:
     get_visible_organisation(viewer, organisation_id)
     is_admin = get_role(organisation_id, viewer.id) == "admin"
     return list_shown_memberships(viewer, organisation_id, is_admin=is_admin, cursor=cursor, limit=limit)
 
 
 def list_shown_memberships(
-    viewer: User, organisation_id: int, *, is_admin: bool, cursor: str | None = None, limit: int
+    viewer: Caller, organisation_id: int, *, is_admin: bool, cursor: str | None = None, limit: int
 ) -> Page[Row]:
     """Admins see everyone, so that they can manage them. Others see no suspended or blocked member."""
     return paginate(
@@ -57,7 +56,7 @@ def list_shown_memberships(
     )
 
 
-def change_role(admin: User, organisation_id: int, member_id: int, role: str) -> None:
+def change_role(admin: Caller, organisation_id: int, member_id: int, role: str) -> None:
     organisation = get_administered_organisation(admin, organisation_id, lock=True)
     membership = find_membership(organisation_id, member_id)
     if membership is None:
@@ -75,7 +74,7 @@ def change_role(admin: User, organisation_id: int, member_id: int, role: str) ->
         notifications.notify_about_organisation([member_id], notifications.ROLE_KINDS[role], organisation)
 
 
-def remove_member(user: User, organisation_id: int, member_id: int) -> None:
+def remove_member(user: Caller, organisation_id: int, member_id: int) -> None:
     """Remove `member_id` as an admin, or leave. The organisation closes when its only member leaves."""
     is_leaving = member_id == user.id
     get_organisation = get_visible_organisation if is_leaving else get_administered_organisation
@@ -90,12 +89,12 @@ def remove_member(user: User, organisation_id: int, member_id: int) -> None:
         notifications.notify_about_organisation([member_id], notifications.MEMBER_REMOVED, organisation)
 
 
-def remove_deleted_member(user: User) -> None:
+def remove_deleted_member(user: Caller) -> None:
     """End the memberships and join requests of a deleted account. Unlike leaving, this is never refused.
 
     The longest-serving member succeeds a sole admin. With no other member, the organisation closes.
     """
-    db.session.execute(DELETE_JOIN_REQUESTS, {"user_id": user.id})
+    run_statement(DELETE_JOIN_REQUESTS, {"user_id": user.id})
     for organisation_id in sorted(list_organisation_ids(user.id)):
         organisation = get_record(Organisation, organisation_id, lock=True)
         if membership := find_membership(organisation_id, user.id):

@@ -9,7 +9,7 @@ from ortak.organisations.models import ORGANISATION_SUMMARY_COLUMNS, Organisatio
 from ortak.organisations.services import publish_organisation_change
 from ortak.pagination import Page, paginate
 from ortak.rows import Row, pack_row
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 IS_PENDING_CASE = Organisation.decided_at.is_(None)
 SELECT_PENDING_IDS = select(Organisation.id).where(IS_PENDING_CASE)
@@ -24,15 +24,15 @@ def list_pending_cases(*, cursor: str | None, limit: int) -> Page[Row]:
     return paginate(SELECT_QUEUE, *sort_columns, cursor=cursor, limit=limit, descending=False)
 
 
-def approve_case(moderator: User, organisation_id: int, *, version: int) -> Organisation:
+def approve_case(moderator: Caller, organisation_id: int, *, version: int) -> Organisation:
     return _decide_case(moderator, organisation_id, version, reject_reason=None)
 
 
-def reject_case(moderator: User, organisation_id: int, *, version: int, reason: str) -> Organisation:
+def reject_case(moderator: Caller, organisation_id: int, *, version: int, reason: str) -> Organisation:
     return _decide_case(moderator, organisation_id, version, reject_reason=reason)
 
 
-def _decide_case(moderator: User, organisation_id: int, version: int, *, reject_reason: str | None) -> Organisation:
+def _decide_case(moderator: Caller, organisation_id: int, version: int, *, reject_reason: str | None) -> Organisation:
     organisation = get_visible_organisation(moderator, organisation_id, lock=True)
     if get_role(organisation_id, moderator.id):
         raise ForbiddenError("own_case", f"Moderator {moderator.id} is a member of organisation {organisation_id}.")

@@ -16,7 +16,7 @@ from ortak.organisations.signals import organisation_hidden
 from ortak.rate_limits import consume_rate_limit
 from ortak.translation.detection import detect_language
 from ortak.translation.services import delete_translations
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 CREATION_LIMIT = RateLimitItemPerDay(5)
 # What a moderator vouches for. A change to one of these needs a new approval.
@@ -25,7 +25,7 @@ IDENTITY_FIELDS = {"name", "kind", "country"}
 SELECT_ID_BY_CLIENT_ID = select(Organisation.id).filter_by(client_id=bindparam("client_id"))
 
 
-def create_organisation(user: User, *, client_id: str, **values: Any) -> Organisation:
+def create_organisation(user: Caller, *, client_id: str, **values: Any) -> Organisation:
     """Create an organisation with `user` as its admin. A repeated `client_id` updates the one that it created."""
     if existing_id := db.session.scalar(SELECT_ID_BY_CLIENT_ID, {"client_id": client_id}):
         return update_organisation(user, existing_id, values)
@@ -41,7 +41,7 @@ def create_organisation(user: User, *, client_id: str, **values: Any) -> Organis
     return organisation
 
 
-def update_organisation(user: User, organisation_id: int, values: dict[str, Any]) -> Organisation:
+def update_organisation(user: Caller, organisation_id: int, values: dict[str, Any]) -> Organisation:
     """Apply `values`. A rejected organisation is submitted again, as is any change that a moderator must see."""
     organisation = get_administered_organisation(user, organisation_id, lock=True)
     changes = {name: value for name, value in values.items() if value != getattr(organisation, name)}
@@ -72,7 +72,7 @@ def hide_organisation(organisation: Organisation) -> None:
     organisation_hidden.send(organisation)
 
 
-def _apply_changes(user: User, organisation: Organisation, changes: dict[str, Any]) -> None:
+def _apply_changes(user: Caller, organisation: Organisation, changes: dict[str, Any]) -> None:
     if "logo_id" in changes:
         replace_media(user.id, [organisation.logo_id], [changes["logo_id"]], "logo")
     if "description" in changes:

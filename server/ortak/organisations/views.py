@@ -8,7 +8,7 @@ from ortak.organisations.joining import count_applicants, find_join_request
 from ortak.organisations.members import list_shown_memberships
 from ortak.organisations.models import Organisation
 from ortak.rows import Row
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 MEMBER_PREVIEW_COUNT = 5
 
@@ -28,7 +28,7 @@ class OrganisationView:
         return getattr(self.organisation, name)
 
 
-def build_organisation_view(viewer: User, organisation: Organisation) -> OrganisationView:
+def build_organisation_view(viewer: Caller, organisation: Organisation) -> OrganisationView:
     role = get_role(organisation.id, viewer.id)
     is_admin = role == "admin"
     first_page = list_shown_memberships(viewer, organisation.id, is_admin=is_admin, limit=MEMBER_PREVIEW_COUNT)

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ortak.companies.models import Company, CompanyId
 from ortak.database import ClientId, Code, CreationTime, LongText, Model, Name, Price, PrimaryKey, Quantity
-from ortak.media.models import Media, MediaId
+from ortak.media.models import MediaId
 from ortak.rows import pack_row
 
 # `removed` is a moderator's decision or a deletion; unlike `hidden`, the company cannot undo it.
@@ -21,8 +21,6 @@ class ProductPhoto(Model):
     product_id: Mapped[ProductId] = mapped_column(primary_key=True)
     position: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     media_id: Mapped[MediaId]
-
-    media: Mapped[Media] = relationship(lazy="joined", innerjoin=True)
 
 
 class ProductExportCountry(Model):
@@ -73,8 +71,8 @@ class Product(Model):
         return {"title": self.title, "description": self.description}
 
     @property
-    def photos(self) -> list[Media]:
-        return [row.media for row in self.photo_rows]
+    def photo_ids(self) -> list[str]:
+        return [row.media_id for row in self.photo_rows]
 
 
 # What ProductSummarySchema reads.

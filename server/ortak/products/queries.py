@@ -1,22 +1,17 @@
 """Products as one member sees them."""
 
-from typing import Any
-
 from sqlalchemy import bindparam, select
 
 from ortak.companies.access import get_visible_company
 from ortak.companies.models import COMPANY_CARD, Company
-from ortak.companies.showcase import CONTACT, get_viewer_role
+from ortak.companies.showcase import CONTACT, VIEWER_ROLE
 from ortak.database import get_record, run_statement
 from ortak.errors import ForbiddenError, NotFoundError
 from ortak.media.models import MEDIA_ROW, Media
 from ortak.pagination import Page, paginate
 from ortak.products.models import PRODUCT_SUMMARY, PRODUCT_SUMMARY_COLUMNS, Product, ProductExportCountry, ProductPhoto
 from ortak.rows import Row, pack_list, pack_row
-from ortak.users.models import User
-
-# What ProductSchema dumps.
-ProductDetail = dict[str, Any]
+from ortak.users.current import Caller
 
 SELECT_PRODUCT = (
     select(
@@ -41,6 +36,7 @@ SELECT_PRODUCT = (
             ),
             company=COMPANY_CARD,
             contact=CONTACT,
+            viewer_role=VIEWER_ROLE,
         )
     )
     .join_from(Product, Company)
@@ -51,28 +47,28 @@ SELECT_COMPANY_PRODUCTS = select(PRODUCT_SUMMARY).where(
 )
 
 
-def check_product_visible(viewer: User, product: Product | Row) -> None:
+def check_product_visible(viewer: Caller, product: Product | Row) -> None:
     """An active product is visible to everyone, a hidden one to its company's team, and a removed one to nobody."""
     is_visible = product.status == "active" or (product.status == "hidden" and viewer.company_id == product.company_id)
     if not is_visible:
         raise NotFoundError("Product", product.id)
 
 
-def get_visible_product(viewer: User, product_id: int) -> Product:
+def get_visible_product(viewer: Caller, product_id: int) -> Product:
     product = get_record(Product, product_id)
     check_product_visible(viewer, product)
     return product
 
 
-def get_product_detail(viewer: User, product_id: int) -> ProductDetail:
+def get_product_detail(viewer: Caller, product_id: int) -> Row:
     product = run_statement(SELECT_PRODUCT, {"product_id": product_id, "viewer_id": viewer.id}).scalar()
     if product is None:
         raise NotFoundError("Product", product_id)
     check_product_visible(viewer, product)
-    return {**product._asdict(), "viewer_role": get_viewer_role(viewer, product.company_id)}
+    return product
 
 
-def list_company_products(viewer: User, company_id: int, *, status: str, cursor: str | None, limit: int) -> Page[Row]:
+def list_company_products(viewer: Caller, company_id: int, *, status: str, cursor: str | None, limit: int) -> Page[Row]:
     if status != "active" and viewer.company_id != company_id:
         raise ForbiddenError("team_required", f"Only the team of company {company_id} may list its {status} products.")
     page = paginate(

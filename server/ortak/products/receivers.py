@@ -8,11 +8,11 @@ from ortak.products.queries import get_visible_product
 from ortak.products.tasks import purge_closed_company_products
 from ortak.tasks import enqueue_task
 from ortak.translation.sources import Source, register_source
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 
 @register_source("product")
-def load_product_source(reader: User, product_id: int) -> Source:
+def load_product_source(reader: Caller, product_id: int) -> Source:
     product = get_visible_product(reader, product_id)
     return Source(product.source_lang, product.texts)
 

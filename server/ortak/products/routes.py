@@ -1,7 +1,6 @@
 from ortak.api import Blueprint, Body, Query
 from ortak.pagination import Page, create_page_schema
 from ortak.products import queries, services
-from ortak.products.queries import ProductDetail
 from ortak.products.schemas import (
     CompanyProductQuerySchema,
     ProductCreateSchema,
@@ -18,20 +17,20 @@ blueprint = Blueprint("products", __name__)
 
 
 @blueprint.operation("POST", "/products", body=ProductCreateSchema, response=ProductSchema, status=201)
-def create_product(body: Body) -> ProductDetail:
+def create_product(body: Body) -> Row:
     """Add a product to the caller's company. `sector` defaults to the company's first."""
     user = get_current_user()
     return queries.get_product_detail(user, services.create_product(user, body).id)
 
 
 @blueprint.operation("GET", PRODUCT_PATH, response=ProductSchema)
-def get_product(product_id: int) -> ProductDetail:
+def get_product(product_id: int) -> Row:
     """A product, with its company and the admin whom the caller can message."""
     return queries.get_product_detail(get_current_user(), product_id)
 
 
 @blueprint.operation("PATCH", PRODUCT_PATH, body=ProductUpdateSchema(partial=True), response=ProductSchema)
-def update_product(product_id: int, body: Body) -> ProductDetail:
+def update_product(product_id: int, body: Body) -> Row:
     """Edit, hide or show a product."""
     user = get_current_user()
     return queries.get_product_detail(user, services.update_product(user, product_id, body).id)

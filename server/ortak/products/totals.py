@@ -4,7 +4,6 @@ from typing import NamedTuple
 
 from ortak.companies.models import Company, CompanyExportCountry
 from ortak.companies.signals import company_changed
-from ortak.database import db
 from ortak.products.models import Product
 
 
@@ -32,7 +31,6 @@ def update_company_totals(company: Company, previous: Contribution, current: Con
         _adjust_country_count(company, country, 1)
     for country in previous.countries - current.countries:
         _adjust_country_count(company, country, -1)
-    db.session.flush()
     if _get_reach(company) != previous_reach:
         company_changed.send(company)
 

@@ -1,14 +1,13 @@
 """The copies of reported content, which outlive an edit or a deletion by its author."""
 
-from collections import Counter
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.orm import joinedload
 
 from ortak.clock import get_utc_now
-from ortak.database import db
+from ortak.database import db, run_statement
 from ortak.media.models import MEDIA_COLUMNS, Media
 from ortak.media.services import release_media, retain_media
 from ortak.reports.models import Snapshot, SnapshotFile
@@ -20,20 +19,25 @@ RETENTION_PERIOD = timedelta(days=90)
 SELECT_SNAPSHOTS = (
     select(Snapshot)
     .filter_by(case_id=bindparam("case_id"))
-    .options(
-        joinedload(Snapshot.file_rows)
-        .joinedload(SnapshotFile.media, innerjoin=True)
-        .load_only(*MEDIA_COLUMNS, Media.reference_count)
-    )
+    .options(joinedload(Snapshot.file_rows).joinedload(SnapshotFile.media, innerjoin=True).load_only(*MEDIA_COLUMNS))
 )
 SELECT_ALL_SNAPSHOTS = SELECT_SNAPSHOTS.order_by(Snapshot.id)
 SELECT_FIRST_SNAPSHOTS = SELECT_ALL_SNAPSHOTS.limit(bindparam("row_limit"))
 SELECT_LATEST_SNAPSHOT = SELECT_SNAPSHOTS.order_by(Snapshot.id.desc()).limit(1)
+CASE_FILES = (
+    select(SnapshotFile.media_id, func.count().label("reference_count"))
+    .join(Snapshot)
+    .where(Snapshot.case_id == bindparam("case_id"))
+    .group_by(SnapshotFile.media_id)
+    .subquery()
+)
+UNPUBLISH_FILES = (
+    update(Media)
+    .where(Media.id == CASE_FILES.c.media_id, Media.reference_count == CASE_FILES.c.reference_count)
+    .values(is_public=False)
+)
 SCHEDULE_DELETION = (
-    update(Snapshot)
-    .filter_by(case_id=bindparam("decided_case_id"))
-    .values(delete_after=bindparam("deletion_time"))
-    .execution_options(synchronize_session=False)
+    update(Snapshot).filter_by(case_id=bindparam("decided_case_id")).values(delete_after=bindparam("deletion_time"))
 )
 
 
@@ -61,15 +65,12 @@ def list_snapshots(case_id: int, *, limit: int | None = None) -> Sequence[Snapsh
 
 def unpublish_files(case_id: int) -> None:
     """Take the files that only this case still refers to off their permanent URLs."""
-    reference_counts = Counter(media for snapshot in list_snapshots(case_id) for media in snapshot.media)
-    for media, reference_count in reference_counts.items():
-        if media.reference_count == reference_count:
-            media.is_public = False
+    run_statement(UNPUBLISH_FILES, {"case_id": case_id})
 
 
 def schedule_snapshot_deletion(case_id: int) -> None:
     parameters = {"decided_case_id": case_id, "deletion_time": get_utc_now() + RETENTION_PERIOD}
-    db.session.execute(SCHEDULE_DELETION, parameters)
+    run_statement(SCHEDULE_DELETION, parameters)
 
 
 def delete_expired_snapshots(batch_size: int) -> int:

@@ -19,6 +19,7 @@ from ortak.messaging.removal import remove_message
 from ortak.products.models import Product
 from ortak.products.queries import get_visible_product
 from ortak.products.services import remove_product
+from ortak.users.current import Caller
 from ortak.users.models import User
 from ortak.users.services import get_visible_user, update_account
 
@@ -42,13 +43,13 @@ def _ignore_report_count(_target_id: int, _report_count: int) -> None:
 @dataclass(frozen=True)
 class Target:
     # Raises NotFoundError unless the member can read the target.
-    read_content: Callable[[User, int], Content]
+    read_content: Callable[[Caller, int], Content]
     # Does nothing if the target is gone already.
     remove_content: Callable[[int], object]
     set_report_count: Callable[[int, int], None] = _ignore_report_count
 
 
-def _read_post(reader: User, post_id: int, *, is_story: bool) -> Content:
+def _read_post(reader: Caller, post_id: int, *, is_story: bool) -> Content:
     post = get_readable_post(reader, post_id)
     # Otherwise one member could report it under both types and count twice.
     if (post.kind == "story") != is_story:
@@ -57,27 +58,28 @@ def _read_post(reader: User, post_id: int, *, is_story: bool) -> Content:
     return Content(post.author.id, title, post.text, post.source_lang, [media.id for media in post.media])
 
 
-def _read_product(reader: User, product_id: int) -> Content:
+def _read_product(reader: Caller, product_id: int) -> Content:
     product = get_visible_product(reader, product_id)
-    photo_ids = [row.media_id for row in product.photo_rows]
     admin_id = _find_senior_admin_id(product.company_id)
-    return Content(admin_id, product.title, product.description, product.source_lang, photo_ids, product.company_id)
+    return Content(
+        admin_id, product.title, product.description, product.source_lang, product.photo_ids, product.company_id
+    )
 
 
-def _read_company(_reader: User, company_id: int) -> Content:
+def _read_company(_reader: Caller, company_id: int) -> Content:
     company = get_visible_company(company_id)
     media_ids = _omit_missing(company.logo_id, company.cover_id)
     admin_id = _find_senior_admin_id(company_id)
     return Content(admin_id, company.name, company.description, company.source_lang, media_ids, company_id)
 
 
-def _read_member(_reader: User, member_id: int) -> Content:
+def _read_member(_reader: Caller, member_id: int) -> Content:
     """A block does not matter here: blocking a member must not stop them from reporting the blocker."""
     member = get_visible_user(member_id)
     return Content(member.id, member.name or "", member.title, member.language, _omit_missing(member.photo_id))
 
 
-def _read_message(reader: User, message_id: int) -> Content:
+def _read_message(reader: Caller, message_id: int) -> Content:
     message = get_message_for_reader(reader, message_id)
     if message.is_removed or message.type == "call":
         raise NotFoundError("Message", message_id)

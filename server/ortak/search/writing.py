@@ -1,11 +1,12 @@
 """Stores documents, writing only the postings that differ from the stored ones."""
 
+from collections import defaultdict
 from collections.abc import Mapping
 
-from sqlalchemy import bindparam, delete, select, tuple_
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.mysql import insert
 
-from ortak.database import db
+from ortak.database import run_statement
 from ortak.search.models import SearchDocument, SearchPosting
 from ortak.search.terms import Document, build_terms
 
@@ -20,6 +21,11 @@ INSERT_POSTING = insert(SearchPosting).prefix_with("IGNORE")
 DELETE_DOCUMENTS = delete(SearchDocument).where(
     SearchDocument.index_name == bindparam("index_name"), SearchDocument.record_id.in_(bindparam("record_ids"))
 )
+DELETE_POSTINGS = delete(SearchPosting).where(
+    SearchPosting.index_name == bindparam("index_name"),
+    SearchPosting.term.in_(bindparam("terms")),
+    SearchPosting.negated_id.in_(bindparam("negated_ids")),
+)
 
 
 def write_documents(index_name: str, documents: Mapping[int, Document | None]) -> set[str]:
@@ -27,18 +33,19 @@ def write_documents(index_name: str, documents: Mapping[int, Document | None]) -
     stored_terms = _lock_stored_terms(index_name, list(documents))
     changed_terms: dict[int, set[str]] = {}
     added_postings: list[tuple[str, int]] = []
-    removed_postings: list[tuple[str, int]] = []
+    ids_by_removed_terms: dict[frozenset[str], list[int]] = defaultdict(list)
     for record_id, document in documents.items():
         old_terms = stored_terms.get(record_id, set())
         new_terms = build_terms(document) if document else set()
         if new_terms != old_terms:
             changed_terms[record_id] = new_terms
             added_postings += [(term, -record_id) for term in new_terms - old_terms]
-            removed_postings += [(term, -record_id) for term in old_terms - new_terms]
+            ids_by_removed_terms[frozenset(old_terms - new_terms)].append(record_id)
     _store_terms(index_name, changed_terms)
-    _delete_postings(index_name, removed_postings)
+    for terms, record_ids in ids_by_removed_terms.items():
+        _delete_postings(index_name, terms, record_ids)
     _insert_postings(index_name, added_postings)
-    return {term for term, _ in added_postings + removed_postings}
+    return {term for term, _ in added_postings}.union(*ids_by_removed_terms)
 
 
 def join_terms(terms: set[str]) -> str:
@@ -46,7 +53,7 @@ def join_terms(terms: set[str]) -> str:
 
 
 def _lock_stored_terms(index_name: str, record_ids: list[int]) -> dict[int, set[str]]:
-    rows = db.session.execute(LOCK_DOCUMENTS, {"index_name": index_name, "record_ids": record_ids})
+    rows = run_statement(LOCK_DOCUMENTS, {"index_name": index_name, "record_ids": record_ids})
     return {record_id: set(terms.split()) for record_id, terms in rows}
 
 
@@ -57,19 +64,18 @@ def _store_terms(index_name: str, terms_by_id: dict[int, set[str]]) -> None:
         if terms
     ]
     if rows:
-        db.session.connection().execute(UPSERT_DOCUMENT, rows)
+        run_statement(UPSERT_DOCUMENT, rows)
     if removed_ids := [record_id for record_id, terms in terms_by_id.items() if not terms]:
-        db.session.connection().execute(DELETE_DOCUMENTS, {"index_name": index_name, "record_ids": removed_ids})
+        run_statement(DELETE_DOCUMENTS, {"index_name": index_name, "record_ids": removed_ids})
 
 
-def _delete_postings(index_name: str, postings: list[tuple[str, int]]) -> None:
-    if postings:
-        key = tuple_(SearchPosting.index_name, SearchPosting.term, SearchPosting.negated_id)
-        keys = [(index_name, *posting) for posting in postings]
-        db.session.connection().execute(delete(SearchPosting).where(key.in_(keys)))
+def _delete_postings(index_name: str, terms: frozenset[str], record_ids: list[int]) -> None:
+    if terms:
+        negated_ids = [-record_id for record_id in record_ids]
+        run_statement(DELETE_POSTINGS, {"index_name": index_name, "terms": sorted(terms), "negated_ids": negated_ids})
 
 
 def _insert_postings(index_name: str, postings: list[tuple[str, int]]) -> None:
     if postings:
         rows = [{"index_name": index_name, "term": term, "negated_id": key} for term, key in sorted(postings)]
-        db.session.connection().execute(INSERT_POSTING, rows)
+        run_statement(INSERT_POSTING, rows)

@@ -3,11 +3,11 @@
 from collections.abc import Collection
 from itertools import islice
 
-from sqlalchemy import Row, bindparam, select, update
+from sqlalchemy import and_, bindparam, select, update
 
 from ortak.clock import get_utc_now
 from ortak.companies.models import Company
-from ortak.database import db
+from ortak.database import db, run_statement
 from ortak.reference import COUNTRIES
 from ortak.trade.models import SupplierListing
 
@@ -17,6 +17,21 @@ UNVERIFIED_PENALTY = 2
 NO_EXPORT_PENALTY = 1
 
 SELECT_LISTINGS = select(SupplierListing).filter_by(company_id=bindparam("company_id"))
+IS_IN_MARKET = and_(
+    SupplierListing.sector == bindparam("request_sector"), SupplierListing.country == bindparam("delivery_country")
+)
+SELECT_CANDIDATES = select(SupplierListing.company_id, SupplierListing.priority).where(
+    IS_IN_MARKET, SupplierListing.company_id.not_in(bindparam("excluded_ids"))
+)
+SELECT_PREFERRED_CANDIDATE = SELECT_CANDIDATES.where(SupplierListing.company_id == bindparam("company_id"))
+SELECT_NEXT_CANDIDATES = SELECT_CANDIDATES.order_by(
+    SupplierListing.priority, SupplierListing.last_matched_at, SupplierListing.company_id
+).limit(bindparam("row_limit"))
+ROTATE_SUPPLIERS = (
+    update(SupplierListing)
+    .where(IS_IN_MARKET, SupplierListing.company_id.in_(bindparam("company_ids")))
+    .values(last_matched_at=bindparam("now"))
+)
 
 
 def calculate_priority(*, is_verified: bool, is_exporting: bool) -> int:
@@ -50,28 +65,18 @@ def select_suppliers(
     sector: str, country: str, *, excluded_ids: Collection[int], preferred_company_id: int | None, limit: int
 ) -> dict[int, int]:
     """Return the priority, by company id, of the next `limit` suppliers, beginning with the preferred one."""
-    candidates = select(SupplierListing.company_id, SupplierListing.priority).where(
-        SupplierListing.sector == sector,
-        SupplierListing.country == country,
-        SupplierListing.company_id.not_in(excluded_ids),
-    )
-    rows: list[Row[int, int]] = []
+    parameters = {"request_sector": sector, "delivery_country": country, "excluded_ids": list(excluded_ids)}
+    rows = list(run_statement(SELECT_NEXT_CANDIDATES, {**parameters, "row_limit": limit}))
     if preferred_company_id is not None:
-        rows += db.session.execute(candidates.where(SupplierListing.company_id == preferred_company_id)).all()
-    ordering = (SupplierListing.priority, SupplierListing.last_matched_at, SupplierListing.company_id)
-    rows += db.session.execute(candidates.order_by(*ordering).limit(limit)).all()
+        rows = [*run_statement(SELECT_PREFERRED_CANDIDATE, {**parameters, "company_id": preferred_company_id}), *rows]
     priority_by_company_id = {row.company_id: row.priority for row in rows}
     return dict(islice(priority_by_company_id.items(), limit))
 
 
 def rotate_suppliers(sector: str, country: str, company_ids: Collection[int]) -> None:
     """Move the companies behind the others of equal priority."""
-    statement = update(SupplierListing).where(
-        SupplierListing.company_id.in_(company_ids),
-        SupplierListing.sector == sector,
-        SupplierListing.country == country,
-    )
-    db.session.execute(statement.values(last_matched_at=get_utc_now()).execution_options(synchronize_session=False))
+    parameters = {"request_sector": sector, "delivery_country": country, "company_ids": list(company_ids)}
+    run_statement(ROTATE_SUPPLIERS, {**parameters, "now": get_utc_now()})
 
 
 def estimate_reach(

@@ -1,17 +1,20 @@
-from sqlalchemy import exists, insert, select
+from sqlalchemy import bindparam, exists, insert, select
 
 from ortak.clock import get_utc_now
-from ortak.database import db
+from ortak.database import db, run_statement
 from ortak.trade import delivery, notifications
 from ortak.trade.listings import MAX_MATCH_COUNT, rotate_suppliers, select_suppliers
 from ortak.trade.models import RequestMatch, SupplierListing, TradeRequest
+
+SELECT_MATCHED_IDS = select(RequestMatch.company_id).filter_by(request_id=bindparam("request_id"))
+INSERT_MATCH = insert(RequestMatch)
 
 
 def match_suppliers(request: TradeRequest) -> None:
     """Fill the free slots of a locked, active request with qualifying suppliers, and notify them."""
     assert request.sector is not None
     assert request.delivery_country is not None
-    matched_ids = db.session.scalars(select(RequestMatch.company_id).filter_by(request_id=request.id)).all()
+    matched_ids = run_statement(SELECT_MATCHED_IDS, {"request_id": request.id}).scalars().all()
     company_ids = sorted(
         select_suppliers(
             request.sector,
@@ -23,7 +26,7 @@ def match_suppliers(request: TradeRequest) -> None:
     )
     if company_ids:
         match_values = {"request_id": request.id, "matched_at": get_utc_now()}
-        db.session.execute(insert(RequestMatch), [{"company_id": id_, **match_values} for id_ in company_ids])
+        run_statement(INSERT_MATCH, [{"company_id": id_, **match_values} for id_ in company_ids])
         rotate_suppliers(request.sector, request.delivery_country, company_ids)
         request.match_count = len(matched_ids) + len(company_ids)
         delivery.notify_of_request(request, notifications.REQUEST_MATCHED, company_ids)

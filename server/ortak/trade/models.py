@@ -208,6 +208,9 @@ class Offer(Model):
         return self.buyer_company_id, self.supplier_company_id
 
 
+IS_UNDECIDED_OFFER = Offer.status.in_(UNDECIDED_OFFER_STATUSES)
+
+
 class RequestMatch(Model):
     """A supplier's Incoming entry, which is also its permission to read the request."""
 

@@ -9,6 +9,7 @@ from ortak.trade.access import COUNTERPART_ID, IS_BUYER, IS_READABLE_OFFER, buil
 from ortak.trade.models import Offer, Revision, TradeRequest
 from ortak.trade.rows import REQUEST_HEADING, TERMS_COLUMNS, select_offers
 from ortak.trade.views import OfferView, build_offer_view, describe_decision
+from ortak.users.current import Caller
 from ortak.users.models import IS_VISIBLE_USER, User, pack_member
 
 DISPLAY_RANK_BY_STATUS = {"accepted": 0, "sent": 1, "countered": 2, "rejected": 3, "withdrawn": 3}
@@ -44,14 +45,14 @@ SELECT_REVISIONS = (
 )
 
 
-def list_own_offers(user: User, *, stage: str, cursor: str | None, limit: int) -> Page[OfferView]:
+def list_own_offers(user: Caller, *, stage: str, cursor: str | None, limit: int) -> Page[OfferView]:
     sort_columns = (Offer.updated_at, Offer.id)
     parameters = build_reader_parameters(user, stage=stage)
     page = paginate(SELECT_OWN_OFFERS, *sort_columns, cursor=cursor, limit=limit, **parameters)
     return Page([build_offer_view(user, offer, offer.request) for offer in page.items], page.next_cursor)
 
 
-def list_request_offers(user: User, request: Row) -> list[OfferView]:
+def list_request_offers(user: Caller, request: Row) -> list[OfferView]:
     """Return the request's offers that `user` may read, the accepted one first and the declined ones last."""
     if not request.offer_count:
         return []
@@ -60,7 +61,7 @@ def list_request_offers(user: User, request: Row) -> list[OfferView]:
     return [build_offer_view(user, offer, request) for offer in ordered_offers]
 
 
-def get_offer_thread(user: User, offer_id: int) -> OfferView:
+def get_offer_thread(user: Caller, offer_id: int) -> OfferView:
     """Return the offer with every revision, its decision and the other side's contact, for OfferSchema."""
     offer = run_statement(SELECT_OFFER, build_reader_parameters(user, offer_id=offer_id)).scalar()
     if offer is None:

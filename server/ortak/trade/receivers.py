@@ -8,7 +8,7 @@ from ortak.trade.models import NewSupplier, Revision
 from ortak.trade.removal import end_company_trade
 from ortak.trade.tasks import match_new_supplier
 from ortak.translation.sources import Source, register_source
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 
 @company_changed.connect
@@ -24,13 +24,13 @@ def end_hidden_company_trade(company: Company) -> None:
 
 
 @register_source("request")
-def load_request_source(reader: User, request_id: int) -> Source:
+def load_request_source(reader: Caller, request_id: int) -> Source:
     request, _ = get_readable_request(reader, request_id)
     return Source(request.source_lang, {"title": request.title, "description": request.description})
 
 
 @register_source("revision")
-def load_revision_source(reader: User, revision_id: int) -> Source:
+def load_revision_source(reader: Caller, revision_id: int) -> Source:
     revision = get_record(Revision, revision_id)
     get_readable_offer(reader, revision.offer_id)
     return Source(revision.source_lang, revision.texts)

@@ -1,29 +1,30 @@
 """What happens to the requests and offers of a company that has lost its last member or was removed."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from ortak.database import db, get_record
-from ortak.trade.models import UNDECIDED_OFFER_STATUSES, Offer, RequestMatch, TradeRequest
+from ortak.trade.access import LOCK_REQUESTS
+from ortak.trade.models import IS_UNDECIDED_OFFER, UNDECIDED_OFFER_STATUSES, Offer, RequestMatch, TradeRequest
 from ortak.trade.offer_services import record_withdrawal
 from ortak.trade.request_services import delete_request_row
 from ortak.trade.transitions import end_request
 
+LOCK_ACTIVE_REQUESTS = LOCK_REQUESTS.filter_by(company_id=bindparam("company_id"), stage="active")
+# An expired request can be extended, which would revive its offers.
+SELECT_UNDECIDED_OFFERS = (
+    select(Offer)
+    .join(Offer.request)
+    .where(Offer.supplier_company_id == bindparam("company_id"), IS_UNDECIDED_OFFER, TradeRequest.status != "closed")
+    .order_by(Offer.request_id)
+)
+
 
 def end_company_trade(company_id: int) -> None:
     """Close the company's active requests, and withdraw its undecided offers that could still be accepted."""
-    active_requests = select(TradeRequest).filter_by(company_id=company_id, stage="active").with_for_update()
-    for request in db.session.scalars(active_requests.execution_options(populate_existing=True)).all():
+    for request in db.session.scalars(LOCK_ACTIVE_REQUESTS, {"company_id": company_id}).all():
         end_request(request, "closed")
 
-    # An expired request can be extended, which would revive its offers.
-    undecided_offers = (
-        select(Offer)
-        .join(Offer.request)
-        .where(Offer.supplier_company_id == company_id, Offer.status.in_(UNDECIDED_OFFER_STATUSES))
-        .where(TradeRequest.status != "closed")
-        .order_by(Offer.request_id)
-    )
-    for offer in db.session.scalars(undecided_offers).all():
+    for offer in db.session.scalars(SELECT_UNDECIDED_OFFERS, {"company_id": company_id}).all():
         get_record(TradeRequest, offer.request_id, lock=True)
         db.session.refresh(offer)
         if offer.status in UNDECIDED_OFFER_STATUSES:

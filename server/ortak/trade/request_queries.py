@@ -11,7 +11,7 @@ from ortak.trade.models import Offer, RequestAttachment, RequestMatch, TradeRequ
 from ortak.trade.offer_queries import list_request_offers
 from ortak.trade.rows import REQUEST_HEADING_COLUMNS, SUPPLIER_SUMMARY, Supplier
 from ortak.trade.views import RequestView, build_buyer_view, build_supplier_view
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 SHOWN_SUPPLIER_COUNT = 3
 
@@ -114,21 +114,21 @@ SELECT_PENDING_COUNTS = select(
 )
 
 
-def list_own_requests(user: User, *, stage: str, cursor: str | None, limit: int) -> Page[RequestView]:
+def list_own_requests(user: Caller, *, stage: str, cursor: str | None, limit: int) -> Page[RequestView]:
     sort_columns = (TradeRequest.updated_at, TradeRequest.id)
     parameters = build_reader_parameters(user, stage=stage)
     page = paginate(SELECT_OWN_REQUESTS, *sort_columns, cursor=cursor, limit=limit, **parameters)
     return Page([build_buyer_view(user, request, request.first_suppliers) for request in page.items], page.next_cursor)
 
 
-def list_incoming_requests(user: User, *, stage: str, cursor: str | None, limit: int) -> Page[RequestView]:
+def list_incoming_requests(user: Caller, *, stage: str, cursor: str | None, limit: int) -> Page[RequestView]:
     statement = SELECT_NEW_INCOMING if stage == "new" else SELECT_STAGE_INCOMING
     sort_columns = (RequestMatch.matched_at, RequestMatch.request_id)
     page = paginate(statement, *sort_columns, cursor=cursor, limit=limit, **build_reader_parameters(user, stage=stage))
     return Page([build_supplier_view(user, request) for request in page.items], page.next_cursor)
 
 
-def get_request_view(user: User, request_id: int) -> RequestView:
+def get_request_view(user: Caller, request_id: int) -> RequestView:
     """Return the request with the offers that `user` may read: all for the buyer, and its own for a supplier."""
     request = run_statement(SELECT_REQUEST, build_reader_parameters(user, request_id=request_id)).scalar()
     if request is None:
@@ -140,6 +140,6 @@ def get_request_view(user: User, request_id: int) -> RequestView:
     return {**build_buyer_view(user, request, first_suppliers), "offers": offers}
 
 
-def count_pending_actions(user: User) -> dict[str, int]:
+def count_pending_actions(user: Caller) -> dict[str, int]:
     """Count, for each segment of the Trade tab, the entries that wait for the member's company."""
     return run_statement(SELECT_PENDING_COUNTS, {"company_id": user.company_id}).one()._asdict()

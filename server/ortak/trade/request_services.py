@@ -2,7 +2,7 @@ from datetime import date
 from typing import Any
 
 from limits import RateLimitItemPerDay
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ortak.clock import get_utc_now
 from ortak.companies.access import get_administered_company_id
@@ -13,14 +13,14 @@ from ortak.media.services import release_media, replace_media, retain_media
 from ortak.rate_limits import consume_rate_limit
 from ortak.schemas import convert_to_camel_case
 from ortak.trade import delivery, notifications
-from ortak.trade.access import check_request_action, get_readable_request
+from ortak.trade.access import check_request_action, get_readable_request, lock_request_state
 from ortak.trade.deadlines import calculate_expiry
 from ortak.trade.matching import match_suppliers
 from ortak.trade.models import RequestAttachment, TradeRequest
 from ortak.trade.transitions import end_request, set_request_status
 from ortak.translation.detection import detect_language
 from ortak.translation.services import delete_translations
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 PUBLISH_LIMIT = RateLimitItemPerDay(50)
 FIELDS_REQUIRED_TO_PUBLISH = ("sector", "quantity", "unit", "currency", "delivery_country", "deadline")
@@ -29,8 +29,12 @@ REPEATED_FIELDS = (
     "delivery_country", "preferred_company_id",
 )  # fmt: skip
 
+SELECT_CREATED_REQUEST = select(TradeRequest).filter_by(
+    company_id=bindparam("company_id"), client_id=bindparam("client_id")
+)
 
-def create_request(user: User, *, client_id: str, publish: bool, **values: Any) -> TradeRequest:
+
+def create_request(user: Caller, *, client_id: str, publish: bool, **values: Any) -> TradeRequest:
     """Create a draft, and publish it if `publish`. A repeated `client_id` updates the request that it created."""
     company_id = get_administered_company_id(user)
     existing_request = _find_request(company_id, client_id)
@@ -41,7 +45,7 @@ def create_request(user: User, *, client_id: str, publish: bool, **values: Any) 
     return request
 
 
-def update_request(user: User, request_id: int, *, publish: bool, **values: Any) -> TradeRequest:
+def update_request(user: Caller, request_id: int, *, publish: bool, **values: Any) -> TradeRequest:
     request, match = get_readable_request(user, request_id, lock=True)
     is_retry = (
         publish
@@ -59,7 +63,7 @@ def update_request(user: User, request_id: int, *, publish: bool, **values: Any)
     return request
 
 
-def delete_draft(user: User, request_id: int) -> None:
+def delete_draft(user: Caller, request_id: int) -> None:
     request = _lock_request(user, request_id, "delete")
     delivery.emit_request_changed(request, [request.company_id])
     delete_request_row(request)
@@ -71,13 +75,14 @@ def delete_request_row(request: TradeRequest) -> None:
     db.session.delete(request)
 
 
-def close_request(user: User, request_id: int) -> TradeRequest:
-    request = _lock_request(user, request_id, "close")
+def close_request(user: Caller, request_id: int) -> TradeRequest:
+    request, match = lock_request_state(user, request_id)
+    check_request_action(user, request, match, "close")
     end_request(request, "closed")
     return request
 
 
-def extend_request(user: User, request_id: int, *, deadline: date) -> TradeRequest:
+def extend_request(user: Caller, request_id: int, *, deadline: date) -> TradeRequest:
     """Move the deadline to a later day. An expired request becomes active again, with its undecided offers."""
     request = _lock_request(user, request_id, "extend")
     if request.deadline and deadline <= request.deadline:
@@ -91,7 +96,7 @@ def extend_request(user: User, request_id: int, *, deadline: date) -> TradeReque
     return request
 
 
-def repeat_request(user: User, request_id: int, *, client_id: str) -> TradeRequest:
+def repeat_request(user: Caller, request_id: int, *, client_id: str) -> TradeRequest:
     """Copy an ended request to a new draft without a deadline."""
     original = _lock_request(user, request_id, "repeat")
     draft = _find_request(original.company_id, client_id)
@@ -106,7 +111,7 @@ def repeat_request(user: User, request_id: int, *, client_id: str) -> TradeReque
     return draft
 
 
-def mark_request_seen(user: User, request_id: int) -> None:
+def mark_request_seen(user: Caller, request_id: int) -> None:
     """Take the request out of the supplier's New filter. A reader who cannot offer leaves it there for the admins."""
     request, match = get_readable_request(user, request_id)
     if match and match.is_new and user.is_company_admin:
@@ -114,8 +119,8 @@ def mark_request_seen(user: User, request_id: int) -> None:
         delivery.emit_request_changed(request, [match.company_id])
 
 
-def set_request_dismissed(user: User, request_id: int, *, is_dismissed: bool) -> None:
-    request, match = get_readable_request(user, request_id, lock=True)
+def set_request_dismissed(user: Caller, request_id: int, *, is_dismissed: bool) -> None:
+    request, match = lock_request_state(user, request_id)
     check_request_action(user, request, match, "dismiss" if is_dismissed else "restore")
     assert match, "Only a supplier passes the check."
     match.stage = "dismissed" if is_dismissed else "active"
@@ -124,16 +129,18 @@ def set_request_dismissed(user: User, request_id: int, *, is_dismissed: bool) ->
 
 
 def _find_request(company_id: int, client_id: str) -> TradeRequest | None:
-    return db.session.scalar(select(TradeRequest).filter_by(company_id=company_id, client_id=client_id))
+    return db.session.scalar(SELECT_CREATED_REQUEST, {"company_id": company_id, "client_id": client_id})
 
 
-def _lock_request(user: User, request_id: int, action: str) -> TradeRequest:
+def _lock_request(user: Caller, request_id: int, action: str) -> TradeRequest:
     request, match = get_readable_request(user, request_id, lock=True)
     check_request_action(user, request, match, action)
     return request
 
 
-def _save_draft(user: User, request: TradeRequest, *, publish: bool, attachment_ids: list[str], **values: Any) -> None:
+def _save_draft(
+    user: Caller, request: TradeRequest, *, publish: bool, attachment_ids: list[str], **values: Any
+) -> None:
     if values["preferred_company_id"] is not None:
         get_record(Company, values["preferred_company_id"])
     replace_media(user.id, request.attachment_ids, attachment_ids, "request_attachment")
@@ -150,7 +157,7 @@ def _save_draft(user: User, request: TradeRequest, *, publish: bool, attachment_
         delivery.emit_request_changed(request, [request.company_id])
 
 
-def _publish_draft(user: User, request: TradeRequest) -> None:
+def _publish_draft(user: Caller, request: TradeRequest) -> None:
     missing_names = [
         convert_to_camel_case(name) for name in FIELDS_REQUIRED_TO_PUBLISH if getattr(request, name) is None
     ]

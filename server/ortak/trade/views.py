@@ -6,7 +6,7 @@ from ortak.rows import Row
 from ortak.trade.access import build_offer_context, build_request_context
 from ortak.trade.models import UNDECIDED_OFFER_STATUSES
 from ortak.trade.rules import RESTRICTIONS, ActionContext, find_refusals
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 # What the schemas of an offer and of a request dump.
 OfferView = dict[str, Any]
@@ -16,7 +16,7 @@ RequestView = dict[str, Any]
 TURN_BY_OFFER_STATUS = {"sent": "buyer", "countered": "supplier"}
 
 
-def build_offer_view(user: User, offer: Row, request: Row) -> OfferView:
+def build_offer_view(user: Caller, offer: Row, request: Row) -> OfferView:
     context = build_offer_context(user, offer, request, is_blocked=offer.has_block)
     return {
         **offer._asdict(),
@@ -35,7 +35,7 @@ def describe_decision(offer: Row) -> dict[str, Any] | None:
     return {"kind": kind, "author": offer.decided_by, "at": offer.decided_at}
 
 
-def build_buyer_view(user: User, request: Row, first_suppliers: list[Row]) -> RequestView:
+def build_buyer_view(user: Caller, request: Row, first_suppliers: list[Row]) -> RequestView:
     context = build_request_context(user, request, None)
     return {
         **_describe_request(request, context),
@@ -52,7 +52,7 @@ def build_buyer_view(user: User, request: Row, first_suppliers: list[Row]) -> Re
     }
 
 
-def build_supplier_view(user: User, request: Row) -> RequestView:
+def build_supplier_view(user: Caller, request: Row) -> RequestView:
     """A supplier gets no `progress`, so that it learns nothing of its competitors."""
     match, offer = request.match, request.match.offer
     context = build_request_context(user, request, match)

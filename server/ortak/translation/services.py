@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from limits import RateLimitItemPerMinute
 from sqlalchemy import bindparam, delete, select
 
-from ortak.database import commit, db
+from ortak.database import commit, db, run_statement
 from ortak.errors import UnavailableError
 from ortak.fields import clean_text
 from ortak.gateways import get_gateways
@@ -16,7 +16,7 @@ from ortak.rate_limits import consume_rate_limit
 from ortak.redis_client import get_redis
 from ortak.translation.models import Translation
 from ortak.translation.sources import Source, loader_by_source_type
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 logger = logging.getLogger(__name__)
 
@@ -24,10 +24,8 @@ TRANSLATION_LIMIT = RateLimitItemPerMinute(120)
 LOCK_LIFETIME_SECONDS = 6 * TIMEOUT_SECONDS
 DIGIT_SEPARATOR_PATTERN = re.compile(r"(?<=\d)(?:[.,]|\s(?=\d{3}\b))(?=\d)")
 
-DELETE_TRANSLATIONS = (
-    delete(Translation)
-    .where(Translation.source_type == bindparam("source_type"), Translation.source_id.in_(bindparam("source_ids")))
-    .execution_options(synchronize_session=False)
+DELETE_TRANSLATIONS = delete(Translation).where(
+    Translation.source_type == bindparam("source_type"), Translation.source_id.in_(bindparam("source_ids"))
 )
 
 
@@ -43,7 +41,7 @@ class TranslationUnavailableError(UnavailableError):
         super().__init__("translation_unavailable", f"No translation is available: {reason}.")
 
 
-def translate_for_reader(reader: User, source_type: str, source_id: int, language: str) -> TranslatedSource:
+def translate_for_reader(reader: Caller, source_type: str, source_id: int, language: str) -> TranslatedSource:
     load_source = loader_by_source_type[source_type]
     source = load_source(reader, source_id)
     texts = source.texts if source.language == language else _get_stored_texts(source_type, source_id, language)
@@ -90,7 +88,7 @@ def get_stored_translations(source_type: str, source_ids: Iterable[int], languag
 
 def delete_translations(source_type: str, source_ids: Sequence[int]) -> None:
     """Drop the translations of records that were edited, removed or purged."""
-    db.session.execute(DELETE_TRANSLATIONS, {"source_type": source_type, "source_ids": source_ids})
+    run_statement(DELETE_TRANSLATIONS, {"source_type": source_type, "source_ids": source_ids})
 
 
 def _get_stored_texts(source_type: str, source_id: int, language: str) -> dict[str, str] | None:

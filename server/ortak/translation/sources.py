@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from ortak.users.models import User
+from ortak.users.current import Caller
 
 SOURCE_TYPES = ("message", "product", "company", "request", "revision", "organisation", "post", "snapshot")
 
@@ -16,7 +16,7 @@ class Source:
     texts: dict[str, str]
 
 
-SourceLoader = Callable[[User, int], Source]
+SourceLoader = Callable[[Caller, int], Source]
 
 loader_by_source_type: dict[str, SourceLoader] = {}
 

@@ -8,6 +8,7 @@ from ortak.errors import ForbiddenError, InvalidInputError, NotFoundError
 from ortak.pagination import Page, paginate
 from ortak.realtime import emit_records_changed
 from ortak.rows import Row
+from ortak.users.current import Caller
 from ortak.users.models import Block, User, pack_member
 from ortak.users.signals import member_blocked
 
@@ -46,7 +47,7 @@ def has_blocked(blocker_id: int, blocked_id: int) -> bool:
     return db.session.get(Block, (blocker_id, blocked_id)) is not None
 
 
-def block_member(user: User, blocked_id: int) -> None:
+def block_member(user: Caller, blocked_id: int) -> None:
     if blocked_id == user.id:
         raise InvalidInputError("cannot_block_self", "A member cannot block their own account.")
     if get_record(User, blocked_id).is_deleted:
@@ -56,12 +57,12 @@ def block_member(user: User, blocked_id: int) -> None:
     _emit_block_changed(user.id, blocked_id)
 
 
-def unblock_member(user: User, blocked_id: int) -> None:
+def unblock_member(user: Caller, blocked_id: int) -> None:
     run_statement(DELETE_BLOCK, {"blocker_id": user.id, "blocked_id": blocked_id})
     _emit_block_changed(user.id, blocked_id)
 
 
-def list_blocked_members(user: User, *, cursor: str | None, limit: int) -> Page[Row]:
+def list_blocked_members(user: Caller, *, cursor: str | None, limit: int) -> Page[Row]:
     sort_columns = (Block.created_at, Block.blocked_id)
     return paginate(SELECT_BLOCKED_MEMBERS, *sort_columns, cursor=cursor, limit=limit, user_id=user.id)
 

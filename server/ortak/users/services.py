@@ -4,11 +4,12 @@ from typing import Any
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
-from ortak.database import assign_attributes, db, get_record
+from ortak.database import assign_attributes, db, get_record, run_statement
 from ortak.errors import InvalidFieldError, NotFoundError
 from ortak.media.services import replace_media
 from ortak.realtime import emit_records_changed
 from ortak.reference import CURRENCY_BY_COUNTRY
+from ortak.users.current import Caller
 from ortak.users.models import User
 from ortak.users.signals import member_changed
 
@@ -17,6 +18,7 @@ CARD_FIELDS = {*ONBOARDING_FIELDS, "title", "photo_id"}
 
 SELECT_ACCOUNT = select(User).filter_by(id=bindparam("user_id")).options(joinedload(User.sector_rows))
 LOCK_ACCOUNT = SELECT_ACCOUNT.with_for_update().execution_options(populate_existing=True)
+LOCK_MEMBER = select(User.id).filter_by(id=bindparam("user_id")).with_for_update()
 
 
 def get_visible_user(user_id: int) -> User:
@@ -40,7 +42,12 @@ def lock_account(user_id: int) -> User:
     return user
 
 
-def update_account(user: User, changes: dict[str, Any]) -> User:
+def lock_member(user_id: int) -> None:
+    """Hold the lock of the member's row until the commit, without loading it."""
+    run_statement(LOCK_MEMBER, {"user_id": user_id})
+
+
+def update_account(user: Caller, changes: dict[str, Any]) -> User:
     """Apply `changes`. The first change to the card is onboarding, and must hold all ONBOARDING_FIELDS."""
     user = get_record(User, user.id, lock=True)
     changes_card = not CARD_FIELDS.isdisjoint(changes)

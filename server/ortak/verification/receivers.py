@@ -3,12 +3,12 @@ from ortak.companies.models import Company
 from ortak.companies.signals import company_hidden, company_identity_changed
 from ortak.database import db
 from ortak.media.services import release_media
-from ortak.users.models import User
+from ortak.users.current import Caller
 from ortak.verification.services import emit_case_changed, find_case, open_case
 
 
 @company_identity_changed.connect
-def reopen_case(company: Company, *, editor: User) -> None:
+def reopen_case(company: Company, *, editor: Caller) -> None:
     """A badge, or a review under way, is about one name and country, so the same documents are reviewed again."""
     case = find_case(company.id)
     if case and not case.is_rejected:

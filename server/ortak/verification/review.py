@@ -12,7 +12,7 @@ from ortak.notifications.kinds import NotificationKind
 from ortak.notifications.services import notify_users
 from ortak.pagination import Page, paginate
 from ortak.rows import Row, pack_row
-from ortak.users.models import User
+from ortak.users.current import Caller
 from ortak.verification import notifications
 from ortak.verification.models import VerificationCase
 from ortak.verification.services import REVIEWED_COMPANY_COLUMNS, emit_case_changed
@@ -59,23 +59,23 @@ def list_companies_with_same_tax_number(company: Company) -> list[Company]:
     return list(db.session.scalars(SELECT_SAME_TAX_NUMBER, parameters))
 
 
-def is_own_case(moderator: User, case: VerificationCase) -> bool:
+def is_own_case(moderator: Caller, case: VerificationCase) -> bool:
     return moderator.company_id == case.company_id or moderator.id == case.submitter_id
 
 
-def approve_case(moderator: User, company_id: int, *, version: int) -> VerificationCase:
+def approve_case(moderator: Caller, company_id: int, *, version: int) -> VerificationCase:
     case = _lock_case(moderator, company_id)
     case.check_pending_version(version)
     return _decide_case(case, notifications.VERIFICATION_APPROVED, reject_reason=None)
 
 
-def reject_case(moderator: User, company_id: int, *, version: int, reason: str) -> VerificationCase:
+def reject_case(moderator: Caller, company_id: int, *, version: int, reason: str) -> VerificationCase:
     case = _lock_case(moderator, company_id)
     case.check_pending_version(version)
     return _decide_case(case, notifications.VERIFICATION_REJECTED, reject_reason=reason)
 
 
-def revoke_verification(moderator: User, company_id: int, *, reason: str) -> VerificationCase:
+def revoke_verification(moderator: Caller, company_id: int, *, reason: str) -> VerificationCase:
     """Take the badge away. The company sees `reason` and may submit again."""
     case = _lock_case(moderator, company_id)
     if not case.is_approved:
@@ -83,7 +83,7 @@ def revoke_verification(moderator: User, company_id: int, *, reason: str) -> Ver
     return _decide_case(case, notifications.VERIFICATION_REVOKED, reject_reason=reason)
 
 
-def _lock_case(moderator: User, company_id: int) -> VerificationCase:
+def _lock_case(moderator: Caller, company_id: int) -> VerificationCase:
     case = db.session.scalars(LOCK_CASE, {"company_id": company_id}).unique().one_or_none()
     if case is None:
         raise NotFoundError("VerificationCase", company_id)

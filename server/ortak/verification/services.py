@@ -16,7 +16,8 @@ from ortak.database import db
 from ortak.media.models import MEDIA_COLUMNS
 from ortak.media.services import replace_media
 from ortak.realtime import emit_records_changed
-from ortak.users.models import MEMBER_SUMMARY_COLUMNS, User
+from ortak.users.current import Caller
+from ortak.users.models import MEMBER_SUMMARY_COLUMNS
 from ortak.verification.models import VerificationCase, VerificationDocument
 
 REVIEWED_COMPANY_COLUMNS = (*COMPANY_SUMMARY_COLUMNS, Company.tax_number, Company.created_at)
@@ -39,14 +40,14 @@ def find_case(company_id: int) -> VerificationCase | None:
     return db.session.scalars(SELECT_CASE, {"company_id": company_id}).unique().one_or_none()
 
 
-def get_verification(user: User, company_id: int) -> VerificationCase:
+def get_verification(user: Caller, company_id: int) -> VerificationCase:
     """Return the company's case to one of its admins or a moderator: an empty one before the first submission."""
     if not user.is_moderator:
         check_company_admin(user, company_id)
     return find_case(company_id) or _build_empty_case(get_visible_company(company_id))
 
 
-def submit_verification(user: User, company_id: int, *, tax_number: str, document_ids: list[str]) -> VerificationCase:
+def submit_verification(user: Caller, company_id: int, *, tax_number: str, document_ids: list[str]) -> VerificationCase:
     """Put the company up for review. Repeating a pending or approved submission changes nothing."""
     company = lock_company_profile(company_id)
     team = lock_administered_team(user, company)
@@ -66,10 +67,10 @@ def submit_verification(user: User, company_id: int, *, tax_number: str, documen
     return get_verification(user, company_id)
 
 
-def open_case(case: VerificationCase, submitter: User) -> None:
+def open_case(case: VerificationCase, submitter: Caller) -> None:
     """Start the next version of `case`, at the end of the queue. The caller holds the company's lock."""
     case.open_review()
-    case.submitter = submitter
+    case.submitter_id = submitter.id
     case.company.verification, case.company.verified_at = "pending", None
     db.session.add(case)
 
