@@ -1,12 +1,15 @@
 """Adding entries to a conversation."""
 
 from dataclasses import dataclass
+from typing import Any
 
 from limits import RateLimitItemPerDay, RateLimitItemPerMinute
-from sqlalchemy import bindparam, case, exists, or_, select, update
+from sqlalchemy import bindparam, case, exists, insert, or_, select, update
 
-from ortak.database import db, get_record, run_statement
+from ortak.clock import get_utc_now
+from ortak.database import get_record, run_statement
 from ortak.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from ortak.media.models import Media
 from ortak.media.services import attach_media
 from ortak.messaging.cards import load_offer_cards, load_product_cards
 from ortak.messaging.conversations import lock_conversation, record_product_enquiry
@@ -50,6 +53,7 @@ SELECT_MAY_REPORT_TYPING = select(
         ~IS_BLOCKED,
     )
 )
+INSERT_MESSAGE = insert(Message)
 IS_UNREAD_BY_PARTICIPANT = Participant.peer_id == bindparam("unread_sender_id")
 RECORD_LAST_MESSAGE = (
     update(Conversation)
@@ -92,28 +96,29 @@ def send_message(sender: Caller, new_message: NewMessage) -> Message:
         return get_record(Message, recipient.stored_message_id)
 
     _check_may_send(sender, recipient, conversation)
-    message = Message(
+    if new_message.attachment_id:
+        attach_media(sender.id, [new_message.attachment_id], MEDIA_PURPOSE_BY_TYPE[new_message.type])
+    if new_message.ref_id is not None:
+        _check_card(sender, recipient, conversation, new_message.type, new_message.ref_id)
+    message = _append_message(
+        conversation,
         sender_id=sender.id,
         client_id=new_message.client_id,
         type=new_message.type,
         text=new_message.text or None,
         source_lang=detect_language(new_message.text, sender.language) if new_message.text else None,
+        media_id=new_message.attachment_id,
+        ref_id=new_message.ref_id,
         counts_as_unread=True,
     )
-    if new_message.attachment_id:
-        attach_media(sender.id, [new_message.attachment_id], MEDIA_PURPOSE_BY_TYPE[message.type])
-        message.media_id = new_message.attachment_id
-    if new_message.ref_id is not None:
-        _check_card(sender, recipient, conversation, message.type, new_message.ref_id)
-        message.ref_id = new_message.ref_id
-    _append_message(conversation, message)
     push_message(message, sender, recipient)
     return message
 
 
 def append_call_entry(caller_id: int, callee_id: int, *, kind: str, outcome: str, duration_seconds: int = 0) -> Message:
     """Log a finished call in the pair's conversation. Only a missed call counts as unread."""
-    message = Message(
+    return _append_message(
+        lock_conversation(caller_id, callee_id),
         sender_id=caller_id,
         type="call",
         call_kind=kind,
@@ -121,8 +126,6 @@ def append_call_entry(caller_id: int, callee_id: int, *, kind: str, outcome: str
         call_duration_seconds=duration_seconds,
         counts_as_unread=outcome == "missed",
     )
-    _append_message(lock_conversation(caller_id, callee_id), message)
-    return message
 
 
 def report_typing(sender: Caller, recipient_id: int) -> None:
@@ -151,11 +154,17 @@ def _check_card(sender: Caller, recipient: Row, conversation: Row, card_type: st
         record_product_enquiry(conversation.id)
 
 
-def _append_message(conversation: Row, message: Message) -> None:
-    message.conversation_id = conversation.id
-    message.sequence = conversation.last_sequence + 1
-    db.session.add(message)
-    db.session.flush()
+def _append_message(conversation: Row, **values: Any) -> Message:
+    """Store and emit a message with the column `values`. It stays out of the session, whose flush costs more."""
+    values |= {
+        "conversation_id": conversation.id,
+        "sequence": conversation.last_sequence + 1,
+        "is_removed": False,
+        "sent_at": get_utc_now(),
+    }
+    message = Message(id=run_statement(INSERT_MESSAGE, values).lastrowid, **values)
+    if message.media_id:
+        message.attachment = get_record(Media, message.media_id)
     parameters = {
         "target_conversation_id": conversation.id,
         "sequence": message.sequence,
@@ -164,3 +173,4 @@ def _append_message(conversation: Row, message: Message) -> None:
     }
     run_statement(RECORD_LAST_MESSAGE, parameters)
     emit_message("message:new", message, conversation.member_ids)
+    return message

@@ -4,6 +4,7 @@ from ortak.companies.signals import company_hidden, company_identity_changed
 from ortak.database import db
 from ortak.media.services import release_media
 from ortak.users.current import Caller
+from ortak.verification.models import VerificationCase
 from ortak.verification.services import emit_case_changed, find_case, open_case
 
 
@@ -18,6 +19,6 @@ def reopen_case(company: Company, *, editor: Caller) -> None:
 
 @company_hidden.connect
 def delete_case(company: Company) -> None:
-    if case := find_case(company.id):
+    if case := db.session.get(VerificationCase, company.id):
         release_media(case.document_ids)
         db.session.delete(case)
