@@ -3,7 +3,7 @@
 The company's lock orders all changes to it, its team and its products.
 """
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
@@ -11,6 +11,7 @@ from sqlalchemy.orm import joinedload
 from ortak.companies.models import Company
 from ortak.database import db, get_record, run_statement
 from ortak.errors import ForbiddenError, NotFoundError
+from ortak.rows import Row, pack_row
 from ortak.users.current import Caller
 from ortak.users.models import User
 
@@ -30,8 +31,7 @@ LOCK_TEAM = (
     .with_for_update()
     .execution_options(populate_existing=True)
 )
-SELECT_TEAM_IDS = select(User.id).where(User.company_id == bindparam("company_id"))
-SELECT_TEAM_ROLES = SELECT_TEAM_IDS.add_columns(User.company_role)
+SELECT_TEAM_ROLES = select(pack_row(User.id, User.company_role)).where(User.company_id == bindparam("company_id"))
 SELECT_ADMIN_IDS = select(User.id).where(User.company_id.in_(bindparam("company_ids")), User.company_role == "admin")
 
 
@@ -67,16 +67,13 @@ def lock_company_profile(company_id: int) -> Company:
     return company
 
 
-def lock_administered_company(user: Caller, company_id: int) -> tuple[Company, dict[int, str]]:
-    """Lock the company that `user` is an admin of, and return it with its team's roles by member id."""
+def lock_administered_company(user: Caller, company_id: int) -> tuple[Company, Sequence[Row]]:
+    """Lock the company that `user` is an admin of, and return it with the result of `list_team_roles`."""
     company = lock_company_profile(company_id)
     # The lock's previous holder may have demoted or removed `user`.
-    role_by_member_id = {
-        row.id: row.company_role for row in run_statement(SELECT_TEAM_ROLES, {"company_id": company_id})
-    }
-    if role_by_member_id.get(user.id) != "admin":
-        raise _build_admin_required_error(user, company_id)
-    return company, role_by_member_id
+    team = list_team_roles(company_id)
+    _check_is_team_admin(user, company, team)
+    return company, team
 
 
 def lock_team(company: Company) -> list[User]:
@@ -87,12 +84,11 @@ def lock_team(company: Company) -> list[User]:
 def lock_administered_team(user: Caller, company: Company) -> list[User]:
     """Return the members of the locked `company`, or refuse unless `user` is one of its admins."""
     team = lock_team(company)
-    if user.id not in get_admin_ids(team):
-        raise _build_admin_required_error(user, company.id)
+    _check_is_team_admin(user, company, team)
     return team
 
 
-def get_admin_ids(team: Iterable[User]) -> list[int]:
+def get_admin_ids(team: Iterable[User | Row]) -> list[int]:
     return [member.id for member in team if member.is_company_admin]
 
 
@@ -100,8 +96,14 @@ def list_admin_ids(company_ids: Iterable[int]) -> list[int]:
     return list(run_statement(SELECT_ADMIN_IDS, {"company_ids": list(company_ids)}).scalars())
 
 
-def list_team_ids(company_id: int) -> list[int]:
-    return list(run_statement(SELECT_TEAM_IDS, {"company_id": company_id}).scalars())
+def list_team_roles(company_id: int) -> Sequence[Row]:
+    """Return the id and the role of each team member."""
+    return run_statement(SELECT_TEAM_ROLES, {"company_id": company_id}).scalars().all()
+
+
+def _check_is_team_admin(user: Caller, company: Company, team: Iterable[User | Row]) -> None:
+    if user.id not in get_admin_ids(team):
+        raise _build_admin_required_error(user, company.id)
 
 
 def _build_admin_required_error(user: Caller, company_id: int) -> ForbiddenError:

@@ -5,7 +5,13 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import aliased, joinedload
 
 from ortak.companies import notifications
-from ortak.companies.access import check_company_admin, get_visible_company, list_admin_ids, lock_administered_company
+from ortak.companies.access import (
+    check_company_admin,
+    get_admin_ids,
+    get_visible_company,
+    list_admin_ids,
+    lock_administered_company,
+)
 from ortak.companies.invitation_removal import delete_invitation
 from ortak.companies.membership import add_to_team
 from ortak.companies.models import COMPANY_CARD, Company, TeamInvitation
@@ -53,7 +59,7 @@ SELECT_RECEIVED = SELECT_LISTED.where(TeamInvitation.invitee_id == bindparam("us
 
 def invite_team_member(user: Caller, company_id: int, *, invitee_id: int, role: str) -> TeamInvitation:
     """Invite a member who has no company. Inviting again changes only the offered `role`."""
-    company, role_by_member_id = lock_administered_company(user, company_id)
+    company, team = lock_administered_company(user, company_id)
     invitee = get_visible_user(invitee_id)
     check_not_blocked(user.id, invitee_id)
     if invitee.company_id is not None:
@@ -73,8 +79,7 @@ def invite_team_member(user: Caller, company_id: int, *, invitee_id: int, role: 
             company=company.name,
         )
     invitation.role = role
-    admin_ids = [member_id for member_id, member_role in role_by_member_id.items() if member_role == "admin"]
-    emit_records_changed([invitee_id, *admin_ids], ("team_invitation", None))
+    emit_records_changed([invitee_id, *get_admin_ids(team)], ("team_invitation", None))
     return invitation
 
 

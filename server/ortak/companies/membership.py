@@ -4,7 +4,7 @@ Callers have checked access, and hold the locks of the company and of the member
 """
 
 from ortak.clock import get_utc_now
-from ortak.companies.access import list_team_ids
+from ortak.companies.access import list_team_roles
 from ortak.companies.invitation_removal import delete_member_invitations
 from ortak.companies.models import Company
 from ortak.errors import ConflictError
@@ -51,6 +51,7 @@ def sync_member(member: User, company: Company | None) -> None:
 
 
 def _emit_team_changed(company: Company, member: User) -> None:
-    emit_records_changed({member.id, *list_team_ids(company.id)}, ("company", company.id), ("team_member", None))
+    team_ids = [colleague.id for colleague in list_team_roles(company.id)]
+    emit_records_changed({member.id, *team_ids}, ("company", company.id), ("team_member", None))
     # The member's role decides which requests and offers they see, and their allowed actions.
     emit_records_changed([member.id], ("request", None), ("offer", None))

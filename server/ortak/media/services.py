@@ -47,6 +47,7 @@ def retain_media(media_ids: Iterable[str | None]) -> None:
 
 
 def release_media(media_ids: Iterable[str | None]) -> None:
+    """Drop one reference per item of `media_ids`, which can name a file several times."""
     _update_references(RELEASE_MEDIA, media_ids)
 
 

@@ -80,7 +80,6 @@ class Membership(Model):
     joined_at: Mapped[CreationTime]
 
     member: Mapped[User] = relationship()
-    organisation: Mapped[Organisation] = relationship()
 
 
 class JoinRequest(Model):

@@ -99,7 +99,6 @@ class Report(Model):
     created_at: Mapped[CreationTime]
 
     case: Mapped[ReportCase] = relationship()
-    reporter: Mapped[User | None] = relationship()
 
     @property
     def status(self) -> str:

@@ -45,9 +45,8 @@ def emit_request_changed(request: TradeRequest, company_ids: Collection[int]) ->
 
 
 def emit_request_changed_to_readers(request: TradeRequest) -> None:
-    member_ids = run_statement(
-        SELECT_READER_IDS, {"request_id": request.id, "buyer_company_id": request.company_id}
-    ).scalar()
+    parameters = {"request_id": request.id, "buyer_company_id": request.company_id}
+    member_ids = run_statement(SELECT_READER_IDS, parameters).scalar()
     emit_records_changed(member_ids or [], ("request", request.id), ("offer", None))
 
 

@@ -96,7 +96,6 @@ class TradeRequest(Model):
     reminded_at: Mapped[datetime | None]
 
     company: Mapped[Company] = relationship(foreign_keys="TradeRequest.company_id")
-    preferred_company: Mapped[Company | None] = relationship(foreign_keys="TradeRequest.preferred_company_id")
     attachment_rows: Mapped[list[RequestAttachment]] = relationship(
         cascade="all, delete-orphan", order_by=RequestAttachment.position
     )
@@ -228,7 +227,6 @@ class RequestMatch(Model):
     is_new: Mapped[bool] = mapped_column(default=True)
     matched_at: Mapped[CreationTime]
 
-    request: Mapped[TradeRequest] = relationship()
     offer: Mapped[Offer | None] = relationship(
         primaryjoin="and_(foreign(RequestMatch.request_id) == Offer.request_id,"
         " foreign(RequestMatch.company_id) == Offer.supplier_company_id)",
