@@ -27,6 +27,14 @@ def test_creator_becomes_the_admin(sign_in):
     assert account["companyName"] == "Bursa Tekstil"
 
 
+def test_reply_to_the_creator_names_their_new_role(client):
+    assert client.post("/companies", build_body()).json["viewerRole"] == "admin"
+
+
+def test_admin_of_another_company_has_no_role_on_a_showcase(sign_in):
+    assert sign_in(create_admin()).get(f"/companies/{create_company().id}").json["viewerRole"] is None
+
+
 def test_new_company_has_no_badge(sign_in):
     company = sign_in(create_user()).post("/companies", build_body()).json
 

@@ -25,6 +25,13 @@ def test_invitee_sees_the_invitation(sign_in):
     assert (invitation["company"]["name"], invitation["role"]) == ("Afyon Mermer", "member")
 
 
+def test_reply_to_an_acceptance_names_the_new_role(sign_in):
+    invitee = create_user()
+    invitation = create_invitation(create_admin(), invitee)
+
+    assert sign_in(invitee).post(f"/team-invitations/{invitation.id}/accept").json["viewerRole"] == "member"
+
+
 def test_invitee_gets_a_push_in_their_language(sign_in, recorder):
     admin = create_admin()
 

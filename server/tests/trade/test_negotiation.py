@@ -7,7 +7,14 @@ from ortak.trade import rules
 from ortak.trade.models import Revision
 from tests.support.client import run_concurrently
 from tests.support.factories import create_block
-from tests.trade.factories import award_offer, build_terms_body, create_offer, create_revision, format_day
+from tests.trade.factories import (
+    award_offer,
+    build_terms_body,
+    create_offer,
+    create_request,
+    create_revision,
+    format_day,
+)
 from tests.trade.helpers import assert_refused, get_company, list_notification_kinds
 
 
@@ -144,6 +151,13 @@ def test_accept_counts_a_deal_for_both_companies(sign_in, buyer, supplier, offer
     accept_offer(sign_in(buyer), offer.id)
 
     assert (get_company(buyer).awarded_deal_count, get_company(supplier).awarded_deal_count) == (1, 1)
+
+
+def test_showcase_counts_every_awarded_deal(client, buyer, supplier):
+    for _ in range(2):
+        award_offer(create_offer(create_request(buyer), supplier), buyer)
+
+    assert client.get(f"/companies/{supplier.company_id}").json["awardedDealCount"] == 2
 
 
 def test_supplier_accepts_the_buyers_counter(sign_in, buyer, supplier, offer):
