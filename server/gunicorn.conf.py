@@ -31,6 +31,11 @@ keepalive = 75
 
 
 def post_worker_init(worker: Worker) -> None:
+    # Imported here, because the master process must not load the app's modules.
+    from ortak.translation.detection import load_detector
+
+    # Loading takes about 100 ms, during which a busy worker's requests would pile up and open more connections.
+    load_detector()
     # Objects created at import live for ever, so the garbage collector need not traverse them.
     gc.freeze()
     threading.Thread(target=close_sockets_on_shutdown, args=[worker], daemon=True).start()

@@ -34,7 +34,7 @@ def detect_language(text: str, author_language: str) -> str:
             return "tr"
         return _choose_turkic_language(sample, author_language)
 
-    english_confidence = _build_detector().compute_language_confidence(sample, Language.ENGLISH)
+    english_confidence = load_detector().compute_language_confidence(sample, Language.ENGLISH)
     if english_confidence >= MIN_ENGLISH_CONFIDENCE:
         return "en"
     if is_long and english_confidence <= MAX_ENGLISH_CONFIDENCE_FOR_TURKIC:
@@ -59,7 +59,7 @@ def _choose_turkic_language(sample: str, author_language: str) -> str:
 
 
 @cache
-def _build_detector() -> LanguageDetector:
+def load_detector() -> LanguageDetector:
     # The high-accuracy models would add about 130 MB to each worker.
     builder = LanguageDetectorBuilder.from_languages(Language.TURKISH, Language.AZERBAIJANI, Language.ENGLISH)
-    return builder.with_low_accuracy_mode().build()
+    return builder.with_low_accuracy_mode().with_preloaded_language_models().build()
